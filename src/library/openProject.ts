@@ -1,0 +1,52 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { Clip } from '@/media/clip';
+import type { Author, Edit, Markup } from '@/notes/records';
+import type { LocalFile } from '@/platform/files/port';
+import type { Asset, Project, ProjectRecord } from './records';
+
+export interface ProjectState {
+  project: Project;
+  /** Oldest first. */
+  assets: readonly Asset[];
+  /** By asset id. A list keeps its identity until one of its records changes. */
+  markup: Readonly<Record<string, Markup>>;
+  /** 'failed' lasts until every edit is on disk. */
+  saving: 'saved' | 'saving' | 'failed';
+  canUndo: boolean;
+  canRedo: boolean;
+}
+
+export interface ApplyOptions {
+  /** False for set-up that Undo should not touch, such as In, Out and the playhead. */
+  undoable?: boolean;
+  /** Successive edits with one key undo as one: the keystrokes of a note, say. */
+  mergeKey?: string;
+}
+
+/** The version's media is gone, or was never copied whole. Its notes are safe, and it can be relinked. */
+export class MissingMediaError extends Error {}
+
+/** A project whose records are all in memory. */
+export interface OpenProject {
+  readonly state: StoreApi<ProjectState>;
+  /** Carries the reviewer's current name. */
+  readonly author: Author;
+  /** Shows the edit at once, and stores it as one transaction. A failed write is kept and tried again. */
+  apply(edit: Edit<ProjectRecord>, options?: ApplyOptions): void;
+  /** Each returns the edit that it applied, or null when there was none. */
+  undo(): Edit<ProjectRecord> | null;
+  redo(): Edit<ProjectRecord> | null;
+  /** Tries failed writes again. Resolves once all is on disk, and rejects with the cause if it is not. */
+  flush(): Promise<void>;
+  /** The caller closes the clip. Rejects with `MissingMediaError` when the media must be relinked. */
+  openClip(assetId: string): Promise<Clip>;
+  /** Rejects, naming the difference, unless the files are that version's media. */
+  relink(assetId: string, files: readonly LocalFile[]): Promise<void>;
+  /** Stores a PNG or JPEG for a drawing, and returns its generated name. */
+  addImage(bytes: Uint8Array): Promise<string>;
+  readImage(name: string): Promise<Uint8Array | null>;
+  /** A fresh path, ending in that file name, for an export. It is swept at start-up, and goes with the project. */
+  exportPath(fileName: string): string;
+  /** Each `openProject` is paired with one `close`. Unsaved edits outlive it. */
+  close(): void;
+}

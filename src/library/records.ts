@@ -1,0 +1,56 @@
+import type { MediaFacts } from '@/media/facts';
+import type { MarkupRecord } from '@/notes/records';
+import type { FrameIndex } from '@/time/frames';
+import type { Rate } from '@/time/rate';
+import type { Timing } from '@/time/timeline';
+
+export interface Project {
+  kind: 'project';
+  id: string;
+  /** Its own id, so that one query finds all of a project. */
+  projectId: string;
+  name: string;
+  createdAt: string;
+  updatedAt: string;
+  currentAssetId: string;
+}
+
+/** One version of a project's media. */
+export interface Asset {
+  kind: 'asset';
+  id: string;
+  projectId: string;
+  /** The version's name: "v3". */
+  name: string;
+  /** What the media was called when it was imported. */
+  fileName: string;
+  createdAt: string;
+  facts: MediaFacts;
+  timing: Timing;
+  /** Either may be unset, and Out may lie before In. */
+  inIndex: FrameIndex | null;
+  outIndex: FrameIndex | null;
+  /** Where Review was left. */
+  playhead: FrameIndex;
+}
+
+export interface Playlist {
+  kind: 'playlist';
+  id: string;
+  name: string;
+  createdAt: string;
+  projectIds: string[];
+}
+
+export interface Settings {
+  reviewerName: string;
+  defaultRate: Rate;
+  /** Percent of the picture. */
+  safeAction: number;
+  safeTitle: number;
+  labelNames: string[];
+  /** 'auto': fingers draw until a pen is seen. */
+  fingerDrawing: 'auto' | 'always' | 'never';
+}
+
+export type ProjectRecord = Project | Asset | MarkupRecord;

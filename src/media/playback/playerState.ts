@@ -1,0 +1,63 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { Picture } from '@/platform/pictures/port';
+import type { FrameIndex, FrameRange } from '@/time/frames';
+import type { Timeline } from '@/time/timeline';
+import type { Clip, Quality } from '../clip';
+
+/** Another picture that must change together with the main one: compare's B, or an onion skin neighbour. */
+export interface Companion {
+  clip: Clip;
+  index: FrameIndex;
+}
+
+/** What is on the stage. The player holds these pictures until just after its listeners have seen the next. */
+export interface Shown {
+  index: FrameIndex;
+  /** Null while the system player's view shows the picture, and when there is a problem. */
+  picture: Picture | null;
+  /** The lowest among the picture and its companions. */
+  quality: Quality;
+  /** In the order asked for; null where none was asked for, or it cannot be had. */
+  companions: readonly (Picture | null)[];
+  /** Why this frame has no picture, for the user. */
+  problem: string | null;
+}
+
+export type LoopMode = 'off' | 'loop' | 'pingPong';
+
+export interface PlayerState {
+  /** The readout, the drawings and new notes follow this. Null until the first picture arrives. */
+  shown: Shown | null;
+  /** Where the user has asked to be. Only the scrub handle follows this. */
+  target: FrameIndex;
+  /** Times the clip's rate: 0 when paused, negative in reverse. */
+  speed: number;
+  /** Whether the system player's view is showing the picture. */
+  systemPlaying: boolean;
+}
+
+export interface PlayerOptions {
+  timeline: Timeline;
+  /** In–Out: playback keeps to it, stepping does not. */
+  range: FrameRange | null;
+  loop: LoopMode;
+  muted: boolean;
+  /** True while a filter or compare needs the picture's pixels, which rules out the system player. */
+  needsPixels: boolean;
+  companions: ((index: FrameIndex) => readonly (Companion | null)[]) | null;
+}
+
+export interface Player {
+  readonly state: StoreApi<PlayerState>;
+  configure(options: Partial<PlayerOptions>): void;
+  /** Pauses, and goes to the frame. */
+  seek(index: FrameIndex): void;
+  /** Like `seek`, with the frame's sound. */
+  scrub(index: FrameIndex): void;
+  /** Pauses, and moves with sound. A repeat (a held key or button) never skips a frame: it waits for the picture. */
+  step(delta: number, options?: { repeat?: boolean }): void;
+  play(speed: number): void;
+  /** Stops on the frame that is shown, dropping any frame on its way, and returns its index. */
+  pause(): FrameIndex;
+  close(): void;
+}

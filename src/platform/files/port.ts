@@ -1,0 +1,39 @@
+/** A file on this device, picked by the user or stored by the app. */
+export interface LocalFile {
+  name: string;
+  /** In bytes. */
+  size: number;
+  /** For platform adapters only: a Blob on the web, a URI on iOS and Android. */
+  location: Blob | string;
+  /** `end` is exclusive. Reads may overlap in time. */
+  read(start: number, end: number): Promise<Uint8Array>;
+}
+
+/** The file appears under its path only once it is committed. */
+export interface FileWriter {
+  write(bytes: Uint8Array): Promise<void>;
+  commit(): Promise<void>;
+  abort(): Promise<void>;
+}
+
+export interface Task {
+  signal?: AbortSignal;
+  /** 0–1. */
+  onProgress?: (fraction: number) => void;
+}
+
+/** The app's private storage. Paths are relative and use "/"; folders are made as needed. */
+export interface FilesPort {
+  /** Null when there is no such file. */
+  open(path: string): Promise<LocalFile | null>;
+  /** The file appears whole or not at all. */
+  write(path: string, bytes: Uint8Array): Promise<void>;
+  createWriter(path: string): Promise<FileWriter>;
+  /** The copy appears whole or not at all. */
+  copyIn(file: LocalFile, path: string, task?: Task): Promise<void>;
+  /** Removes a file, or a folder with all in it. A missing path is no error. */
+  remove(path: string): Promise<void>;
+  /** The names of the files and folders in a folder; none when it is missing. */
+  list(folder: string): Promise<string[]>;
+  freeBytes(): Promise<number>;
+}

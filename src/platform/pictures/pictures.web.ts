@@ -1,0 +1,31 @@
+import { AlphaType, ColorType, Skia, type SkImage } from '@shopify/react-native-skia';
+import { countedPicture } from './countedPicture';
+import type { Picture, PicturesPort } from './port';
+
+/** A lazy texture image would be cheaper, but draws nothing on the CPU surfaces that exports use. */
+function rasterImage(bitmap: ImageBitmap): SkImage {
+  const { width, height } = bitmap;
+  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })!;
+  context.drawImage(bitmap, 0, 0);
+  const pixels = Skia.Data.fromBytes(new Uint8Array(context.getImageData(0, 0, width, height).data.buffer));
+  const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+  const image = Skia.Image.MakeImage(info, pixels, width * 4);
+  if (!image) throw new Error(`Not enough memory for a picture of ${width} × ${height}.`);
+  return image;
+}
+
+/** Takes over the bitmap. */
+export function bitmapPicture(bitmap: ImageBitmap): Picture {
+  let image: SkImage | undefined;
+  return countedPicture(
+    { width: bitmap.width, height: bitmap.height, bitmap, image: () => (image ??= rasterImage(bitmap)) },
+    () => {
+      image?.dispose();
+      bitmap.close();
+    },
+  );
+}
+
+export const pictures: PicturesPort = {
+  decode: async (bytes) => bitmapPicture(await createImageBitmap(new Blob([bytes as Uint8Array<ArrayBuffer>]))),
+};

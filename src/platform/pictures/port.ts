@@ -1,0 +1,22 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import type { Size } from '@/notes/geometry';
+
+/**
+ * Decoded, upright sRGB pixels. Their shape need not be the frame's (a preview is smaller, and an anamorphic picture is
+ * still squeezed), so draw them stretched over the frame's rectangle.
+ *
+ * Whoever is handed a picture by a promise holds one reference, and must release it.
+ */
+export interface Picture extends Size {
+  /** For the web's adapters only: the cheapest way onto a 2D canvas. */
+  readonly bitmap?: ImageBitmap;
+  /** Drawable on any Skia surface for as long as the picture is held. The picture disposes it. */
+  image(): SkImage;
+  retain(): Picture;
+  release(): void;
+}
+
+export interface PicturesPort {
+  /** Decodes JPEG, PNG or WebP bytes. Rejects when they hold no picture. */
+  decode(bytes: Uint8Array): Promise<Picture>;
+}

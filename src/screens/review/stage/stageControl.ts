@@ -1,0 +1,5 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+export interface StageControl {
+  readonly state: StoreApi<object>;
+}
