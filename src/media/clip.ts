@@ -33,10 +33,13 @@ export interface Clip {
   frame(index: FrameIndex, signal: AbortSignal): Promise<Frame>;
   /** The full picture, as captures and exports need it. */
   fullPicture(index: FrameIndex, signal?: AbortSignal): Promise<Picture>;
-  /** The frame if it is in memory. */
+  /** The frame if it is in memory. Unlike the others, its picture is only lent: retain it to keep it. */
   peek(index: FrameIndex): Frame | null;
+  /** Why the decoder last failed on this frame, if it did. */
+  failureOf(index: FrameIndex): string | null;
+  hasPreview(index: FrameIndex): boolean;
   /** Replaces the frames to fetch into memory while nothing else is asked for; most urgent first. */
-  prefetch(indices: readonly FrameIndex[], quality: Quality): void;
+  prefetch(wanted: Record<Quality, readonly FrameIndex[]>): void;
   /** Starts or steers the background pass, which begins around the playhead and at the annotated frames. */
   prepare(focus: { playhead?: FrameIndex; annotated?: readonly FrameIndex[] }): void;
   /** Resolves once nothing more will be written for this clip. */

@@ -2,23 +2,14 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Picture } from '@/platform/pictures/port';
 import type { FrameIndex, FrameRange } from '@/time/frames';
 import type { Timeline } from '@/time/timeline';
-import type { Clip, Quality } from '../clip';
+import type { Quality } from '../clip';
 
-/** Another picture that must change together with the main one: compare's B, or an onion skin neighbour. */
-export interface Companion {
-  clip: Clip;
-  index: FrameIndex;
-}
-
-/** What is on the stage. The player holds these pictures until just after its listeners have seen the next. */
+/** What is on the stage. The player holds the picture until just after its listeners have seen the next. */
 export interface Shown {
   index: FrameIndex;
   /** Null while the system player's view shows the picture, and when there is a problem. */
   picture: Picture | null;
-  /** The lowest among the picture and its companions. */
   quality: Quality;
-  /** In the order asked for; null where none was asked for, or it cannot be had. */
-  companions: readonly (Picture | null)[];
   /** Why this frame has no picture, for the user. */
   problem: string | null;
 }
@@ -42,9 +33,6 @@ export interface PlayerOptions {
   range: FrameRange | null;
   loop: LoopMode;
   muted: boolean;
-  /** True while a filter or compare needs the picture's pixels, which rules out the system player. */
-  needsPixels: boolean;
-  companions: ((index: FrameIndex) => readonly (Companion | null)[]) | null;
 }
 
 export interface Player {

@@ -1,0 +1,1 @@
+export { demux as openContainer } from '@/platform/video/demuxer';

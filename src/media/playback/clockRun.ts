@@ -1,0 +1,76 @@
+import { fpsOf } from '@/time/rate';
+import { Course } from './course';
+import { onEachDisplayFrame, type RunSetup } from './run';
+
+const DISPLAY_HZ = 60;
+const FRAMES_AHEAD = 12;
+/** Previews stand in for this many frames while the decoder catches up. */
+const STAND_INS = 4;
+/** A longer gap between display frames (a hidden tab, a stall) pauses the clock instead of skipping pictures. */
+const LONGEST_TICK_MS = 100;
+
+/**
+ * Plays from the clip's tiers by the display's clock, and returns a function that stops it. When a picture is late the
+ * clock waits for it, so a slow device plays slowly and never names a frame that it does not show.
+ */
+export function startClockRun(setup: RunSetup): () => void {
+  const { clip, timeline, soundScale } = setup;
+  const pace = Math.abs(setup.speed);
+  const course = new Course(timeline, setup.range, setup.loop, setup.from, setup.speed > 0 ? 1 : -1);
+  const frameSeconds = 1 / fpsOf(timeline.timing.rate);
+  // Above the display's rate, only every nth frame can be shown, so only those are fetched.
+  const stride = Math.max(1, Math.ceil(pace / frameSeconds / DISPLAY_HZ - 0.01));
+  const spacing = frameSeconds * stride;
+  const placeOf = (seconds: number): number => (stride > 1 ? Math.floor(seconds / spacing) * spacing : seconds);
+  let travelled = 0;
+  let lastTick: number | null = null;
+  let waitedMs = 0;
+
+  function fetchAhead(direction: number): void {
+    // Half steps meet every frame of a clip whose rate varies.
+    const coming =
+      stride > 1
+        ? course.framesFrom(placeOf(travelled), spacing, FRAMES_AHEAD)
+        : course.framesFrom(travelled, spacing / 2, 2 * FRAMES_AHEAD);
+    if (direction > 0 && pace <= 1) {
+      const imminent = coming.slice(0, STAND_INS);
+      clip.prefetch({ full: coming, preview: imminent.filter((index) => clip.peek(index)?.quality !== 'full') });
+    } else {
+      clip.prefetch({ full: coming.filter((index) => !clip.hasPreview(index)), preview: coming });
+    }
+  }
+
+  const isReady = (seconds: number): boolean => {
+    const { index } = course.placeAt(placeOf(seconds));
+    return clip.peek(index) !== null || clip.failureOf(index) !== null;
+  };
+
+  const stopTicking = onEachDisplayFrame((now) => {
+    const elapsedMs = Math.min(now - (lastTick ?? now), LONGEST_TICK_MS);
+    lastTick = now;
+    // At most one frame a tick, so a short hitch is made up over the next ticks with no picture dropped.
+    const owed = ((elapsedMs + waitedMs) / 1000) * pace;
+    const advance = Math.min(owed, spacing);
+    const next = travelled + advance;
+    const moving = isReady(next);
+    if (moving) travelled = next;
+    const behindMs = ((moving ? owed - advance : owed) / pace) * 1000;
+    waitedMs = Math.min(behindMs, LONGEST_TICK_MS);
+
+    const { seconds, direction, ended } = course.placeAt(travelled);
+    const { index } = course.placeAt(ended ? travelled : placeOf(travelled));
+    const frame = clip.peek(index);
+    if (frame || clip.failureOf(index)) setup.show(frame ?? index, direction * pace);
+    if (ended) return setup.onEnd();
+    fetchAhead(direction);
+    if (setup.muted || behindMs > LONGEST_TICK_MS) clip.sound?.stop();
+    else
+      clip.sound?.follow((seconds + (direction * pace * waitedMs) / 1000) * soundScale, direction * pace * soundScale);
+  });
+
+  fetchAhead(setup.speed);
+  return () => {
+    stopTicking();
+    clip.sound?.stop();
+  };
+}

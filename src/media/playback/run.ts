@@ -1,0 +1,25 @@
+import type { FrameIndex, FrameRange } from '@/time/frames';
+import type { Clip, Frame } from '../clip';
+import type { PlayerOptions } from './playerState';
+
+/** One stretch of playback, with fixed options. */
+export interface RunSetup extends PlayerOptions {
+  clip: Clip;
+  range: FrameRange;
+  from: FrameIndex;
+  speed: number;
+  /** The file's seconds in one second of playing time: other than 1 when the user has overridden the rate. */
+  soundScale: number;
+  /** Shows the frame, or the index with no picture. `speed` turns negative on ping-pong's way back. */
+  show(frame: Frame | FrameIndex, speed: number): void;
+  onEnd(): void;
+}
+
+/** Calls back on each display frame until the returned function is called. */
+export function onEachDisplayFrame(tick: (now: number) => void): () => void {
+  let request = requestAnimationFrame(function next(now) {
+    request = requestAnimationFrame(next);
+    tick(now);
+  });
+  return () => cancelAnimationFrame(request);
+}

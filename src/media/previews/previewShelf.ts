@@ -1,0 +1,93 @@
+import type { FilesPort } from '@/platform/files/port';
+import type { FrameIndex } from '@/time/frames';
+import { chunkOf, openChunk, type ChunkReader } from './chunkFile';
+
+/** The size is in the name, so that listing a folder is enough to count its bytes. */
+const CHUNK_NAME = /^(\d+)-(\d+)\.v1$/;
+const OPEN_CHUNK_LIMIT = 64;
+
+export interface PreviewBudget {
+  /** For the whole library. */
+  bytes(): Promise<number>;
+  /** Evicts the previews of other versions, as far as needed, and says whether the bytes now fit. */
+  makeRoom(bytes: number, keep: PreviewShelf): Promise<boolean>;
+}
+
+/** One version's stored previews. */
+export class PreviewShelf {
+  /** Each stored chunk's size in bytes. */
+  readonly chunks = new Map<number, number>();
+  /** Runs when a chunk is added or lost. */
+  onChange: (() => void) | null = null;
+  private readonly readers = new Map<number, ChunkReader>();
+  private removed = false;
+
+  constructor(
+    private readonly files: FilesPort,
+    private readonly folder: string,
+    readonly budget: PreviewBudget,
+  ) {}
+
+  get bytes(): number {
+    return [...this.chunks.values()].reduce((sum, size) => sum + size, 0);
+  }
+
+  async takeStock(): Promise<void> {
+    for (const name of await this.files.list(this.folder)) {
+      const match = CHUNK_NAME.exec(name);
+      if (match) this.chunks.set(Number(match[1]), Number(match[2]));
+      else await this.files.remove(`${this.folder}/${name}`);
+    }
+  }
+
+  has(index: FrameIndex): boolean {
+    return this.chunks.has(chunkOf(index));
+  }
+
+  async read(index: FrameIndex): Promise<Uint8Array> {
+    const chunk = chunkOf(index);
+    let reader = this.readers.get(chunk);
+    if (!reader) {
+      const file = await this.files.open(this.pathOf(chunk));
+      if (!file) throw new Error('The preview is gone.');
+      reader = await openChunk(file);
+      if (this.readers.size >= OPEN_CHUNK_LIMIT) this.readers.clear();
+      this.readers.set(chunk, reader);
+    }
+    return reader(index);
+  }
+
+  async add(chunk: number, bytes: Uint8Array): Promise<void> {
+    if (this.removed) throw new Error('The version was deleted.');
+    await this.files.write(this.pathOf(chunk, bytes.length), bytes);
+    this.chunks.set(chunk, bytes.length);
+    this.onChange?.();
+  }
+
+  /** Returns the bytes freed. */
+  async evict(chunk: number): Promise<number> {
+    const size = this.chunks.get(chunk);
+    if (size === undefined) return 0;
+    this.chunks.delete(chunk);
+    this.readers.delete(chunk);
+    this.onChange?.();
+    await this.files.remove(this.pathOf(chunk, size));
+    return size;
+  }
+
+  /** Forgets the chunk of a preview that could not be read, so that it is made again. */
+  discard(index: FrameIndex): void {
+    // If the file stays, the new chunk overwrites it.
+    this.evict(chunkOf(index)).catch(() => undefined);
+  }
+
+  async removeAll(): Promise<void> {
+    this.removed = true;
+    this.chunks.clear();
+    await this.files.remove(this.folder);
+  }
+
+  private pathOf(chunk: number, size = this.chunks.get(chunk)): string {
+    return `${this.folder}/${chunk}-${size}.v1`;
+  }
+}

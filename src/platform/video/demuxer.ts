@@ -1,0 +1,21 @@
+import { CustomSource, Input, MATROSKA, MP4, MPEG_TS, QTFF, WEBM } from 'mediabunny';
+import type { LocalFile } from '../files/port';
+
+/** Playlist formats are left out, because they name other files and addresses. The caller disposes the input. */
+export function demux(file: Pick<LocalFile, 'size' | 'read'>): Input {
+  const source = new CustomSource({
+    getSize: () => file.size,
+    read: (start, end) => file.read(start, end),
+    prefetchProfile: 'fileSystem',
+    // A read ahead that fails is made again, and reported, when its bytes are needed.
+    handleUnhandledError: () => undefined,
+  });
+  return new Input({ source, formats: [MP4, QTFF, MATROSKA, WEBM, MPEG_TS] });
+}
+
+const PHOTO_JPEG_IDS: readonly unknown[] = ['jpeg', 'mjpa', 'V_MJPEG'];
+
+/** Each packet of such a track is a JPEG file. Mediabunny has no name for the codec. */
+export function isPhotoJpeg(internalCodecId: unknown): boolean {
+  return PHOTO_JPEG_IDS.includes(internalCodecId);
+}

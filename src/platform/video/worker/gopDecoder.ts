@@ -1,0 +1,147 @@
+import type { EncodedPacket, EncodedPacketSink } from 'mediabunny';
+import { disposableTest } from './disposablePackets';
+import type { Planes } from './planes';
+import type { DecodeRequest } from './trackDecoder';
+
+/** A decoder gives out this many pictures at most beyond the one that was asked for. */
+const OVERRUN = 12;
+/** Pictures kept from just before a jump's target, for a first step back. */
+const KEPT_AFTER_JUMP = 4;
+/** A request at most this many frames before the last one means that the user is moving backwards. */
+const BACKWARD_REACH = 12;
+/** After this many later pictures, the one that was asked for is not coming. */
+const GIVE_UP_AFTER = 32;
+const QUEUE_DEPTH = 2;
+
+async function copyPlanes(frame: VideoFrame): Promise<Planes> {
+  try {
+    // Some hardware formats have no name, and can be read only through the browser's own conversion.
+    const options: VideoFrameCopyToOptions = frame.format ? {} : { format: 'RGBA' };
+    const data = new Uint8Array(frame.allocationSize(options));
+    const { width, height } = frame.visibleRect!;
+    const { matrix, fullRange } = frame.colorSpace;
+    const layout = await frame.copyTo(data, options);
+    return { format: frame.format ?? 'RGBA', width, height, data, layout, matrix, fullRange: fullRange ?? false };
+  } finally {
+    frame.close();
+  }
+}
+
+/**
+ * Reaches any picture of an inter-frame codec through WebCodecs. It goes on from where it is when that is shorter than
+ * starting from a keyframe, and keeps the pictures nearest the last request. Pictures are told apart by timestamp, in
+ * microseconds, never by counting.
+ */
+export class GopDecoder {
+  private decoder: VideoDecoder | null = null;
+  private failure: Error | null = null;
+  /** The next packet to feed; null at the track's end. */
+  private next: EncodedPacket | null = null;
+  private keyframeAt = Infinity;
+  private readonly inside = new Set<number>();
+  private readonly kept = new Map<number, Promise<Planes>>();
+  private wanted = 0;
+  private keepFrom = 0;
+  private overshoot = 0;
+  private wake: () => void = () => undefined;
+  private readonly isDisposable: (packet: Uint8Array) => boolean;
+
+  constructor(
+    private readonly packets: EncodedPacketSink,
+    private readonly config: VideoDecoderConfig,
+    /** How many pictures to keep from before the one asked for, when moving backwards. */
+    private readonly history: number,
+  ) {
+    this.isDisposable = disposableTest(config);
+  }
+
+  async decode({ time, turn }: DecodeRequest): Promise<Planes> {
+    const target = await this.packets.getPacket(time, { metadataOnly: true });
+    if (!target) throw new Error('The file does not hold it.');
+    const frames = (this.wanted - target.microsecondTimestamp) / target.microsecondDuration;
+    const behind = frames > 0 && frames < BACKWARD_REACH + 0.5 ? this.history : Math.min(this.history, KEPT_AFTER_JUMP);
+    this.wanted = target.microsecondTimestamp;
+    this.keepFrom = this.wanted - (behind + 0.5) * target.microsecondDuration;
+    this.overshoot = 0;
+    if (!this.kept.has(this.wanted)) await this.approach(target);
+    for (;;) {
+      const planes = this.kept.get(this.wanted);
+      if (planes) return planes;
+      await turn();
+      if (!this.kept.has(this.wanted)) await this.advance();
+    }
+  }
+
+  private async approach(target: EncodedPacket): Promise<void> {
+    const keyframe = await this.packets.getKeyPacket(target.timestamp, { metadataOnly: true });
+    if (!keyframe) throw new Error('No keyframe comes before it.');
+    const position = this.next?.sequenceNumber ?? Infinity;
+    const ahead =
+      keyframe.sequenceNumber <= position && position <= target.sequenceNumber && this.keyframeAt <= this.wanted;
+    if (this.kept.has(this.wanted) || (!this.failure && (ahead || this.inside.has(this.wanted)))) return;
+
+    this.next = await this.packets.getKeyPacket(target.timestamp);
+    this.keyframeAt = keyframe.microsecondTimestamp;
+    this.inside.clear();
+    this.failure = null;
+    if (this.decoder?.state === 'configured') this.decoder.reset();
+    else this.decoder = this.createDecoder();
+    this.decoder.configure(this.config);
+  }
+
+  private createDecoder(): VideoDecoder {
+    const decoder = new VideoDecoder({
+      output: (frame) => this.receive(frame),
+      error: (error) => {
+        this.failure = error;
+        this.wake();
+      },
+    });
+    decoder.addEventListener('dequeue', () => this.wake());
+    return decoder;
+  }
+
+  private async advance(): Promise<void> {
+    const { next: packet } = this;
+    const decoder = this.decoder!;
+    if (this.overshoot > GIVE_UP_AFTER || (!packet && !this.inside.has(this.wanted)))
+      this.failure ??= new Error('Its data is damaged.');
+    if (this.failure) throw this.failure;
+    if (!packet) {
+      await decoder.flush();
+      this.inside.clear();
+    } else if (decoder.decodeQueueSize >= QUEUE_DEPTH) {
+      await new Promise<void>((resolve) => (this.wake = resolve));
+    } else {
+      const at = packet.microsecondTimestamp;
+      // In an open GOP, pictures shown before the keyframe need the GOP before it.
+      const needless = at < this.keyframeAt || (at < this.keepFrom && this.isDisposable(packet.data));
+      if (!needless) {
+        decoder.decode(packet.toEncodedVideoChunk());
+        this.inside.add(at);
+      }
+      this.next = await this.packets.getNextPacket(packet);
+    }
+  }
+
+  private receive(frame: VideoFrame): void {
+    const at = frame.timestamp;
+    this.inside.delete(at);
+    if (at > this.wanted) this.overshoot++;
+    if (at < this.keepFrom || this.kept.has(at)) frame.close();
+    else {
+      const planes = copyPlanes(frame);
+      planes.catch(() => this.kept.delete(at));
+      this.kept.set(at, planes);
+      if (this.kept.size > this.history + OVERRUN) this.dropLeastUseful();
+    }
+    this.wake();
+  }
+
+  /** The farthest picture goes, but those just ahead stay: making them again would mean going back to the keyframe. */
+  private dropLeastUseful(): void {
+    const times = [...this.kept.keys()].sort((a, b) => a - b);
+    const ahead = times.filter((at) => at > this.wanted).length;
+    this.kept.delete(ahead > OVERRUN - 1 ? times[times.length - 1] : times[0]);
+  }
+}

@@ -1,0 +1,65 @@
+import type { Size } from '@/notes/geometry';
+import { toRgba, type Planes } from './planes';
+
+const JPEG_QUALITY = 0.7;
+
+/** Turns decoded pictures into upright sRGB bitmaps and JPEGs. */
+export class Uprighter {
+  private pixels: ImageData | null = null;
+  private readonly context = new OffscreenCanvas(1, 1).getContext('2d', { willReadFrequently: true })!;
+
+  constructor(
+    private readonly size: Size,
+    /** Degrees clockwise. */
+    private readonly rotation: number,
+    /** Left to right, after the rotation. */
+    private readonly flipped: boolean,
+  ) {}
+
+  /** At the picture's stored size, so an anamorphic one is still squeezed. */
+  async bitmap(decoded: Planes | ImageBitmap): Promise<ImageBitmap> {
+    const stored = await this.storedBitmap(decoded);
+    if (this.rotation === 0 && !this.flipped) return stored;
+    return this.draw(stored, this.turned(stored)).transferToImageBitmap();
+  }
+
+  async jpeg(decoded: Planes | ImageBitmap, longestSide: number): Promise<Uint8Array> {
+    const { width, height } = this.size;
+    const scale = Math.min(1, longestSide / Math.max(width, height));
+    const size = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
+    const blob = await this.draw(await this.storedBitmap(decoded), size).convertToBlob({
+      type: 'image/jpeg',
+      quality: JPEG_QUALITY,
+    });
+    return new Uint8Array(await blob.arrayBuffer());
+  }
+
+  private async storedBitmap(decoded: Planes | ImageBitmap): Promise<ImageBitmap> {
+    if (decoded instanceof ImageBitmap) return decoded;
+    const { width, height } = decoded;
+    if (this.pixels?.width !== width || this.pixels.height !== height) this.pixels = new ImageData(width, height);
+    toRgba(decoded, this.pixels.data);
+    return createImageBitmap(this.pixels);
+  }
+
+  private turned({ width, height }: Size): Size {
+    return this.rotation % 180 === 0 ? { width, height } : { width: height, height: width };
+  }
+
+  /** Closes the bitmap. */
+  private draw(stored: ImageBitmap, size: Size): OffscreenCanvas {
+    const { context } = this;
+    const { canvas } = context;
+    if (canvas.width !== size.width || canvas.height !== size.height) Object.assign(canvas, size);
+    const { width, height } = this.turned(size);
+    context.reset();
+    // Plain bilinear scaling is much faster, and only skips pixels below half size.
+    context.imageSmoothingQuality = width * 2 < stored.width ? 'medium' : 'low';
+    context.translate(size.width / 2, size.height / 2);
+    context.scale(this.flipped ? -1 : 1, 1);
+    context.rotate((this.rotation * Math.PI) / 180);
+    context.drawImage(stored, -width / 2, -height / 2, width, height);
+    stored.close();
+    return canvas;
+  }
+}
