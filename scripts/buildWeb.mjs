@@ -1,0 +1,33 @@
+// Exports the web app to dist/, unless dist/ was built from these very sources or APP_DIST names another build.
+import './installPackages.mjs';
+import { createHash } from 'node:crypto';
+import { copyFileSync, existsSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { ROOT, expo } from './run.mjs';
+
+const FILES = ['app.json', 'index.ts', 'package-lock.json', 'public/index.html', 'tsconfig.json'];
+const FOLDERS = ['assets', 'patches', 'src'];
+const BUILT_FROM = join(ROOT, 'dist/.sources');
+
+function hashSources() {
+  const inFolders = FOLDERS.flatMap((folder) =>
+    readdirSync(join(ROOT, folder), { recursive: true, encoding: 'utf8' }).map((name) => join(folder, name)),
+  );
+  const hash = createHash('sha256');
+  for (const name of [...FILES, ...inFolders].sort()) {
+    const path = join(ROOT, name);
+    if (statSync(path).isFile() && !/\.test\.tsx?$/.test(name)) hash.update(name).update(readFileSync(path));
+  }
+  return hash.digest('hex');
+}
+
+const sources = hashSources();
+const current = existsSync(BUILT_FROM) && readFileSync(BUILT_FROM, 'utf8') === sources;
+
+if (!current && !process.env.APP_DIST) {
+  console.log('Building the app. The first time takes a few minutes.');
+  rmSync(BUILT_FROM, { force: true });
+  copyFileSync(join(ROOT, 'node_modules/canvaskit-wasm/bin/full/canvaskit.wasm'), join(ROOT, 'public/canvaskit.wasm'));
+  expo(['export', '--platform', 'web', '--output-dir', 'dist']);
+  writeFileSync(BUILT_FROM, sources);
+}
