@@ -1,0 +1,61 @@
+import type { Size } from '@/notes/geometry';
+import { pictures } from '../pictures/pictures';
+import type { VideoPort } from './port';
+import { Stills } from './stills.native';
+import { ExpoSystemPlayer } from './systemPlayer.native';
+
+/** Stills asked for at once. A batch cannot be cancelled, and all of it is in memory together. */
+const BATCH = 8;
+
+function fitWithin({ width, height }: Size, longestSide: number): Size {
+  const scale = Math.min(1, longestSide / Math.max(width, height));
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
+
+/**
+ * Runs jobs one at a time. An aborted job rejects at once, but the system cannot be stopped, so the next still waits:
+ * otherwise a scrub would start a decoder for every frame that it passes.
+ */
+class Lane {
+  idle: Promise<unknown> = Promise.resolve();
+
+  run<T>(signal: AbortSignal, job: () => Promise<T>): Promise<T> {
+    return new Promise((resolve, reject) => {
+      const abort = (): void => reject(signal.reason ?? new Error('The request was cancelled.'));
+      if (signal.aborted) return abort();
+      signal.addEventListener('abort', abort);
+      this.idle = this.idle
+        .then(async () => (signal.aborted ? undefined : resolve(await job())))
+        .catch(reject)
+        .finally(() => signal.removeEventListener('abort', abort));
+    });
+  }
+}
+
+export const video: VideoPort = {
+  async open(file, table, size) {
+    const uri = file.location as string;
+    const stills = await Stills.open(uri, table);
+    const systemPlayer = new ExpoSystemPlayer(uri, table);
+    const [foreground, background] = [new Lane(), new Lane()];
+
+    return {
+      systemPlayer,
+      picture: async (index, signal) => pictures.decode(await foreground.run(signal, () => stills.full(index, signal))),
+      async previews({ range, longestSide, turn }, signal) {
+        const previewSize = fitWithin(size, longestSide);
+        const jpegs: Uint8Array[] = [];
+        for (let first = range.first; first <= range.last; first += BATCH) {
+          await turn();
+          const indices = Array.from({ length: Math.min(BATCH, range.last - first + 1) }, (_, i) => first + i);
+          jpegs.push(...(await background.run(signal, () => stills.previews(indices, previewSize, signal))));
+        }
+        return jpegs;
+      },
+      close() {
+        systemPlayer.close();
+        void Promise.all([foreground.idle, background.idle]).then(() => stills.close());
+      },
+    };
+  },
+};
