@@ -1,0 +1,21 @@
+import { pinsOn } from './pins';
+import type { Scope } from './records';
+import { aNote } from './tools/testing/aNote';
+
+const pinAt = { x: 0.5, y: 0.5 };
+const notes = [
+  aNote({ id: 'second', index: 5, pinNumber: 2, pinAt }),
+  aNote({ id: 'resolved', index: 5, pinNumber: 1, pinAt, status: 'resolved' }),
+  aNote({ id: 'unpinned', index: 5 }),
+  aNote({ id: 'range', index: 3, lastIndex: 6, pinNumber: 1, pinAt }),
+];
+
+it.each<[number, Scope, string[]]>([
+  [2, 'all', []],
+  [5, 'all', ['range', 'resolved', 'second']],
+  [5, 'open', ['range', 'second']],
+  [6, 'all', ['range']],
+  [7, 'all', []],
+])('index %i with scope %s shows %j', (index, scope, ids) => {
+  expect(pinsOn(notes, index, scope).map(({ id }) => id)).toEqual(ids);
+});

@@ -1,0 +1,52 @@
+import { Keyboard } from 'react-native';
+import { movePin, newNote } from '@/notes/noteRules';
+import { pinTool } from '@/notes/tools/pinTool';
+import { routePointers, type Pinch } from '@/notes/tools/pointers';
+import { selectTool } from '@/notes/tools/selectTool';
+import type { Tool, ToolHost } from '@/notes/tools/tool';
+import type { PointerAreaProps } from '@/platform/layers/port';
+import { markupOf, type Review } from '../review';
+import { shownPins } from './shownPins';
+import type { ToolName } from './stageControl';
+import { frameRect, pinched } from './viewport';
+
+const TOOLS: Record<ToolName, Tool> = { select: selectTool, pin: pinTool };
+
+/** Connects pointers and the wheel to the tools and the viewport. Only for a stage that has a size. */
+export function stageInput(review: Review): Pick<PointerAreaProps, 'pointers' | 'onWheel'> {
+  const { project, player, desk, stage } = review;
+  const pinch = (change: Pinch): void => stage.changeViewport((viewport, layout) => pinched(viewport, layout, change));
+
+  const host: ToolHost = {
+    frame() {
+      const { viewport, layout } = stage.state.getState();
+      return frameRect(viewport, layout!);
+    },
+    pins: () => shownPins(review),
+    pause: () => player.pause(),
+    pan: (from, to) => pinch({ from, to, factor: 1 }),
+    addPin(pinAt) {
+      if (!player.state.getState().shown) return;
+      const { label } = desk.getState();
+      const note = newNote(markupOf(review), project.author, { index: player.pause(), label, text: '', pinAt });
+      project.apply({ put: [note], remove: [] });
+      host.write(note.id);
+    },
+    holdPin: (heldPin) => stage.state.setState({ heldPin }),
+    movePin(noteId, at) {
+      // The note may have been edited or undone while its pin was held.
+      const note = markupOf(review).notes.find(({ id }) => id === noteId);
+      if (note) project.apply(movePin(note, at));
+    },
+    write: (writingNoteId) => desk.setState({ writingNoteId }),
+    stopWriting() {
+      Keyboard.dismiss();
+      desk.setState({ writingNoteId: null });
+    },
+  };
+
+  return {
+    pointers: routePointers({ press: (at) => TOOLS[stage.state.getState().tool](host, at), pinch }),
+    onWheel: ({ at, factor, sideways }) => pinch({ from: at, to: { x: at.x + sideways, y: at.y }, factor }),
+  };
+}
