@@ -40,11 +40,8 @@ export interface OpenProject {
   flush(): Promise<void>;
   /** The caller closes the clip. Rejects with `MissingMediaError` when the media must be relinked. */
   openClip(assetId: string): Promise<Clip>;
-  /** Rejects, naming the difference, unless the files are that version's media. */
+  /** Rejects, naming the difference, unless the files are that version's media. Takes over the picked files. */
   relink(assetId: string, files: readonly LocalFile[]): Promise<void>;
-  /** Stores a PNG or JPEG for a drawing, and returns its generated name. */
-  addImage(bytes: Uint8Array): Promise<string>;
-  readImage(name: string): Promise<Uint8Array | null>;
   /** A fresh path, ending in that file name, for an export. It is swept at start-up, and goes with the project. */
   exportPath(fileName: string): string;
   /** Each `openProject` is paired with one `close`. Unsaved edits outlive it. */

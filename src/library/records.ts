@@ -13,6 +13,9 @@ export interface Project {
   createdAt: string;
   updatedAt: string;
   currentAssetId: string;
+  /** Of the current version. Written with every edit, so that the Library need read no notes. */
+  openNotes: number;
+  resolvedNotes: number;
 }
 
 /** One version of a project's media. */
@@ -45,12 +48,13 @@ export interface Playlist {
 export interface Settings {
   reviewerName: string;
   defaultRate: Rate;
-  /** Percent of the picture. */
-  safeAction: number;
-  safeTitle: number;
-  labelNames: string[];
-  /** 'auto': fingers draw until a pen is seen. */
-  fingerDrawing: 'auto' | 'always' | 'never';
 }
 
 export type ProjectRecord = Project | Asset | MarkupRecord;
+
+export interface SettingsRecord extends Settings {
+  kind: 'settings';
+  id: 'settings';
+}
+
+export type LibraryRecord = ProjectRecord | Playlist | SettingsRecord;

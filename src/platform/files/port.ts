@@ -37,3 +37,6 @@ export interface FilesPort {
   list(folder: string): Promise<string[]>;
   freeBytes(): Promise<number>;
 }
+
+/** Where files wait until they are whole. What a crash leaves there can be removed at start-up. */
+export const PARTIAL_FOLDER = 'partial';

@@ -1,0 +1,44 @@
+import { randomUUID } from 'expo-crypto';
+import type { Library } from '@/library/library';
+import { openLibrary } from '@/library/openLibrary';
+import { openRecordStore } from '@/library/storage/recordStore';
+import { PreviewStore } from '@/media/previews/previewStore';
+import { openVideoClip } from '@/media/video/openVideoClip';
+import { probeVideo } from '@/media/video/probeVideo';
+import { audio } from '@/platform/audio/audio';
+import { database } from '@/platform/database/database';
+import { files } from '@/platform/files/files';
+import { host } from '@/platform/host/host';
+import { picker } from '@/platform/picker/picker';
+import { pictures } from '@/platform/pictures/pictures';
+import { video } from '@/platform/video/video';
+import { showError } from '@/ui/toast';
+
+let claim: Promise<void> | undefined;
+
+/** Wires this platform's adapters into the library. `onWait` runs if another tab has it open. */
+export async function startLibrary(onWait: () => void): Promise<Library> {
+  // A second attempt must not wait for the first one's claim.
+  await (claim ??= host.claimLibrary(onWait));
+  const previews = new PreviewStore(files);
+  const store = await openRecordStore(database);
+  try {
+    const library = await openLibrary({
+      store,
+      files,
+      picker,
+      previews,
+      probe: (file, signal) => probeVideo(file, video, signal),
+      openClip: (request) => openVideoClip({ ...request, previews, files, video, pictures, audio }),
+      newId: randomUUID,
+      now: () => new Date().toISOString(),
+      onError: showError,
+    });
+    host.guardClosing?.(library.hasUnsavedWork);
+    return library;
+  } catch (error) {
+    // RxDB opens a database only once at a time, and the user may try again.
+    await store.close();
+    throw error;
+  }
+}

@@ -1,0 +1,23 @@
+import { loadAsync } from 'expo-font';
+import { createStore } from 'zustand/vanilla';
+import type { Library } from '@/library/library';
+import { fontFiles } from '@/ui/fontFiles';
+import { messageOf } from '@/ui/toast';
+import { startLibrary } from './startLibrary';
+
+export type StartUp =
+  { phase: 'opening' | 'openElsewhere' } | { phase: 'failed'; reason: string } | { phase: 'ready'; library: Library };
+
+/** Outside React, since Android can remount the app while the library is still open. */
+export const startUp = createStore<StartUp>(() => ({ phase: 'opening' }));
+
+export async function start(): Promise<void> {
+  const enter = (state: StartUp): void => startUp.setState(state, true);
+  enter({ phase: 'opening' });
+  try {
+    await loadAsync(fontFiles);
+    enter({ phase: 'ready', library: await startLibrary(() => enter({ phase: 'openElsewhere' })) });
+  } catch (error) {
+    enter({ phase: 'failed', reason: messageOf(error) });
+  }
+}

@@ -1,0 +1,138 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Clip } from '@/media/clip';
+import { applyChanges, changesOf, editOf, effectiveChanges, type Changes } from '@/notes/edit';
+import type { Author, Edit } from '@/notes/records';
+import type { LocalFile } from '@/platform/files/port';
+import { History } from './history';
+import type { MediaShelf } from './mediaShelf';
+import type { ApplyOptions, OpenProject, ProjectState } from './openProject';
+import { exportsFolder } from './paths';
+import { editedProject, viewOf } from './projectView';
+import type { Asset, Project, ProjectRecord } from './records';
+import { Saver } from './saver';
+
+export interface SessionServices {
+  author: Author;
+  media: Pick<MediaShelf, 'openClip' | 'relink'>;
+  write(changes: Changes<ProjectRecord>): Promise<void>;
+  onClose(): void;
+}
+
+function movesOnlyPlayhead(before: ProjectRecord | null, after: ProjectRecord | undefined): boolean {
+  if (before?.kind !== 'asset' || after?.kind !== 'asset') return false;
+  return JSON.stringify({ ...before, playhead: after.playhead }) === JSON.stringify(after);
+}
+
+/** Undo restores whole records, but set-up that was changed since must stay as it is. */
+function keepingSetUp(restored: ProjectRecord | null, current: ProjectRecord | undefined): ProjectRecord | null {
+  if (restored?.kind !== 'asset' || current?.kind !== 'asset') return restored;
+  return { ...restored, playhead: current.playhead, inIndex: current.inIndex, outIndex: current.outIndex };
+}
+
+export class ProjectSession implements OpenProject {
+  readonly state: StoreApi<ProjectState>;
+  readonly author: Author;
+  private readonly records: Map<string, ProjectRecord>;
+  private readonly history: History<ProjectRecord>;
+  private readonly saver: Saver<ProjectRecord>;
+  private erased = false;
+
+  constructor(
+    private readonly projectId: string,
+    records: readonly ProjectRecord[],
+    private readonly services: SessionServices,
+  ) {
+    this.author = services.author;
+    this.records = new Map(records.map((record) => [record.id, record]));
+    this.history = new History(this.records);
+    this.saver = new Saver(services.write, () => this.state.setState({ saving: this.saver.status }));
+    this.state = createStore<ProjectState>(() => ({
+      ...viewOf(records),
+      saving: 'saved',
+      canUndo: false,
+      canRedo: false,
+    }));
+  }
+
+  apply(edit: Edit<ProjectRecord>, { undoable = true, mergeKey }: ApplyOptions = {}): void {
+    const changes = effectiveChanges(this.records, changesOf(edit));
+    if (changes.size === 0) return;
+    const inverse = this.commit(changes);
+    if (undoable) this.history.record(inverse, mergeKey);
+    this.publish();
+  }
+
+  undo(): Edit<ProjectRecord> | null {
+    return this.travel('undo');
+  }
+
+  redo(): Edit<ProjectRecord> | null {
+    return this.travel('redo');
+  }
+
+  flush(): Promise<void> {
+    return this.saver.flush();
+  }
+
+  openClip(assetId: string): Promise<Clip> {
+    return this.services.media.openClip(this.records.get(assetId) as Asset);
+  }
+
+  relink(assetId: string, files: readonly LocalFile[]): Promise<void> {
+    return this.services.media.relink(this.records.get(assetId) as Asset, files);
+  }
+
+  exportPath(fileName: string): string {
+    return `${exportsFolder(this.projectId)}/${this.author.newId()}/${fileName.replace(/[/\\]/g, '_')}`;
+  }
+
+  close(): void {
+    this.services.onClose();
+  }
+
+  /** Runs `erase`, which removes the stored records. No later edit can bring any of them back. */
+  erase(erase: () => Promise<void>): Promise<void> {
+    return this.saver.abandon(async () => {
+      await erase();
+      this.erased = true;
+    });
+  }
+
+  private travel(direction: 'undo' | 'redo'): Edit<ProjectRecord> | null {
+    let applied: Edit<ProjectRecord> | null = null;
+    this.history.travel(direction, (step) => {
+      const changes = new Map([...step].map(([id, record]) => [id, keepingSetUp(record, this.records.get(id))]));
+      applied = editOf(changes);
+      return this.commit(changes);
+    });
+    this.publish();
+    return applied;
+  }
+
+  /** Returns the inverse. */
+  private commit(changes: Changes<ProjectRecord>): Changes<ProjectRecord> {
+    const inverse = applyChanges(this.records, changes);
+    const toStore = new Map(changes);
+    if (![...inverse].every(([id, before]) => movesOnlyPlayhead(before, this.records.get(id)))) {
+      const project = editedProject(
+        this.records.get(this.projectId) as Project,
+        this.records.values(),
+        this.author.now(),
+      );
+      this.records.set(project.id, project);
+      toStore.set(project.id, project);
+    }
+    if (!this.erased) this.saver.add(toStore);
+    return inverse;
+  }
+
+  private publish(): void {
+    const { canUndo, canRedo } = this.history;
+    this.state.setState((earlier) => ({
+      ...viewOf(this.records.values(), earlier),
+      saving: this.saver.status,
+      canUndo,
+      canRedo,
+    }));
+  }
+}

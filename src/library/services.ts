@@ -1,0 +1,29 @@
+import type { Clip } from '@/media/clip';
+import type { MediaFacts, ProbedMedia } from '@/media/facts';
+import type { PreviewStore } from '@/media/previews/previewStore';
+import type { FilesPort, LocalFile } from '@/platform/files/port';
+import type { PickerPort } from '@/platform/picker/port';
+import type { RecordStore } from './storage/recordStore';
+
+export interface ClipRequest {
+  file: LocalFile;
+  facts: MediaFacts;
+  table: Uint8Array;
+  folder: string;
+  assetId: string;
+}
+
+/** All that the library needs from outside. */
+export interface LibraryServices {
+  store: RecordStore;
+  files: FilesPort;
+  picker: Pick<PickerPort, 'discard' | 'sweep'>;
+  previews: Pick<PreviewStore, 'evict' | 'remove' | 'sweep'>;
+  probe(file: LocalFile, signal?: AbortSignal): Promise<ProbedMedia>;
+  openClip(request: ClipRequest): Promise<Clip>;
+  newId(): string;
+  /** ISO 8601. */
+  now(): string;
+  /** Told of background work that failed. The message is for the user. */
+  onError(error: unknown): void;
+}

@@ -1,0 +1,25 @@
+import { Directory, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { filesRoot } from '../files/files.native';
+import type { HostPort } from './port';
+
+async function keepOutOfICloud(): Promise<void> {
+  // Linked on iOS alone, so Android must never load it.
+  const { default: blobUtil } = await import('react-native-blob-util');
+  for (const folder of [filesRoot, new Directory(Paths.document, 'SQLite')]) {
+    folder.create({ idempotent: true });
+    // The library puts the scheme back.
+    await blobUtil.ios.excludeFromBackupKey(folder.uri.replace('file://', ''));
+  }
+}
+
+export const host: HostPort = {
+  // A phone runs one copy of an app.
+  claimLibrary: async () => {},
+
+  async protectStorage() {
+    // Android's manifest switches backups off.
+    if (Platform.OS === 'ios') await keepOutOfICloud();
+    return true;
+  },
+};

@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { ProjectCard } from '@/library/library';
+import type { Project } from '@/library/records';
+import { useAppNavigation } from '../routes';
+import { Card } from './Card';
+
+const NARROWEST_CARD = 280;
+const GAP = 18;
+
+interface Props {
+  cards: readonly ProjectCard[];
+  onMenu(project: Project): void;
+}
+
+export function CardGrid({ cards, onMenu }: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const [width, setWidth] = useState(0);
+  const columns = Math.max(1, Math.floor(width / (NARROWEST_CARD + GAP)));
+  return (
+    // A screen that is covered measures nothing, and keeps its layout.
+    <View style={styles.grid} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
+      {width > 0 && (
+        <FlatList
+          // A list cannot change its number of columns.
+          key={columns}
+          numColumns={columns}
+          data={cards}
+          keyExtractor={({ project }) => project.id}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          renderItem={({ item }) => (
+            <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+              <Card
+                card={item}
+                onOpen={() => navigation.navigate('Review', { projectId: item.project.id })}
+                onMenu={() => onMenu(item.project)}
+              />
+            </View>
+          )}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1, marginHorizontal: -GAP / 2 },
+  cell: { paddingHorizontal: GAP / 2, paddingBottom: GAP },
+});

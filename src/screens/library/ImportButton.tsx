@@ -1,0 +1,38 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Images from 'lucide-react-native/icons/images';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/ui/Button';
+import { Row } from '@/ui/Row';
+import { Sheet } from '@/ui/Sheet';
+import { importFrom } from '../import/importQueue';
+
+export function ImportButton(): ReactElement {
+  const [open, setOpen] = useState(false);
+  // iOS presents the picker over this sheet, and would dismiss it with the sheet.
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <Button name="Import" text="Import" icon={Plus} look="primary" onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title="Import from" width={400} onClose={close}>
+          <View>
+            <Row
+              name="Files"
+              detail="One video or several"
+              icon={FolderOpen}
+              onPress={() => importFrom('files', close)}
+            />
+            <Row
+              name="Photos"
+              detail="Videos on this device"
+              icon={Images}
+              onPress={() => importFrom('photos', close)}
+            />
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}

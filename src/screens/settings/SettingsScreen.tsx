@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { NAME_LIMIT, checkRate } from '@/library/forms';
+import type { Settings } from '@/library/records';
+import { formatRate } from '@/time/rate';
+import { Field } from '@/ui/Field';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { messageOf } from '@/ui/toast';
+import { RateField } from '../import/RateField';
+import { useLibrary } from '../LibraryContext';
+import { Page } from '../Page';
+
+export function SettingsScreen(): ReactElement {
+  const library = useLibrary();
+  const { reviewerName, defaultRate } = useStore(library.settings);
+  const [rateText, setRateText] = useState(formatRate(defaultRate));
+  const [problem, setProblem] = useState<string | null>(null);
+
+  function save(changes: Partial<Settings>): void {
+    library.updateSettings(changes).then(
+      () => setProblem(null),
+      (error) => setProblem(`Not saved. ${messageOf(error)}`),
+    );
+  }
+
+  function changeRate(text: string): void {
+    setRateText(text);
+    const { value } = checkRate(text);
+    if (value) save({ defaultRate: value });
+  }
+
+  return (
+    <Page title="Settings">
+      <ScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.form}
+      >
+        {!!problem && (
+          <Text role="alert" tone="danger">
+            {problem}
+          </Text>
+        )}
+        <Field
+          name="Reviewer name"
+          hint="Stamped on the notes that you write from now on."
+          autoComplete="name"
+          autoCorrect={false}
+          maxLength={NAME_LIMIT}
+          value={reviewerName}
+          onChangeText={(text) => save({ reviewerName: text })}
+        />
+        <RateField
+          name="Default fps"
+          hint="Suggested for media that states no rate of its own."
+          value={rateText}
+          error={checkRate(rateText).errors['']}
+          onChangeText={changeRate}
+        />
+      </ScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ form: { maxWidth: 520, gap: space.xl, paddingBottom: space.xl } });
