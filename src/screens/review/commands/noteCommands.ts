@@ -1,0 +1,53 @@
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { coversFrame, relabelNote } from '@/notes/noteRules';
+import { LABELS, type Label } from '@/notes/records';
+import { finishWriting, writingNoteOf } from '../notes/writing';
+import { markupOf, type Review } from '../review';
+import type { Command } from './command';
+
+/** The label of the notes to come, and of the one being written. */
+export function chooseLabel(review: Review, label: Label): void {
+  review.desk.setState({ label });
+  const note = writingNoteOf(review);
+  if (note && note.label !== label) review.project.apply(relabelNote(note, label));
+}
+
+/** Goes to the frame that changed, so that nothing is undone out of sight. */
+function travel(review: Review, way: 'undo' | 'redo'): void {
+  finishWriting(review);
+  const before = markupOf(review).notes;
+  const edit = review.project[way]();
+  if (!edit) return;
+  const changed = [...edit.put, ...before.filter(({ id }) => edit.remove.includes(id))];
+  const note = changed.find((record) => record.kind === 'note');
+  if (note && !coversFrame(note, review.player.state.getState().target)) review.player.seek(note.index);
+}
+
+export const noteCommands = {
+  write: {
+    name: 'Write a note',
+    keys: ['C', 'M'],
+    run: ({ desk }) => desk.setState({ wantsNoteField: true, notesOpen: true, fullScreen: false }),
+  },
+  undo: {
+    name: 'Undo',
+    icon: Undo2,
+    keys: ['Mod+Z'],
+    run: (review) => travel(review, 'undo'),
+    isEnabled: ({ project }) => project.state.getState().canUndo,
+  },
+  redo: {
+    name: 'Redo',
+    icon: Redo2,
+    keys: ['Mod+Shift+Z'],
+    run: (review) => travel(review, 'redo'),
+    isEnabled: ({ project }) => project.state.getState().canRedo,
+  },
+} satisfies Record<string, Command>;
+
+export const labelCommands: readonly Command[] = LABELS.map((label) => ({
+  name: `Label ${label + 1}`,
+  keys: [String(label + 1)],
+  run: (review) => chooseLabel(review, label),
+}));

@@ -1,0 +1,77 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '@/ui/theme';
+import { CommandButton } from '../commands/CommandButton';
+import { screenCommands } from '../commands/screenCommands';
+import { useCommandKeys } from '../commands/useCommandKeys';
+import { NotesPanel } from '../notes/NotesPanel';
+import { useDesk } from '../review';
+import { ScrubBar } from '../scrub/ScrubBar';
+import { OpenSheet } from '../sheets/OpenSheet';
+import { Stage } from '../stage/Stage';
+import { ViewBar } from '../stage/ViewBar';
+import { Transport } from '../transport/Transport';
+import { Header } from './Header';
+import { Notices } from './Notices';
+import { ToolRail, ToolRow } from './Tools';
+import { useLayout } from './useLayout';
+
+function CommandKeys(): null {
+  useCommandKeys();
+  return null;
+}
+
+/** One tree serves every size, so that turning the device keeps the stage, the zoom and the field's focus. */
+export function Workspace(): ReactElement {
+  const layout = useLayout();
+  const { narrow, short, notesWidth, compactTransport, squeezed } = layout;
+  const fullScreen = useDesk((desk) => desk.fullScreen);
+  const notesOpen = useDesk((desk) => desk.notesOpen);
+  const notesBelow = [styles.notesBelow, !squeezed && ({ height: narrow ? '38%' : '32%' } as const)];
+
+  return (
+    <>
+      {fullScreen ? <StatusBar hidden /> : <Header layout={layout} />}
+      <Notices />
+      <View style={[styles.fill, notesWidth !== null && styles.across]}>
+        <View style={[styles.fill, styles.across]}>
+          {!fullScreen && !narrow && <ToolRail />}
+          <View style={styles.fill}>
+            <View style={styles.picture}>
+              {!fullScreen && !short && !squeezed && <ViewBar />}
+              <View style={styles.fill}>
+                <Stage />
+              </View>
+              {fullScreen && (
+                <CommandButton command={screenCommands.leaveFullScreen} look="filled" style={styles.corner} />
+              )}
+            </View>
+            <View style={squeezed && styles.hidden}>
+              <ScrubBar />
+              <Transport compact={compactTransport} />
+              {!fullScreen && narrow && <ToolRow />}
+            </View>
+          </View>
+        </View>
+        {!fullScreen && notesOpen && (
+          <View style={notesWidth === null ? notesBelow : [styles.notesBeside, { width: notesWidth }]}>
+            <NotesPanel fieldsOnly={squeezed} />
+          </View>
+        )}
+      </View>
+      <OpenSheet />
+      <CommandKeys />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  across: { flexDirection: 'row' },
+  hidden: { display: 'none' },
+  picture: { flex: 1, overflow: 'hidden', backgroundColor: colors.stage },
+  corner: { position: 'absolute', top: space.s, right: space.s },
+  notesBeside: { justifyContent: 'flex-end', borderLeftWidth: 1, borderLeftColor: colors.line },
+  notesBelow: { borderTopWidth: 1, borderTopColor: colors.line },
+});

@@ -1,0 +1,55 @@
+import { useEffect, useState } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNarrow } from '@/ui/theme';
+import { useDesk } from '../review';
+
+/** In points. */
+export const RAIL_WIDTH = 60;
+const FULL_TRANSPORT_WIDTH = 700;
+const SHORT_HEIGHT = 500;
+
+export interface Layout {
+  /** An upright phone: the tools form a row under the transport. */
+  narrow: boolean;
+  /** A phone on its side: the view controls move into the title bar. */
+  short: boolean;
+  /** The Notes panel's width beside the stage, or null when it lies below. */
+  notesWidth: number | null;
+  compactTransport: boolean;
+  /** A phone's on-screen keyboard leaves room for the picture and the fields alone. */
+  squeezed: boolean;
+}
+
+function useKeyboardShown(): boolean {
+  const [shown, setShown] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
+      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return shown;
+}
+
+export function useLayout(): Layout {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const narrow = useNarrow();
+  const keyboardShown = useKeyboardShown();
+  const typing = useDesk((desk) => desk.typing);
+  const notesOpen = useDesk((desk) => desk.notesOpen);
+  const fullScreen = useDesk((desk) => desk.fullScreen);
+
+  const short = !narrow && height < SHORT_HEIGHT;
+  const notesWidth = narrow || height > width ? null : width < 1000 ? 280 : width < 1600 ? 320 : 380;
+  const besideStage = fullScreen ? 0 : RAIL_WIDTH + (notesOpen ? (notesWidth ?? 0) : 0);
+  return {
+    narrow,
+    short,
+    notesWidth,
+    compactTransport: width - insets.left - insets.right - besideStage < FULL_TRANSPORT_WIDTH,
+    squeezed: (narrow || short) && keyboardShown && typing,
+  };
+}

@@ -1,0 +1,98 @@
+import Check from 'lucide-react-native/icons/check';
+import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { useStore } from 'zustand';
+import { NOTE_TEXT_LIMIT } from '@/notes/records';
+import { Button } from '@/ui/Button';
+import { Field } from '@/ui/Field';
+import { Text } from '@/ui/Text';
+import { colors, space } from '@/ui/theme';
+import { useReviewValue } from '../commands/CommandButton';
+import { useDesk, useReview, useTimeline } from '../review';
+import { describeNote } from './NoteSummary';
+import { useTyping } from './useTyping';
+import { finishWriting, write, writingNoteOf } from './writing';
+
+/** The count shows from this many code points on. */
+const COUNT_FROM = NOTE_TEXT_LIMIT - 200;
+/** Text beyond this many characters, or with a line break, gets a taller field. */
+const ONE_LINE = 28;
+
+/** Covers the empty field in place of a placeholder, so that a step re-renders these words alone. */
+function Invitation(): ReactElement {
+  const timeline = useTimeline();
+  const index = useStore(useReview().player.state, ({ shown, speed }) => (speed === 0 ? shown?.index : undefined));
+  return (
+    <Text aria-hidden tone="secondary" numberOfLines={1} style={styles.invitation}>
+      {index === undefined ? 'Note on this frame…' : `Note on frame ${timeline.numberOf(index)}…`}
+    </Text>
+  );
+}
+
+export function NoteField(): ReactElement {
+  const review = useReview();
+  const timeline = useTimeline();
+  const note = useReviewValue(writingNoteOf);
+  const typing = useTyping();
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+
+  const wanted = useDesk(({ wantsNoteField }) => wantsNoteField);
+  useEffect(() => {
+    if (!wanted) return;
+    input.current?.focus();
+    review.desk.setState({ wantsNoteField: false });
+  }, [wanted, review]);
+
+  const finish = (): void => {
+    finishWriting(review);
+    input.current?.blur();
+  };
+  const text = note?.text ?? '';
+  const length = Array.from(text).length;
+  const tall = length > ONE_LINE || text.includes('\n');
+
+  return (
+    <View style={styles.composer}>
+      {note && (
+        <Text variant="caption" tone={length === NOTE_TEXT_LIMIT ? 'danger' : 'secondary'}>
+          Writing {describeNote(note, timeline.numberOf(note.index))}
+          {length >= COUNT_FROM && ` · ${length} of ${NOTE_TEXT_LIMIT} characters`}
+        </Text>
+      )}
+      <View style={styles.line}>
+        <View style={styles.field}>
+          <Field
+            ref={input}
+            name="Note"
+            bare
+            multiline
+            // React Native Web knows only the older of these two names.
+            submitBehavior="blurAndSubmit"
+            blurOnSubmit
+            enterKeyHint="done"
+            value={text}
+            onChangeText={(typed) => write(review, typed)}
+            onSubmitEditing={finish}
+            onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && finish()}
+            onFocus={() => {
+              if (review.player.state.getState().speed !== 0) review.player.pause();
+              typing.onFocus();
+            }}
+            onBlur={typing.onBlur}
+            style={[styles.input, { height: tall ? 82 : 42 }]}
+          />
+          {text === '' && <Invitation />}
+        </View>
+        {note && <Button name="Done" icon={Check} shortcut="Enter" look="filled" onPress={finish} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { gap: 6, paddingVertical: 10, paddingHorizontal: 14, borderTopWidth: 1, borderTopColor: colors.line },
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.s },
+  field: { flex: 1, justifyContent: 'center' },
+  input: { lineHeight: 20, textAlignVertical: 'top' },
+  invitation: { position: 'absolute', left: space.m + 1, right: space.m, pointerEvents: 'none' },
+});

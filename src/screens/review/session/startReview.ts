@@ -1,0 +1,120 @@
+import { AppState } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+import type { Library } from '@/library/library';
+import type { OpenProject } from '@/library/openProject';
+import type { Asset } from '@/library/records';
+import type { Clip } from '@/media/clip';
+import { createPlayer } from '@/media/playback/player';
+import { annotatedFrames } from '@/notes/noteRules';
+import type { FrameIndex, FrameRange } from '@/time/frames';
+import { followWriting } from '../notes/writing';
+import { assetOf, changeAsset, markupOf, timelineOf, type Desk, type Review } from '../review';
+import { createStageControl } from '../stage/stageControl';
+
+const PLAYHEAD_REST_MS = 400;
+
+const FRESH_DESK: Desk = {
+  label: 0,
+  writingNoteId: null,
+  scope: 'all',
+  sheet: null,
+  fullScreen: false,
+  notesOpen: true,
+  resolvedOnly: false,
+  menuNoteId: null,
+  wantsNoteField: false,
+  typing: false,
+  nameDeclined: false,
+  pace: 1,
+  loop: 'off',
+  muted: false,
+};
+
+type Stop = () => void;
+
+/** Runs `act` now, and again whenever one of the values that `read` lists has changed. */
+function watch(review: Review, read: () => unknown[], act: () => void): Stop {
+  let seen = read();
+  act();
+  const check = (): void => {
+    const values = read();
+    if (values.every((value, position) => value === seen[position])) return;
+    seen = values;
+    act();
+  };
+  const stops = [review.project.state.subscribe(check), review.desk.subscribe(check)];
+  return () => stops.forEach((stop) => stop());
+}
+
+function playRange({ inIndex, outIndex }: Asset, lastIndex: FrameIndex): FrameRange | null {
+  const range = { first: inIndex ?? 0, last: outIndex ?? lastIndex };
+  return (inIndex === null && outIndex === null) || range.last < range.first ? null : range;
+}
+
+function configurePlayer(review: Review): Stop {
+  const read = (): unknown[] => {
+    const { timing, inIndex, outIndex } = assetOf(review);
+    const { loop, muted } = review.desk.getState();
+    return [timing, inIndex, outIndex, loop, muted];
+  };
+  return watch(review, read, () => {
+    const timeline = timelineOf(review);
+    const { loop, muted } = review.desk.getState();
+    review.player.configure({ timeline, range: playRange(assetOf(review), timeline.lastIndex), loop, muted });
+  });
+}
+
+function prepareAnnotated(review: Review): Stop {
+  const annotated = (): FrameIndex[] => annotatedFrames(markupOf(review), 'all');
+  return watch(
+    review,
+    () => [annotated().join()],
+    () => review.clip.prepare({ annotated: annotated() }),
+  );
+}
+
+function rememberPlayhead(review: Review): Stop {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const save = (): void => {
+    clearTimeout(timer);
+    const playhead = review.player.state.getState().shown?.index;
+    if (playhead !== undefined && playhead !== assetOf(review).playhead) changeAsset(review, { playhead });
+  };
+  const unsubscribe = review.player.state.subscribe(({ speed }) => {
+    clearTimeout(timer);
+    if (speed === 0) timer = setTimeout(save, PLAYHEAD_REST_MS);
+  });
+  // An app in the background may be ended without another word.
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state !== 'background') return;
+    if (review.player.state.getState().speed !== 0) review.player.pause();
+    save();
+  });
+  return () => {
+    unsubscribe();
+    appState.remove();
+    save();
+  };
+}
+
+/** Joins a clip, its player and its records. `stop` closes the player, and leaves the clip and the project open. */
+export function startReview(
+  library: Library,
+  project: OpenProject,
+  assetId: string,
+  clip: Clip,
+): { review: Review; stop: Stop } {
+  const timeline = timelineOf({ project, assetId, clip });
+  const player = createPlayer(clip, timeline, timeline.clamp(assetOf({ project, assetId }).playhead));
+  const desk = createStore<Desk>(() => FRESH_DESK);
+  const review: Review = { library, project, assetId, clip, player, desk, stage: createStageControl() };
+  const stops = [configurePlayer, prepareAnnotated, rememberPlayhead, followWriting].map((start) => start(review));
+  clip.sound?.prepareWaveform();
+  return {
+    review,
+    stop() {
+      stops.forEach((stop) => stop());
+      player.close();
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/ui/Button';
+import { Field } from '@/ui/Field';
+import { Sheet } from '@/ui/Sheet';
+import { transportCommands } from '../commands/transportCommands';
+import { useReview, useTimeline } from '../review';
+import { CommandRows } from './CommandRows';
+
+export function GoToSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { player } = useReview();
+  const timeline = useTimeline();
+  const [text, setText] = useState('');
+  const [error, setError] = useState<string | null>(null);
+  const { firstFrame, backTen, forwardTen, lastFrame } = transportCommands;
+  const { lastIndex } = timeline;
+
+  const go = (): void => {
+    const found = timeline.find(text);
+    if ('error' in found) return setError(found.error);
+    player.seek(found.index);
+    onClose();
+  };
+
+  return (
+    <Sheet title="Go to" width={400} onClose={onClose} actions={<Button name="Go" look="primary" onPress={go} />}>
+      <Field
+        name="Frame or timecode"
+        numeric
+        autoFocus
+        autoCapitalize="none"
+        keyboardType="numbers-and-punctuation"
+        enterKeyHint="go"
+        // A mistake keeps the focus. React Native Web knows only the older of these two names.
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        value={text}
+        onChangeText={(typed) => {
+          setText(typed);
+          setError(null);
+        }}
+        onSubmitEditing={go}
+        hint={`${timeline.numberOf(0)} to ${timeline.numberOf(lastIndex)}, or ${timeline.timecodeOf(0)} to ${timeline.timecodeOf(lastIndex)}`}
+        error={error}
+      />
+      <CommandRows commands={[firstFrame, backTen, forwardTen, lastFrame]} onClose={onClose} />
+    </Sheet>
+  );
+}
