@@ -5,8 +5,8 @@ const CENTRE = 2;
 const FIRST_REAR = 4;
 
 /**
- * Writes `source` into a mono or stereo `target` from sample `at`, leaving out what lies outside it. 5.1 is folded
- * down, so that dialogue is heard; of any other layout the first two channels are kept.
+ * Writes `source` into a mono or stereo `target` from sample `at`, leaving out what lies outside it. 5.1 and up are folded
+ * down, so that dialogue is heard; of a smaller layout the first two channels are kept.
  */
 export function mixInto(target: Samples, source: Samples, at: number): void {
   const first = Math.max(0, -at);
@@ -14,7 +14,7 @@ export function mixInto(target: Samples, source: Samples, at: number): void {
   if (first >= end) return;
   target.forEach((levels, side) => {
     levels.set((source[side] ?? source[0]).subarray(first, end), at + first);
-    if (source.length !== SURROUND_CHANNELS) return;
+    if (source.length < SURROUND_CHANNELS) return;
     const [centre, rear] = [source[CENTRE], source[FIRST_REAR + side]];
     for (let i = first; i < end; i++) levels[at + i] += Math.SQRT1_2 * (centre[i] + rear[i]);
   });

@@ -1,0 +1,127 @@
+import { Platform } from 'react-native';
+import { phone } from './testing/nativeModules';
+import { video } from './video.native';
+
+// Jest compiles for the web, which turns the import of Platform into this one.
+jest.mock('react-native-web/dist/exports/Platform', () => ({ OS: 'ios' }));
+jest.mock('expo-video', () => jest.requireActual('./testing/nativeModules').expoVideo);
+jest.mock('expo-image-manipulator', () => jest.requireActual('./testing/nativeModules').expoImageManipulator);
+jest.mock('expo-file-system', () => jest.requireActual('./testing/nativeModules').expoFileSystem);
+jest.mock('../pictures/pictures', () => ({ pictures: { decode: async (bytes) => JSON.parse(String(bytes)) } }));
+
+const NTSC = Array.from({ length: 41 }, (_, i) => (i * 1001) / 30000);
+const VARIABLE = [0, 0.01, 0.5, 0.52, 0.53, 2, 2.04];
+const live = new AbortController().signal;
+const turn = async () => {};
+const settled = () => new Promise((resolve) => setTimeout(resolve, 20));
+
+describe.each(['ios', 'android'])('on %s', (os) => {
+  const open = (starts = NTSC, traits = {}) => {
+    Platform.OS = os;
+    phone.reset({ os, starts, ...traits });
+    const file = { location: 'file:///data/My%20Clip%20%2350.mov' };
+    return video.open(file, { starts: Float64Array.from(starts) }, { width: 1920, height: 1080 });
+  };
+  const previews = async (source, first, last, longestSide) =>
+    (await source.previews({ range: { first, last }, longestSide, turn }, live)).map((jpeg) =>
+      JSON.parse(String(jpeg)),
+    );
+  const expectNothingLeft = async (source) => {
+    source?.close();
+    await settled();
+    expect([phone.objects.size, phone.files.size]).toEqual([0, 0]);
+  };
+
+  test.each([
+    ['constant', NTSC],
+    ['variable', VARIABLE],
+  ])('each index of a %s rate gives its own picture, without loss', async (_, starts) => {
+    const source = await open(starts);
+    for (let index = 0; index < starts.length - 1; index++) {
+      expect(await source.picture(index, live)).toMatchObject({ index, format: 'png' });
+    }
+    await expectNothingLeft(source);
+  });
+
+  test('previews come in order, from small sorted batches', async () => {
+    const source = await open();
+    const jpegs = await previews(source, 3, 39, 960);
+    expect(jpegs).toEqual(NTSC.slice(3, 40).map((_, i) => ({ index: 3 + i, format: 'jpeg', width: 960, height: 540 })));
+    expect(phone.batches.flat()).toEqual(phone.batches.flat().sort((a, b) => a - b));
+    expect(phone.batches.map((times) => times.length)).toEqual([8, 8, 8, 8, 5]);
+    await expectNothingLeft(source);
+  });
+
+  test('an anamorphic preview is unsqueezed, and none is enlarged', async () => {
+    const source = await open(NTSC, { pixels: { width: 1440, height: 1080 } });
+    expect(await previews(source, 0, 0, 960)).toMatchObject([{ width: 960, height: 540 }]);
+    expect(await previews(source, 0, 0, 4000)).toMatchObject([{ width: 1920, height: 1080 }]);
+  });
+
+  test('a scrub decodes only the frame under way and the newest', async () => {
+    const source = await open();
+    for (const index of [1, 2, 3]) {
+      const request = new AbortController();
+      const picture = source.picture(index, request.signal);
+      await Promise.resolve();
+      request.abort();
+      await expect(picture).rejects.toBeDefined();
+    }
+    expect(await source.picture(4, live)).toMatchObject({ index: 4 });
+    expect(phone.batches).toHaveLength(2);
+    await expectNothingLeft(source);
+  });
+
+  test('a full disk fails the request, and leaks nothing', async () => {
+    const source = await open(NTSC, { diskFull: true });
+    await expect(previews(source, 0, 7, 960)).rejects.toThrow('No space');
+    await expectNothingLeft(source);
+  });
+
+  test('a codec that the device lacks fails by the first picture', async () => {
+    let source;
+    const first = async () => (source = await open(NTSC, { undecodable: true })).picture(0, live);
+    await expect(first()).rejects.toThrow(/Cannot Decode|Failed to generate/);
+    await expectNothingLeft(source);
+  });
+
+  if (os === 'ios') {
+    test.each([-1, 1])('a picture that is %d frames out is refused', async (shift) => {
+      const source = await open(NTSC, { shift });
+      await expect(source.picture(10, live)).rejects.toThrow('a different frame');
+      await expectNothingLeft(source);
+    });
+  }
+
+  test('the system player starts from the frame, at the speed, and names what it shows', async () => {
+    const source = await open();
+    await source.systemPlayer.play(15, 2);
+    const player = source.systemPlayer.handle;
+    expect(player).toMatchObject({ playing: true, playbackRate: 2 });
+    expect(player.playedFrom).toBeCloseTo(NTSC[15], 2);
+    source.systemPlayer.pause();
+    for (let index = 0; index < 40; index++) {
+      player.position = NTSC[index];
+      expect(source.systemPlayer.index()).toBe(index);
+    }
+    player.position = NTSC[40];
+    expect(source.systemPlayer.index()).toBe(39);
+    await expectNothingLeft(source);
+  });
+
+  test('a pause overtakes a start', async () => {
+    const { systemPlayer } = await open();
+    const start = systemPlayer.play(15, 1);
+    systemPlayer.pause();
+    await start;
+    await settled();
+    expect(systemPlayer.handle.playing).toBe(false);
+  });
+
+  test('closing during a start leaves no player behind', async () => {
+    const source = await open();
+    const start = source.systemPlayer.play(15, 1);
+    await expectNothingLeft(source);
+    await start;
+  });
+});
