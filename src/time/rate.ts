@@ -44,10 +44,10 @@ export function canDropFrame(rate: Rate): boolean {
 }
 
 /** The standard rate that a measured or typed one stands for, else the value itself to three decimals. */
-export function snapRate(fps: number): Rate {
+export function snapRate(fps: number, tolerance = SNAP_TOLERANCE): Rate {
   const error = (rate: Rate): number => Math.abs(fpsOf(rate) / fps - 1);
   const [nearest] = [whole(Math.round(fps)), ...NTSC_RATES].sort((a, b) => error(a) - error(b));
-  return error(nearest) <= SNAP_TOLERANCE ? nearest : { num: Math.round(fps * 1000), den: 1000 };
+  return error(nearest) <= tolerance ? nearest : { num: Math.round(fps * 1000), den: 1000 };
 }
 
 /** Reads "24", "23.976", "23,98", "25 fps" or "24000/1001". Null when the text is no rate within the limits. */

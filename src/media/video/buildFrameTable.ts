@@ -41,6 +41,8 @@ export function buildFrameTable(
 
 /** In frames: how far a picture may start from its place on a constant rate. */
 const CONSTANT_RATE_SLACK = 0.45;
+/** Phones' and short clips' timestamps measure up to this share off the rate that they were made at. */
+const NOMINAL_TOLERANCE = 0.01;
 
 /** Each picture's start, then the clip's end, in frames of a rate since the first picture. */
 export function positionsOf({ starts }: FrameTable, rate: Rate): Float64Array {
@@ -57,9 +59,10 @@ export function detectRate(table: FrameTable): { rate: Rate; variable: boolean }
   const median = lengths[lengths.length >> 1];
   // The mean of the usual lengths undoes the rounding of millisecond timestamps, and ignores holds.
   const usual = lengths.filter((length) => Math.abs(length / median - 1) < 0.25);
-  const rate = snapRate(usual.length / usual.reduce((sum, length) => sum + length, 0));
-  const variable = positionsOf(table, rate).some(
-    (position, i) => i <= last && Math.abs(position - i) > CONSTANT_RATE_SLACK,
-  );
-  return { rate, variable };
+  const fps = usual.length / usual.reduce((sum, length) => sum + length, 0);
+  const fits = (rate: Rate): boolean =>
+    positionsOf(table, rate).every((position, i) => i > last || Math.abs(position - i) <= CONSTANT_RATE_SLACK);
+  const nominal = snapRate(fps, NOMINAL_TOLERANCE);
+  const constant = [nominal, snapRate(fps)].find(fits);
+  return { rate: constant ?? nominal, variable: !constant };
 }

@@ -1,5 +1,6 @@
 import type { EncodedPacket, EncodedPacketSink } from 'mediabunny';
 import { disposableTest } from './disposablePackets';
+import { EntryPoints, type Entry } from './entryPoints';
 import type { Planes } from './planes';
 import type { DecodeRequest } from './trackDecoder';
 
@@ -12,12 +13,15 @@ const BACKWARD_REACH = 12;
 /** After this many later pictures, the one that was asked for is not coming. */
 const GIVE_UP_AFTER = 32;
 const QUEUE_DEPTH = 2;
+/** A decoder that fails before it has given this many pictures may just have been started in a bad place. */
+const PICTURES_TO_SETTLE = 8;
 
-async function copyPlanes(frame: VideoFrame): Promise<Planes> {
+async function copyPlanes(frame: VideoFrame, spare: Uint8Array | undefined): Promise<Planes> {
   try {
     // Some hardware formats have no name, and can be read only through the browser's own conversion.
     const options: VideoFrameCopyToOptions = frame.format ? {} : { format: 'RGBA' };
-    const data = new Uint8Array(frame.allocationSize(options));
+    const size = frame.allocationSize(options);
+    const data = spare?.length === size ? spare : new Uint8Array(size);
     const { width, height } = frame.visibleRect!;
     const { matrix, fullRange } = frame.colorSpace;
     const layout = await frame.copyTo(data, options);
@@ -37,9 +41,14 @@ export class GopDecoder {
   private failure: Error | null = null;
   /** The next packet to feed; null at the track's end. */
   private next: EncodedPacket | null = null;
+  private readonly entries: EntryPoints;
+  private entry: Entry | null = null;
+  private received = 0;
   private keyframeAt = Infinity;
   private readonly inside = new Set<number>();
   private readonly kept = new Map<number, Promise<Planes>>();
+  /** A dropped picture's memory. Reusing it is three times as fast as touching new pages. */
+  private spare: Uint8Array | undefined;
   private wanted = 0;
   private keepFrom = 0;
   private overshoot = 0;
@@ -53,6 +62,7 @@ export class GopDecoder {
     private readonly history: number,
   ) {
     this.isDisposable = disposableTest(config);
+    this.entries = new EntryPoints(packets);
   }
 
   async decode({ time, turn }: DecodeRequest): Promise<Planes> {
@@ -63,30 +73,47 @@ export class GopDecoder {
     this.wanted = target.microsecondTimestamp;
     this.keepFrom = this.wanted - (behind + 0.5) * target.microsecondDuration;
     this.overshoot = 0;
-    if (!this.kept.has(this.wanted)) await this.approach(target);
+    if (!this.kept.has(this.wanted) && !(await this.isOnTheWay(target))) await this.restart(target);
     for (;;) {
       const planes = this.kept.get(this.wanted);
-      if (planes) return planes;
+      if (planes) {
+        if (frames < 0) await this.keepBusy();
+        return planes;
+      }
       await turn();
-      if (!this.kept.has(this.wanted)) await this.advance();
+      if (this.failure && this.received < PICTURES_TO_SETTLE) {
+        this.entries.reject(this.entry!);
+        await this.restart(target);
+      } else if (!this.kept.has(this.wanted)) await this.advance();
     }
   }
 
-  private async approach(target: EncodedPacket): Promise<void> {
+  private async isOnTheWay(target: EncodedPacket): Promise<boolean> {
     const keyframe = await this.packets.getKeyPacket(target.timestamp, { metadataOnly: true });
-    if (!keyframe) throw new Error('No keyframe comes before it.');
+    if (this.kept.has(this.wanted)) return true;
+    if (!keyframe || this.failure || this.keyframeAt > this.wanted) return false;
     const position = this.next?.sequenceNumber ?? Infinity;
-    const ahead =
-      keyframe.sequenceNumber <= position && position <= target.sequenceNumber && this.keyframeAt <= this.wanted;
-    if (this.kept.has(this.wanted) || (!this.failure && (ahead || this.inside.has(this.wanted)))) return;
+    return this.inside.has(this.wanted) || (keyframe.sequenceNumber <= position && position <= target.sequenceNumber);
+  }
 
-    this.next = await this.packets.getKeyPacket(target.timestamp);
-    this.keyframeAt = keyframe.microsecondTimestamp;
+  private async restart(target: EncodedPacket): Promise<void> {
+    const entry = await this.entries.before(target);
+    this.entry = entry;
+    this.next = entry.packet;
+    this.keyframeAt = entry.packet.microsecondTimestamp;
+    this.received = 0;
     this.inside.clear();
     this.failure = null;
     if (this.decoder?.state === 'configured') this.decoder.reset();
     else this.decoder = this.createDecoder();
     this.decoder.configure(this.config);
+    if (entry.primer) this.decoder.decode(entry.primer.toEncodedVideoChunk());
+  }
+
+  /** Lets the decoder work on a later picture while the caller converts this one. */
+  private async keepBusy(): Promise<void> {
+    const ahead = [...this.inside, ...this.kept.keys()].filter((at) => at > this.wanted).length;
+    if (this.next && !this.failure && ahead < OVERRUN - 2) await this.feed(this.next);
   }
 
   private createDecoder(): VideoDecoder {
@@ -112,25 +139,32 @@ export class GopDecoder {
       this.inside.clear();
     } else if (decoder.decodeQueueSize >= QUEUE_DEPTH) {
       await new Promise<void>((resolve) => (this.wake = resolve));
-    } else {
-      const at = packet.microsecondTimestamp;
-      // In an open GOP, pictures shown before the keyframe need the GOP before it.
-      const needless = at < this.keyframeAt || (at < this.keepFrom && this.isDisposable(packet.data));
-      if (!needless) {
-        decoder.decode(packet.toEncodedVideoChunk());
-        this.inside.add(at);
-      }
-      this.next = await this.packets.getNextPacket(packet);
+    } else await this.feed(packet);
+  }
+
+  private async feed(packet: EncodedPacket): Promise<void> {
+    const at = packet.microsecondTimestamp;
+    if (this.isWorthKeeping(at) || !this.isDisposable(packet.data)) {
+      this.decoder!.decode(packet.toEncodedVideoChunk());
+      this.inside.add(at);
     }
+    this.next = await this.packets.getNextPacket(packet);
+  }
+
+  /** In an open GOP, pictures shown before the keyframe come out wrong without the GOP before it. */
+  private isWorthKeeping(at: number): boolean {
+    return at >= Math.max(this.keyframeAt, this.keepFrom);
   }
 
   private receive(frame: VideoFrame): void {
     const at = frame.timestamp;
     this.inside.delete(at);
+    this.received++;
     if (at > this.wanted) this.overshoot++;
-    if (at < this.keepFrom || this.kept.has(at)) frame.close();
+    if (!this.isWorthKeeping(at) || this.kept.has(at)) frame.close();
     else {
-      const planes = copyPlanes(frame);
+      const planes = copyPlanes(frame, this.spare);
+      this.spare = undefined;
       planes.catch(() => this.kept.delete(at));
       this.kept.set(at, planes);
       if (this.kept.size > this.history + OVERRUN) this.dropLeastUseful();
@@ -142,6 +176,11 @@ export class GopDecoder {
   private dropLeastUseful(): void {
     const times = [...this.kept.keys()].sort((a, b) => a - b);
     const ahead = times.filter((at) => at > this.wanted).length;
-    this.kept.delete(ahead > OVERRUN - 1 ? times[times.length - 1] : times[0]);
+    const victim = ahead >= OVERRUN ? times[times.length - 1] : times[0];
+    this.kept.get(victim)?.then(
+      ({ data }) => (this.spare = data),
+      () => undefined,
+    );
+    this.kept.delete(victim);
   }
 }

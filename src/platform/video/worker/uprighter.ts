@@ -3,10 +3,15 @@ import { toRgba, type Planes } from './planes';
 
 const JPEG_QUALITY = 0.7;
 
+function resize(canvas: OffscreenCanvas, { width, height }: Size): void {
+  if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
+}
+
 /** Turns decoded pictures into upright sRGB bitmaps and JPEGs. */
 export class Uprighter {
   private pixels: ImageData | null = null;
   private readonly context = new OffscreenCanvas(1, 1).getContext('2d', { willReadFrequently: true })!;
+  private readonly opaque = new OffscreenCanvas(1, 1).getContext('2d', { willReadFrequently: true, alpha: false })!;
 
   constructor(
     private readonly size: Size,
@@ -39,7 +44,11 @@ export class Uprighter {
     const { width, height } = decoded;
     if (this.pixels?.width !== width || this.pixels.height !== height) this.pixels = new ImageData(width, height);
     toRgba(decoded, this.pixels.data);
-    return createImageBitmap(this.pixels);
+    if (decoded.format.includes('A')) return createImageBitmap(this.pixels);
+    // An opaque canvas skips premultiplying, and its bitmaps are drawn without blending.
+    resize(this.opaque.canvas, { width, height });
+    this.opaque.putImageData(this.pixels, 0, 0);
+    return this.opaque.canvas.transferToImageBitmap();
   }
 
   private turned({ width, height }: Size): Size {
@@ -50,7 +59,7 @@ export class Uprighter {
   private draw(stored: ImageBitmap, size: Size): OffscreenCanvas {
     const { context } = this;
     const { canvas } = context;
-    if (canvas.width !== size.width || canvas.height !== size.height) Object.assign(canvas, size);
+    resize(canvas, size);
     const { width, height } = this.turned(size);
     context.reset();
     // Plain bilinear scaling is much faster, and only skips pixels below half size.
