@@ -50,12 +50,14 @@ export function positionsOf({ starts }: FrameTable, rate: Rate): Float64Array {
 }
 
 export function detectRate(table: FrameTable): { rate: Rate; variable: boolean } {
-  const { starts } = table;
+  const { starts, packetTimes } = table;
   const last = starts.length - 2;
-  const lengths = starts
-    .slice(0, Math.max(1, last))
-    .map((start, i) => starts[i + 1] - start)
-    .sort();
+  // Measured between packets, since an edit's rounded length shifts the starts after it.
+  const gaps = packetTimes
+    .slice(1)
+    .map((time, i) => time - packetTimes[i])
+    .filter((gap) => gap > 0);
+  const lengths = gaps.length > 0 ? gaps.sort() : Float64Array.of(starts[1] - starts[0]);
   const median = lengths[lengths.length >> 1];
   // The mean of the usual lengths undoes the rounding of millisecond timestamps, and ignores holds.
   const usual = lengths.filter((length) => Math.abs(length / median - 1) < 0.25);
