@@ -52,19 +52,6 @@ function Tabs(): ReactElement {
 
 export function Navigation(): ReactElement {
   const navigation = useNavigationContainerRef<StackRoutes>();
-
-  /** A file can be dropped on a Review, which must then close: two would share the keys and the memory. */
-  function openImported(projectId: string): void {
-    const [tabs] = navigation.getRootState()!.routes;
-    navigation.reset({
-      index: 1,
-      routes: [
-        { name: tabs.name, key: tabs.key },
-        { name: 'Review', params: { projectId } },
-      ],
-    });
-  }
-
   return (
     <NavigationContainer
       ref={navigation}
@@ -77,7 +64,7 @@ export function Navigation(): ReactElement {
         {/* A swipe from the edge would fight with scrubbing and panning. */}
         <Stack.Screen name="Review" component={ReviewScreen} options={{ gestureEnabled: false }} />
       </Stack.Navigator>
-      <ImportHost onOpen={openImported} />
+      <ImportHost onOpen={(projectId) => navigation.navigate('Review', { projectId })} />
     </NavigationContainer>
   );
 }

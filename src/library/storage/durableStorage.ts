@@ -83,7 +83,7 @@ function instanceOver<Doc>(
 
     findDocumentsById: async (ids) => (await inTurn(() => table.get(ids))).map(documentOf),
     query: async ({ query }) => ({ documents: await find(query) }),
-    count: async ({ query }) => ({ count: (await find(query)).length, mode: 'fast' }),
+    count: async ({ query }) => ({ count: (await find({ ...query, skip: 0, limit: undefined })).length, mode: 'fast' }),
     getAttachmentData: () => Promise.reject(new Error('This storage keeps no attachments.')),
     changeStream: () => changes.asObservable(),
     cleanup: async () => true,

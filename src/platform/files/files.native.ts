@@ -1,8 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { deleteIfPresent, diskFile } from './diskFile.native';
-import { PARTIAL_FOLDER, type FilesPort, type FileWriter } from './port';
-import { stopIfAborted, writeWhole } from './writing';
+import { PARTIAL_FOLDER, type FilesPort } from './port';
 
 const PROGRESS_INTERVAL_MS = 250;
 
@@ -15,41 +14,35 @@ function makeFolderFor(file: File): File {
   return file;
 }
 
-const newPartial = (): File => makeFolderFor(fileAt(`${PARTIAL_FOLDER}/${randomUUID()}`));
-
-function writerOf(partial: File, path: string): FileWriter {
-  return {
-    write: (bytes) => partial.write(bytes, { append: true }),
-    commit: () => partial.move(makeFolderFor(fileAt(path)), { overwrite: true }),
-    abort: async () => deleteIfPresent(partial),
-  };
-}
-
-async function createWriter(path: string): Promise<FileWriter> {
-  const partial = newPartial();
-  partial.create();
-  return writerOf(partial, path);
+async function writeWhole(path: string, fill: (partial: File) => Promise<void>): Promise<void> {
+  const partial = makeFolderFor(fileAt(`${PARTIAL_FOLDER}/${randomUUID()}`));
+  try {
+    await fill(partial);
+    await partial.move(makeFolderFor(fileAt(path)), { overwrite: true });
+  } catch (error) {
+    deleteIfPresent(partial);
+    throw error;
+  }
 }
 
 export const files: FilesPort = {
-  createWriter,
-
   async open(path) {
     const file = fileAt(path);
     return file.exists ? diskFile(file) : null;
   },
 
-  write: async (path, bytes) => writeWhole(await createWriter(path), (writer) => writer.write(bytes)),
+  write: (path, bytes) => writeWhole(path, (partial) => partial.write(bytes)),
 
   // The system's copy keeps the bytes out of JavaScript. It cannot be stopped, so an abort takes effect at its end.
-  async copyIn(file, path, { signal, onProgress } = {}) {
-    const partial = newPartial();
-    const timer = setInterval(() => onProgress?.(partial.exists ? partial.size / file.size : 0), PROGRESS_INTERVAL_MS);
-    await writeWhole(writerOf(partial, path), async () => {
+  copyIn: (file, path, { signal, onProgress } = {}) =>
+    writeWhole(path, async (partial) => {
+      const timer = setInterval(
+        () => onProgress?.(partial.exists ? partial.size / file.size : 0),
+        PROGRESS_INTERVAL_MS,
+      );
       await new File(file.location as string).copy(partial).finally(() => clearInterval(timer));
-      stopIfAborted(signal);
-    });
-  },
+      if (signal?.aborted) throw Object.assign(new Error('The copy was cancelled.'), { name: 'AbortError' });
+    }),
 
   async remove(path) {
     const folder = new Directory(filesRoot, path);

@@ -1,6 +1,5 @@
 import { blobFile } from './blobFile.web';
-import { PARTIAL_FOLDER, type FilesPort, type FileWriter } from './port';
-import { stopIfAborted, writeWhole } from './writing';
+import { PARTIAL_FOLDER, type FilesPort } from './port';
 
 const COPY_CHUNK_BYTES = 8 * 2 ** 20;
 
@@ -31,42 +30,44 @@ async function unlessMissing<T>(work: () => Promise<T>): Promise<T | null> {
   }
 }
 
-async function createWriter(path: string): Promise<FileWriter> {
+type Append = (bytes: Uint8Array) => Promise<void>;
+
+/** A new file would show as empty while it is written, so it is filled elsewhere and then moved. */
+async function writeWhole(path: string, fill: (append: Append) => Promise<void>): Promise<void> {
   const name = crypto.randomUUID();
   const folder = await folderAt([PARTIAL_FOLDER], true);
   const partial = (await folder.getFileHandle(name, { create: true })) as MovableFile;
   const stream = await partial.createWritable();
-  return {
-    write: (bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>),
-    async commit() {
-      await stream.close();
-      await partial.move(...(await locate(path, true)));
-    },
-    async abort() {
-      await stream.abort();
-      await unlessMissing(() => folder.removeEntry(name));
-    },
-  };
+  try {
+    await fill((bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>));
+    await stream.close();
+    await partial.move(...(await locate(path, true)));
+  } catch (error) {
+    // The first error is the one to report, and start-up sweeps whatever stays.
+    await stream
+      .abort()
+      .then(() => folder.removeEntry(name))
+      .catch(() => {});
+    throw error;
+  }
 }
 
 /** The origin private file system. */
 export const files: FilesPort = {
-  createWriter,
-
   open: (path) =>
     unlessMissing(async () => {
       const [folder, name] = await locate(path);
       return blobFile(await (await folder.getFileHandle(name)).getFile());
     }),
 
-  write: async (path, bytes) => writeWhole(await createWriter(path), (writer) => writer.write(bytes)),
+  write: (path, bytes) => writeWhole(path, (append) => append(bytes)),
 
-  copyIn: async (file, path, { signal, onProgress } = {}) =>
-    writeWhole(await createWriter(path), async (writer) => {
+  copyIn: (file, path, { signal, onProgress } = {}) =>
+    writeWhole(path, async (append) => {
       for (let start = 0; start < file.size; start += COPY_CHUNK_BYTES) {
         const end = Math.min(start + COPY_CHUNK_BYTES, file.size);
-        await writer.write(await file.read(start, end));
-        stopIfAborted(signal);
+        await append(await file.read(start, end));
+        signal?.throwIfAborted();
         onProgress?.(end / file.size);
       }
     }),

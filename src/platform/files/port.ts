@@ -9,13 +9,6 @@ export interface LocalFile {
   read(start: number, end: number): Promise<Uint8Array>;
 }
 
-/** The file appears under its path only once it is committed. */
-export interface FileWriter {
-  write(bytes: Uint8Array): Promise<void>;
-  commit(): Promise<void>;
-  abort(): Promise<void>;
-}
-
 export interface Task {
   signal?: AbortSignal;
   /** 0–1. */
@@ -28,7 +21,6 @@ export interface FilesPort {
   open(path: string): Promise<LocalFile | null>;
   /** The file appears whole or not at all. */
   write(path: string, bytes: Uint8Array): Promise<void>;
-  createWriter(path: string): Promise<FileWriter>;
   /** The copy appears whole or not at all. */
   copyIn(file: LocalFile, path: string, task?: Task): Promise<void>;
   /** Removes a file, or a folder with all in it. A missing path is no error. */

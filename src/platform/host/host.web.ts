@@ -5,6 +5,7 @@ const LOCK = 'frame-review-library';
 export const host: HostPort = {
   claimLibrary: (onWait) =>
     new Promise((resolve, reject) => {
+      if (!isSecureContext) throw new Error('A browser stores files only for pages on localhost or HTTPS.');
       // The browser releases the lock with the page.
       const holdForever = (): Promise<never> => {
         resolve();

@@ -42,5 +42,6 @@ export const picker: PickerPort = {
   },
 
   discard: (file) => deleteIfPresent(new File(file.location as string)),
-  sweep: () => deleteIfPresent(picked),
+  // The second folder holds what Android's picker was still copying when the app was ended.
+  sweep: () => [picked, new Directory(Paths.cache, 'DocumentPicker')].forEach(deleteIfPresent),
 };

@@ -1,0 +1,130 @@
+import 'fake-indexeddb/auto';
+import { IDBFactory } from 'fake-indexeddb';
+import { database } from '@/platform/database/database.web';
+import { openLibrary } from '../openLibrary';
+import { openRecordStore } from '../storage/recordStore';
+
+export const TIMING = { rate: { num: 24, den: 1 }, dropFrame: false, startFrame: 0, startTimecode: 0 };
+
+export function pickedFile(name, content = name) {
+  const bytes = new TextEncoder().encode(content);
+  return { name, size: bytes.length, location: name, read: async (start, end) => bytes.slice(start, end) };
+}
+
+export const settle = () => new Promise((resolve) => setTimeout(resolve, 20));
+
+/** A device whose disk outlives the app, and can be made to fail or to hold a copy back. */
+export function newDevice() {
+  globalThis.indexedDB = new IDBFactory();
+  const disk = new Map();
+  const under = (folder) => [...disk.keys()].filter((path) => `${path}/`.startsWith(`${folder}/`));
+  let [ids, seconds, store] = [0, 0, null];
+
+  const device = {
+    disk,
+    free: 1e9,
+    previewBytes: 0,
+    failWrites: false,
+    holdCopies: false,
+    /** Each ends a held copy: with an error, or without. */
+    heldCopies: [],
+    commits: 0,
+    kindsRead: new Set(),
+    discarded: [],
+    errors: [],
+    closedClips: 0,
+    stop: async () => store?.close(),
+
+    async start() {
+      await device.stop();
+      store = await openRecordStore({ openTable });
+      return openLibrary({
+        store,
+        files,
+        picker: { discard: ({ name }) => device.discarded.push(name), sweep: () => {} },
+        previews: {
+          evict: async () => void ([device.free, device.previewBytes] = [device.free + device.previewBytes, 0]),
+          remove: async () => {},
+          sweep: async () => {},
+        },
+        probe: async (file) => ({
+          facts: { frameCount: file.size, width: 16, height: 9, fingerprint: String(await file.read(0, file.size)) },
+          table: Uint8Array.of(1),
+          thumbnail: Uint8Array.of(2),
+        }),
+        openClip: async ({ file }) => ({ file, close: async () => void device.closedClips++ }),
+        newId: () => `id${++ids}`,
+        now: () => new Date(++seconds * 1000).toISOString(),
+        onError: (error) => device.errors.push(error.message),
+      });
+    },
+
+    storedRecords: (projectId) => store.ofProject(projectId),
+  };
+
+  async function openTable(name) {
+    const table = await database.openTable(name);
+    return {
+      ...table,
+      async scan(filter) {
+        const rows = await table.scan(filter);
+        for (const { kind } of rows) device.kindsRead.add(kind);
+        return rows;
+      },
+      async commit(put, remove) {
+        if (device.failWrites) throw new Error('The disk failed.');
+        device.commits++;
+        await table.commit(put, remove);
+      },
+    };
+  }
+
+  const files = {
+    open: async (path) => (disk.has(path) ? pickedFile(path, disk.get(path)) : null),
+    write: async (path, bytes) => void disk.set(path, new TextDecoder().decode(bytes)),
+    async copyIn(file, path, { signal }) {
+      if (device.holdCopies) {
+        await new Promise((resolve, reject) => {
+          device.heldCopies.push((error) => (error ? reject(error) : resolve()));
+          signal.onabort = () => reject(signal.reason);
+        });
+      }
+      await files.write(path, await file.read(0, file.size));
+    },
+    remove: async (path) => under(path).forEach((found) => disk.delete(found)),
+    list: async (folder) => [...new Set(under(folder).map((path) => path.slice(folder.length + 1).split('/')[0]))],
+    freeBytes: async () => device.free,
+  };
+  return device;
+}
+
+export async function importFile(library, file = pickedFile('shot.mov')) {
+  const id = await library.createProject({
+    name: file.name,
+    timing: TIMING,
+    file,
+    probed: await library.inspect(file),
+  });
+  const project = await library.openProject(id);
+  const assetId = project.state.getState().project.currentAssetId;
+  return {
+    id,
+    assetId,
+    project,
+    asset: () => project.state.getState().assets[0],
+    notes: () => project.state.getState().markup[assetId].notes,
+    note: (noteId, fields = {}) => ({
+      kind: 'note',
+      id: noteId,
+      projectId: id,
+      assetId,
+      createdAt: '',
+      status: 'open',
+      text: '',
+      ...fields,
+    }),
+  };
+}
+
+export const put = (...records) => ({ put: records, remove: [] });
+export const remove = (...ids) => ({ put: [], remove: ids });
