@@ -8,6 +8,8 @@ export const useKeys: UseKeys = (onPress, active) => {
     const used = new Set<string>();
     const onKeyDown = (event: KeyboardEvent): void => {
       if (event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement) return;
+      // Not every sheet is the caller's own: a dropped file opens one over any screen.
+      if (document.querySelector('[aria-modal="true"]')) return;
       if (!onPress({ chord: chordOf(event.key, event), repeat: event.repeat })) return;
       used.add(event.code);
       event.preventDefault();

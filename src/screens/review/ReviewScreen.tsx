@@ -1,10 +1,11 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/ui/Button';
-import { Text } from '@/ui/Text';
-import { colors, space } from '@/ui/theme';
+import { Notice } from '@/ui/Notice';
+import { colors } from '@/ui/theme';
 import { messageOf } from '@/ui/toast';
 import type { StackRoutes } from '../routes';
 import { TitleBar } from './layout/TitleBar';
@@ -37,13 +38,9 @@ function OpenedProject({ projectId, reopen }: { projectId: string; reopen(): voi
       return (
         <>
           <TitleBar />
-          <View role="alert" style={styles.middle}>
-            <Text variant="heading">This project did not open</Text>
-            <Text tone="secondary" style={styles.reason}>
-              {messageOf(opening.error)}
-            </Text>
+          <Notice icon={CircleAlert} title="This project did not open" text={messageOf(opening.error)}>
             <Button name="Try again" look="primary" onPress={reopen} />
-          </View>
+          </Notice>
         </>
       );
   }
@@ -63,13 +60,5 @@ export function ReviewScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  middle: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.m,
-    padding: space.l,
-    backgroundColor: colors.stage,
-  },
-  reason: { maxWidth: 480, textAlign: 'center' },
+  middle: { flex: 1, justifyContent: 'center', backgroundColor: colors.stage },
 });

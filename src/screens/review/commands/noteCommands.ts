@@ -2,6 +2,7 @@ import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { coversFrame, relabelNote } from '@/notes/noteRules';
 import { LABELS, type Label } from '@/notes/records';
+import { LABEL_NAMES } from '../notes/labels';
 import { finishWriting, writingNoteOf } from '../notes/writing';
 import { markupOf, type Review } from '../review';
 import type { Command } from './command';
@@ -47,7 +48,7 @@ export const noteCommands = {
 } satisfies Record<string, Command>;
 
 export const labelCommands: readonly Command[] = LABELS.map((label) => ({
-  name: `Label ${label + 1}`,
+  name: `${LABEL_NAMES[label]} label`,
   keys: [String(label + 1)],
   run: (review) => chooseLabel(review, label),
 }));

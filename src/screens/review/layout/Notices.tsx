@@ -11,7 +11,7 @@ import { ICON, TOUCH_TARGET, colors, space } from '@/ui/theme';
 import { showError } from '@/ui/toast';
 import { useAsset, useReview } from '../review';
 
-function Notice({ text, children }: { text: string; children?: ReactNode }): ReactElement {
+function Banner({ text, children }: { text: string; children?: ReactNode }): ReactElement {
   return (
     <View role="status" style={styles.notice}>
       <Info {...ICON} color={colors.secondary} />
@@ -48,12 +48,12 @@ export function Notices(): ReactElement {
     <>
       <NotSaved project={project} />
       {facts.variableRate && !rateNoticeRead && (
-        <Notice text="This clip’s frame rate varies. Frame numbers count its pictures; timecode follows the clock.">
+        <Banner text="This clip’s frame rate varies. Frame numbers count its pictures; timecode follows the clock.">
           <Button name="Dismiss" icon={X} onPress={() => setRateNoticeRead(true)} />
-        </Notice>
+        </Banner>
       )}
       {inIndex !== null && outIndex !== null && outIndex < inIndex && (
-        <Notice text="Out is before In, so the whole clip plays. Set either one again." />
+        <Banner text="Out is before In, so the whole clip plays. Set either one again." />
       )}
     </>
   );

@@ -1,12 +1,14 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { clamp } from '@/time/frames';
 import { useNarrow } from '@/ui/theme';
 import { useDesk } from '../review';
 
 /** In points. */
 export const RAIL_WIDTH = 60;
 const FULL_TRANSPORT_WIDTH = 700;
+const COMPACT_TRANSPORT_WIDTH = 380;
 const SHORT_HEIGHT = 500;
 
 export interface Layout {
@@ -43,13 +45,15 @@ export function useLayout(): Layout {
   const fullScreen = useDesk((desk) => desk.fullScreen);
 
   const short = !narrow && height < SHORT_HEIGHT;
-  const notesWidth = narrow || height > width ? null : width < 1000 ? 280 : width < 1600 ? 320 : 380;
+  const safeWidth = width - insets.left - insets.right;
+  const spare = safeWidth - RAIL_WIDTH - COMPACT_TRANSPORT_WIDTH;
+  const notesWidth = narrow || height > width ? null : Math.min(spare, clamp(width / 5, 320, 380));
   const besideStage = fullScreen ? 0 : RAIL_WIDTH + (notesOpen ? (notesWidth ?? 0) : 0);
   return {
     narrow,
     short,
     notesWidth,
-    compactTransport: width - insets.left - insets.right - besideStage < FULL_TRANSPORT_WIDTH,
+    compactTransport: safeWidth - besideStage < FULL_TRANSPORT_WIDTH,
     squeezed: (narrow || short) && keyboardShown && typing,
   };
 }

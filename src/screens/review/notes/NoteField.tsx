@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, useRef, type ComponentRef, type ReactElement } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { useStore } from 'zustand';
 import { NOTE_TEXT_LIMIT } from '@/notes/records';
 import { Button } from '@/ui/Button';
@@ -17,6 +17,8 @@ import { finishWriting, write, writingNoteOf } from './writing';
 const COUNT_FROM = NOTE_TEXT_LIMIT - 200;
 /** Text beyond this many characters, or with a line break, gets a taller field. */
 const ONE_LINE = 28;
+/** The key code of a press that belongs to an input method, such as the Enter that accepts a Japanese word. */
+const COMPOSING = 229;
 
 /** Covers the empty field in place of a placeholder, so that a step re-renders these words alone. */
 function Invitation(): ReactElement {
@@ -47,6 +49,13 @@ export function NoteField(): ReactElement {
     finishWriting(review);
     input.current?.blur();
   };
+  // A browser's multi-line field has no submit of its own.
+  const finishOnKey = (event: TextInputKeyPressEvent): void => {
+    const { key, shiftKey, keyCode } = event.nativeEvent as { key: string; shiftKey?: boolean; keyCode?: number };
+    if (keyCode === COMPOSING || !(key === 'Escape' || (key === 'Enter' && !shiftKey))) return;
+    event.preventDefault();
+    finish();
+  };
   const text = note?.text ?? '';
   const length = Array.from(text).length;
   const tall = length > ONE_LINE || text.includes('\n');
@@ -66,14 +75,12 @@ export function NoteField(): ReactElement {
             name="Note"
             bare
             multiline
-            // React Native Web knows only the older of these two names.
             submitBehavior="blurAndSubmit"
-            blurOnSubmit
             enterKeyHint="done"
             value={text}
             onChangeText={(typed) => write(review, typed)}
             onSubmitEditing={finish}
-            onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && finish()}
+            onKeyPress={finishOnKey}
             onFocus={() => {
               if (review.player.state.getState().speed !== 0) review.player.pause();
               typing.onFocus();

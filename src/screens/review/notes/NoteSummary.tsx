@@ -4,7 +4,7 @@ import type { Note } from '@/notes/records';
 import type { FrameNumber } from '@/time/frames';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import { LabelDot, useLabelNames } from './labels';
+import { LABEL_NAMES, LabelDot } from './labels';
 
 interface Props {
   note: Note;
@@ -20,7 +20,6 @@ export function describeNote(note: Note, frameNumber: FrameNumber): string {
 }
 
 export function NoteSummary({ note, frameNumber, timecode, reserved = 0 }: Props): ReactElement {
-  const labelName = useLabelNames()[note.label];
   return (
     <View style={styles.summary}>
       <LabelDot label={note.label} pinNumber={note.pinNumber} />
@@ -33,7 +32,7 @@ export function NoteSummary({ note, frameNumber, timecode, reserved = 0 }: Props
             </Text>
           )}
           <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.label}>
-            {labelName}
+            {LABEL_NAMES[note.label]}
           </Text>
         </View>
         <Text tone={note.text && note.status === 'open' ? 'text' : 'secondary'}>{note.text || 'No text'}</Text>

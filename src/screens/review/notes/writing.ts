@@ -1,4 +1,4 @@
-import { coversFrame, deleteNotes, isBlank, newNote, rewriteNote } from '@/notes/noteRules';
+import { coversFrame, deleteNotes, isBlank, newNote, rewriteNote, type NoteDraft } from '@/notes/noteRules';
 import type { Note } from '@/notes/records';
 import { markupOf, type Review } from '../review';
 
@@ -15,15 +15,21 @@ let spell = 0;
 
 const mergeKey = (): string => `writing ${spell}`;
 
-/** Stores each keystroke, so that there is never a draft to lose. The first one makes a note on the frame shown. */
-export function write(review: Review, text: string): void {
+/** Pauses, and begins a note on the frame shown. It undoes as one with the words that follow. */
+export function startNote(review: Review, content: Pick<NoteDraft, 'text' | 'pinAt'>): void {
   const { project, player, desk } = review;
+  finishWriting(review);
+  const draft = { ...content, index: player.pause(), label: desk.getState().label };
+  const note = newNote(markupOf(review), project.author, draft);
+  desk.setState({ writingNoteId: note.id });
+  project.apply({ put: [note], remove: [] }, { mergeKey: mergeKey() });
+}
+
+/** Stores each keystroke, so that there is never a draft to lose. */
+export function write(review: Review, text: string): void {
   const note = writingNoteOf(review);
-  if (note) return project.apply(rewriteNote(note, text), { mergeKey: mergeKey() });
-  const draft = { index: player.pause(), label: desk.getState().label, text, pinAt: null };
-  const created = newNote(markupOf(review), project.author, draft);
-  desk.setState({ writingNoteId: created.id });
-  project.apply({ put: [created], remove: [] }, { mergeKey: mergeKey() });
+  if (note) review.project.apply(rewriteNote(note, text), { mergeKey: mergeKey() });
+  else startNote(review, { text, pinAt: null });
 }
 
 export function finishWriting({ desk }: Review): void {
@@ -33,14 +39,14 @@ export function finishWriting({ desk }: Review): void {
 /** Brings up the Note field for whichever note is being written, and tidies up after it. Returns a way to stop. */
 export function followWriting(review: Review): () => void {
   const { desk, player, project } = review;
-  let textAtStart: string | undefined;
+  let textAtStart = '';
   const stopDesk = desk.subscribe(({ writingNoteId }, previous) => {
     if (writingNoteId === previous.writingNoteId) return;
     const left = noteById(review, previous.writingNoteId);
     if (left && isBlank(markupOf(review), left))
       project.apply(deleteNotes(markupOf(review), [left.id]), { mergeKey: mergeKey() });
     spell += 1;
-    textAtStart = writingNoteOf(review)?.text;
+    textAtStart = writingNoteOf(review)?.text ?? '';
     if (writingNoteId === null) return;
     const resolvedOnly = desk.getState().resolvedOnly && writingNoteOf(review)?.status === 'resolved';
     desk.setState({ wantsNoteField: true, notesOpen: true, fullScreen: false, resolvedOnly });

@@ -42,16 +42,7 @@ function MoreSheet({ onClose }: Props): ReactElement {
 
 function AssetTimingSheet({ onClose }: Props): ReactElement {
   const review = useReview();
-  return (
-    <TimingSheet
-      asset={useAsset()}
-      onSave={(timing) => {
-        changeAsset(review, { timing });
-        onClose();
-      }}
-      onClose={onClose}
-    />
-  );
+  return <TimingSheet asset={useAsset()} onSave={(timing) => changeAsset(review, { timing })} onClose={onClose} />;
 }
 
 const SHEETS: Record<SheetName, ComponentType<Props>> = {
