@@ -6,8 +6,8 @@ const DISPLAY_HZ = 60;
 const FRAMES_AHEAD = 12;
 /** Previews stand in for this many frames while the decoder catches up. */
 const STAND_INS = 4;
-/** A longer gap between display frames (a hidden tab, a stall) pauses the clock instead of skipping pictures. */
-const LONGEST_TICK_MS = 100;
+/** A delay up to this long is made up. A longer one (a hidden tab, a slow decoder) holds the clock and the sound. */
+const LONGEST_DELAY_MS = 100;
 
 /**
  * Plays from the clip's tiers by the display's clock, and returns a function that stops it. When a picture is late the
@@ -22,9 +22,12 @@ export function startClockRun(setup: RunSetup): () => void {
   const stride = Math.max(1, Math.ceil(pace / frameSeconds / DISPLAY_HZ - 0.01));
   const spacing = frameSeconds * stride;
   const placeOf = (seconds: number): number => (stride > 1 ? Math.floor(seconds / spacing) * spacing : seconds);
+  // With display frames to spare, a delay is made up a frame at a time. Without, only dropping one can.
+  const mayDrop = pace / spacing > DISPLAY_HZ / 2;
   let travelled = 0;
+  let stalled = false;
   let lastTick: number | null = null;
-  let waitedMs = 0;
+  let behindMs = 0;
 
   function fetchAhead(direction: number): void {
     // Half steps meet every frame of a clip whose rate varies.
@@ -46,16 +49,17 @@ export function startClockRun(setup: RunSetup): () => void {
   };
 
   const stopTicking = onEachDisplayFrame((now) => {
-    const elapsedMs = Math.min(now - (lastTick ?? now), LONGEST_TICK_MS);
+    const elapsedMs = Math.min(now - (lastTick ?? now), LONGEST_DELAY_MS);
     lastTick = now;
-    // At most one frame a tick, so a short hitch is made up over the next ticks with no picture dropped.
-    const owed = ((elapsedMs + waitedMs) / 1000) * pace;
-    const advance = Math.min(owed, spacing);
-    const next = travelled + advance;
-    const moving = isReady(next);
-    if (moving) travelled = next;
-    const behindMs = ((moving ? owed - advance : owed) / pace) * 1000;
-    waitedMs = Math.min(behindMs, LONGEST_TICK_MS);
+    const owed = ((elapsedMs + behindMs) / 1000) * pace;
+    const oneFrame = Math.min(owed, spacing);
+    const advance = (mayDrop ? [owed, oneFrame] : [oneFrame]).find((step) => isReady(travelled + step)) ?? 0;
+    travelled += advance;
+    behindMs = ((owed - advance) / pace) * 1000;
+    if (behindMs > LONGEST_DELAY_MS) {
+      behindMs = 0;
+      stalled = true;
+    } else if (advance > 0) stalled = false;
 
     const { seconds, direction, ended } = course.placeAt(travelled);
     const { index } = course.placeAt(ended ? travelled : placeOf(travelled));
@@ -63,9 +67,9 @@ export function startClockRun(setup: RunSetup): () => void {
     if (frame || clip.failureOf(index)) setup.show(frame ?? index, direction * pace);
     if (ended) return setup.onEnd();
     fetchAhead(direction);
-    if (setup.muted || behindMs > LONGEST_TICK_MS) clip.sound?.stop();
+    if (setup.muted || stalled) clip.sound?.stop();
     else
-      clip.sound?.follow((seconds + (direction * pace * waitedMs) / 1000) * soundScale, direction * pace * soundScale);
+      clip.sound?.follow((seconds + (direction * pace * behindMs) / 1000) * soundScale, direction * pace * soundScale);
   });
 
   fetchAhead(setup.speed);

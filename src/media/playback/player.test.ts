@@ -76,6 +76,16 @@ test.each([0.25, 1, 2, 4])('at %d×, four seconds cover that many times 96 frame
   expect(Math.abs(player.pause() - 96 * speed)).toBeLessThanOrEqual(1 + 2 * speed);
 });
 
+test('a 60 fps clip keeps its pace on a display that manages 40', async () => {
+  const { clip, player } = await open(0);
+  await pass(3000);
+  globalThis.requestAnimationFrame = (tick) => Number(setTimeout(() => tick(Date.now()), 25));
+  player.configure({ timeline: clip.timeline({ ...timing, rate: { num: 60, den: 1 } }) });
+  player.play(1);
+  await pass(4000);
+  expect(player.pause()).toBeGreaterThan(234);
+});
+
 test('pausing drops a frame that is on its way', async () => {
   const { player } = await open(10);
   player.seek(300);
