@@ -13,20 +13,22 @@ const ICONS: Record<keyof TabRoutes, Icon> = { Library: LayoutGrid, Transfer: Ar
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const gap = useNarrow() ? space.xs : 40;
   return (
-    <View role="tablist" style={[styles.bar, { gap, paddingBottom: Math.max(insets.bottom, space.s) }]}>
-      {state.routes.map(({ key, name }, position) => (
-        <Button
-          key={key}
-          role="tab"
-          aria-selected={position === state.index}
-          name={name}
-          text={name}
-          icon={ICONS[name as keyof TabRoutes]}
-          look={position === state.index ? 'filled' : 'plain'}
-          onPress={() => navigation.navigate(name)}
-          style={styles.tab}
-        />
-      ))}
+    <View role="navigation">
+      <View role="tablist" style={[styles.bar, { gap, paddingBottom: Math.max(insets.bottom, space.s) }]}>
+        {state.routes.map(({ key, name }, position) => (
+          <Button
+            key={key}
+            role="tab"
+            aria-selected={position === state.index}
+            name={name}
+            text={name}
+            icon={ICONS[name as keyof TabRoutes]}
+            look={position === state.index ? 'filled' : 'plain'}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          />
+        ))}
+      </View>
     </View>
   );
 }

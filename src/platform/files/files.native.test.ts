@@ -1,8 +1,8 @@
 import { files } from './files.native';
 import { sandbox } from './testing/expoFileSystem';
 
-jest.mock('expo-file-system', () => require('./testing/expoFileSystem'));
-jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-file-system', () => jest.requireActual('./testing/expoFileSystem'));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 afterAll(() => sandbox.delete());
 
 test('a write replaces the file, and reads may overlap or run past the end', async () => {

@@ -4,11 +4,12 @@ import { File, Paths, sandbox } from '../files/testing/expoFileSystem';
 import { picker } from './picker.native';
 import { PhotosDeniedError } from './port';
 
-jest.mock('expo-file-system', () => require('../files/testing/expoFileSystem'));
-jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-file-system', () => jest.requireActual('../files/testing/expoFileSystem'));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
-jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
+// Tests are compiled as for the web, which redirects imports from react-native.
+jest.mock('react-native-web/dist/exports/Platform', () => ({ OS: 'ios' }));
 afterAll(() => sandbox.delete());
 
 test('the pickers’ copies keep their names for the user, and go when discarded or swept', async () => {

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
 import type { ProjectCard } from '@/library/library';
 import type { Project } from '@/library/records';
 import { useAppNavigation } from '../routes';
@@ -16,7 +16,9 @@ interface Props {
 export function CardGrid({ cards, onMenu }: Props): ReactElement {
   const navigation = useAppNavigation();
   const [width, setWidth] = useState(0);
-  const columns = Math.max(1, Math.floor(width / (NARROWEST_CARD + GAP)));
+  // On a phone held sideways, a full-size card would be taller than the list.
+  const narrowest = Math.min(NARROWEST_CARD, useWindowDimensions().height / 2.4);
+  const columns = Math.max(1, Math.floor(width / (narrowest + GAP)));
   return (
     // A screen that is covered measures nothing, and keeps its layout.
     <View style={styles.grid} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
