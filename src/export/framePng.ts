@@ -3,7 +3,7 @@ import type { Size } from '@/notes/geometry';
 import type { PinnedNote } from '@/notes/pins';
 import type { Picture } from '@/platform/pictures/port';
 import { paintPicture } from '@/render/paintPicture';
-import { paintPins } from '@/render/paintPins';
+import { paintPin } from '@/render/paintPin';
 
 export interface FrameScene {
   picture: Picture;
@@ -24,7 +24,8 @@ export function framePng({ picture, size: { width, height }, pins, typeface }: F
     const canvas = surface.getCanvas();
     const frame = { x: 0, y: 0, width, height };
     paintPicture(canvas, picture, frame);
-    paintPins(canvas, { pins, frame, typeface, scale: Math.max(1, Math.max(width, height) / TYPICAL_STAGE) });
+    const scale = Math.max(1, Math.max(width, height) / TYPICAL_STAGE);
+    for (const pin of pins) paintPin(canvas, pin, { frame, typeface, scale });
     const image = surface.makeImageSnapshot();
     try {
       return image.encodeToBytes(ImageFormat.PNG);

@@ -6,10 +6,10 @@ import type { Painting, PaintLayerProps } from './port';
 /** Skia installs this global. It is what the view's `picture` prop calls, and asks for a redraw by itself. */
 declare const SkiaViewApi: ISkiaViewApi;
 
-function draw(view: SkiaPictureView, painting: Painting | null): void {
+function draw(view: SkiaPictureView, paintings: readonly Painting[]): void {
   const recorder = Skia.PictureRecorder();
   const canvas = recorder.beginRecording();
-  painting?.paint(canvas);
+  for (const { paint } of paintings) paint(canvas);
   const recording = recorder.finishRecordingAsPicture();
   SkiaViewApi.setJsiProperty(view.nativeId, 'picture', recording);
   // The view holds its own reference. Ours would keep a frame's pixels until the next garbage collection.
@@ -18,6 +18,6 @@ function draw(view: SkiaPictureView, painting: Painting | null): void {
 
 export function PaintLayer({ ref }: PaintLayerProps): ReactElement {
   const view = useRef<SkiaPictureView>(null);
-  useImperativeHandle(ref, () => ({ show: (painting) => draw(view.current!, painting) }), []);
+  useImperativeHandle(ref, () => ({ show: (paintings) => draw(view.current!, paintings) }), []);
   return <SkiaPictureView ref={view} pointerEvents="none" style={StyleSheet.absoluteFill} />;
 }

@@ -1,7 +1,7 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import type { Painting, PaintLayerProps } from './port';
-import { CANVAS_STYLE, hideCanvas, placeCanvas, toDevicePixels } from './webCanvas';
+import { placeCanvas, toDevicePixels } from './webCanvas';
 
 /** Skia paints in memory: WebGL is slow without a GPU, and would show a display frame later than the picture. */
 function draw(element: HTMLCanvasElement, { bounds, paint }: Painting): void {
@@ -23,12 +23,15 @@ function draw(element: HTMLCanvasElement, { bounds, paint }: Painting): void {
   }
 }
 
+/** Each painting has a small canvas of its own, so the cost follows what is painted and not the stage's size. */
+function drawAll(layer: HTMLElement, paintings: readonly Painting[]): void {
+  while (layer.children.length > paintings.length) layer.lastElementChild!.remove();
+  while (layer.children.length < paintings.length) layer.append(document.createElement('canvas'));
+  paintings.forEach((painting, i) => draw(layer.children[i] as HTMLCanvasElement, painting));
+}
+
 export function PaintLayer({ ref }: PaintLayerProps): ReactElement {
-  const canvas = useRef<HTMLCanvasElement>(null);
-  useImperativeHandle(
-    ref,
-    () => ({ show: (painting) => (painting ? draw(canvas.current!, painting) : hideCanvas(canvas.current!)) }),
-    [],
-  );
-  return <canvas ref={canvas} style={CANVAS_STYLE} />;
+  const layer = useRef<HTMLDivElement>(null);
+  useImperativeHandle(ref, () => ({ show: (paintings) => drawAll(layer.current!, paintings) }), []);
+  return <div ref={layer} />;
 }

@@ -1,10 +1,10 @@
 import { VideoView, type VideoPlayer } from 'expo-video';
-import type { ReactElement } from 'react';
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
 import type { Rect } from '@/notes/frameRect';
 import type { Size } from '@/notes/geometry';
 import { PaintLayer } from './PaintLayer.native';
-import type { PictureLayerProps } from './port';
+import type { PaintLayerHandle, PictureLayerProps } from './port';
 
 /** The view is never laid out larger than the stage, since a zoomed-in one could exceed the largest texture. */
 function videoStyle(frame: Rect, stage: Size): ViewStyle {
@@ -17,6 +17,8 @@ function videoStyle(frame: Rect, stage: Size): ViewStyle {
 
 /** The system player's view stays mounted under the stills, so that it has its first frame when they uncover it. */
 export function PictureLayer({ ref, systemPlayer, size, frame }: PictureLayerProps): ReactElement {
+  const stills = useRef<PaintLayerHandle>(null);
+  useImperativeHandle(ref, () => ({ show: (placed) => stills.current!.show(placed ? [placed] : []) }), []);
   return (
     <>
       {systemPlayer && (
@@ -30,7 +32,7 @@ export function PictureLayer({ ref, systemPlayer, size, frame }: PictureLayerPro
           style={videoStyle(frame, size)}
         />
       )}
-      <PaintLayer ref={ref} />
+      <PaintLayer ref={stills} />
     </>
   );
 }

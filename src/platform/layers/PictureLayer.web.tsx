@@ -1,7 +1,13 @@
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { cellsWithin } from '@/notes/frameRect';
 import type { PictureLayerProps, PlacedPicture } from './port';
-import { CANVAS_STYLE, hideCanvas, placeCanvas, toDevicePixels } from './webCanvas';
+import { placeCanvas, toDevicePixels } from './webCanvas';
+
+const HIDDEN = { display: 'none' };
+
+function hide(canvas: HTMLCanvasElement): void {
+  Object.assign(canvas.style, HIDDEN);
+}
 
 /** The canvas holds only what is on the stage, at the lower of the picture's and the screen's resolutions. */
 function draw(canvas: HTMLCanvasElement, { picture, frame, bounds, crisp, moving }: PlacedPicture): void {
@@ -16,7 +22,7 @@ function draw(canvas: HTMLCanvasElement, { picture, frame, bounds, crisp, moving
     },
     picture,
   );
-  if (!crop) return hideCanvas(canvas);
+  if (!crop) return hide(canvas);
   const box = toDevicePixels({
     x: frame.x + crop.x * across,
     y: frame.y + crop.y * down,
@@ -28,7 +34,8 @@ function draw(canvas: HTMLCanvasElement, { picture, frame, bounds, crisp, moving
   placeCanvas(canvas, box, { width, height });
   canvas.style.imageRendering = crisp ? 'pixelated' : 'auto';
   const context = canvas.getContext('2d', { alpha: false })!;
-  context.imageSmoothingQuality = moving ? 'low' : 'medium';
+  // Down to half size, the cheapest filter still reads every pixel.
+  context.imageSmoothingQuality = moving || width * 2 >= crop.width ? 'low' : 'medium';
   // A picture with alpha shows over black, not over the frame before.
   context.fillRect(0, 0, width, height);
   context.drawImage(picture.bitmap!, crop.x, crop.y, crop.width, crop.height, 0, 0, width, height);
@@ -38,8 +45,8 @@ export function PictureLayer({ ref }: PictureLayerProps): ReactElement {
   const canvas = useRef<HTMLCanvasElement>(null);
   useImperativeHandle(
     ref,
-    () => ({ show: (placed) => (placed ? draw(canvas.current!, placed) : hideCanvas(canvas.current!)) }),
+    () => ({ show: (placed) => (placed ? draw(canvas.current!, placed) : hide(canvas.current!)) }),
     [],
   );
-  return <canvas ref={canvas} data-testid="stage-picture" style={CANVAS_STYLE} />;
+  return <canvas ref={canvas} data-testid="stage-picture" style={HIDDEN} />;
 }

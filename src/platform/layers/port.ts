@@ -15,8 +15,8 @@ export interface Painting {
 }
 
 export interface PaintLayerHandle {
-  /** Replaces what the layer shows; null empties it. */
-  show(painting: Painting | null): void;
+  /** Replaces what the layer shows. The last painting lies on top. */
+  show(paintings: readonly Painting[]): void;
 }
 
 export interface PaintLayerProps {

@@ -1,8 +1,5 @@
-import type { CSSProperties } from 'react';
 import type { Rect } from '@/notes/frameRect';
 import type { Size } from '@/notes/geometry';
-
-export const CANVAS_STYLE: CSSProperties = { position: 'absolute', display: 'none', pointerEvents: 'none' };
 
 /** A rectangle in points, as whole device pixels, so that the browser need not resample a canvas that lies on it. */
 export function toDevicePixels({ x, y, width, height }: Rect): Rect {
@@ -19,13 +16,11 @@ export function placeCanvas(canvas: HTMLCanvasElement, box: Rect, pixels: Size):
   const css = (length: number): string => `${length / devicePixelRatio}px`;
   Object.assign(canvas.style, {
     display: 'block',
+    position: 'absolute',
+    pointerEvents: 'none',
     left: css(box.x),
     top: css(box.y),
     width: css(box.width),
     height: css(box.height),
   });
-}
-
-export function hideCanvas(canvas: HTMLCanvasElement): void {
-  canvas.style.display = 'none';
 }

@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { cellsWithin } from '@/notes/frameRect';
 import type { Painting, PaintLayerHandle, PictureLayerHandle, PlacedPicture } from '@/platform/layers/port';
 import { paintPicture } from '@/render/paintPicture';
-import { paintPins, pinBounds, type PinScene } from '@/render/paintPins';
+import { paintPin, pinBounds, type PinScene } from '@/render/paintPin';
 import type { Review } from '../review';
 import { shownPins } from './shownPins';
 import { frameRect, magnification } from './viewport';
@@ -14,15 +14,13 @@ const CRISP_FROM = 3;
 interface Drawn<T> {
   /** The layer is drawn again when one of these changes. */
   inputs: unknown[];
-  content: T | null;
+  content: T;
 }
 
-const NOTHING: Drawn<never> = { inputs: [], content: null };
-
-function pictureOf({ player, stage }: Review): Drawn<PlacedPicture> {
+function pictureOf({ player, stage }: Review): Drawn<PlacedPicture | null> {
   const { shown, speed } = player.state.getState();
   const { viewport, layout } = stage.state.getState();
-  if (!shown?.picture || !layout) return NOTHING;
+  if (!shown?.picture || !layout) return { inputs: [], content: null };
   const { picture, quality } = shown;
   const frame = frameRect(viewport, layout);
   const bounds = cellsWithin(frame, layout.stage);
@@ -35,17 +33,19 @@ function pictureOf({ player, stage }: Review): Drawn<PlacedPicture> {
   };
 }
 
-function pinsOf(review: Review, typeface: SkTypeface): Drawn<Painting> {
+function pinsOf(review: Review, typeface: SkTypeface): Drawn<Painting[]> {
   const { viewport, layout, heldPin } = review.stage.state.getState();
   const pins = shownPins(review).map((pin) => (pin.id === heldPin?.noteId ? { ...pin, pinAt: heldPin.at } : pin));
-  if (!layout || pins.length === 0) return NOTHING;
+  if (!layout || pins.length === 0) return { inputs: [], content: [] };
   const activeId = review.desk.getState().writingNoteId;
-  const scene: PinScene = { pins, frame: frameRect(viewport, layout), typeface, scale: 1, activeId };
-  const bounds = cellsWithin(pinBounds(scene), layout.stage);
+  const scene: PinScene = { frame: frameRect(viewport, layout), typeface, scale: 1, activeId };
   const looks = pins.flatMap(({ id, pinAt, pinNumber, label, status }) => [id, pinAt, pinNumber, label, status]);
   return {
     inputs: [viewport, layout, activeId, ...looks],
-    content: bounds && { bounds, paint: (canvas) => paintPins(canvas, scene) },
+    content: pins.flatMap((pin): Painting[] => {
+      const bounds = cellsWithin(pinBounds(pin, scene), layout.stage);
+      return bounds ? [{ bounds, paint: (canvas) => paintPin(canvas, pin, scene) }] : [];
+    }),
   };
 }
 
@@ -53,7 +53,7 @@ function pinsOf(review: Review, typeface: SkTypeface): Drawn<Painting> {
  * Draws inside the stores' listeners, so that picture and pins change in one display frame, and before the player
  * releases the picture. Returns the function that stops it.
  */
-function keepDrawn<T>(review: Review, read: () => Drawn<T>, layer: { show(content: T | null): void }): () => void {
+function keepDrawn<T>(review: Review, read: () => Drawn<T>, layer: { show(content: T): void }): () => void {
   let drawn: unknown[] | undefined;
   function update(): void {
     const { inputs, content } = read();

@@ -5,6 +5,7 @@ import { routePointers, type Pinch } from '@/notes/tools/pointers';
 import { selectTool } from '@/notes/tools/selectTool';
 import type { Tool, ToolHost } from '@/notes/tools/tool';
 import type { PointerAreaProps } from '@/platform/layers/port';
+import { finishWriting } from '../notes/writing';
 import { markupOf, type Review } from '../review';
 import { shownPins } from './shownPins';
 import type { ToolName } from './stageControl';
@@ -38,10 +39,10 @@ export function stageInput(review: Review): Pick<PointerAreaProps, 'pointers' | 
       const note = markupOf(review).notes.find(({ id }) => id === noteId);
       if (note) project.apply(movePin(note, at));
     },
-    write: (writingNoteId) => desk.setState({ writingNoteId }),
+    write: (writingNoteId) => desk.setState({ writingNoteId, wantsNoteField: true }),
     stopWriting() {
       Keyboard.dismiss();
-      desk.setState({ writingNoteId: null });
+      finishWriting(review);
     },
   };
 
