@@ -1,7 +1,7 @@
 import FileBraces from 'lucide-react-native/icons/file-braces';
 import Image from 'lucide-react-native/icons/image';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { whyNoNotes } from '@/export/notesJson';
 import { isInScope } from '@/notes/pins';
 import type { Scope } from '@/notes/records';
@@ -87,6 +87,7 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
           name="Save"
           text={saving ? 'Saving…' : 'Save'}
           look="primary"
+          style={styles.save}
           disabled={saving}
           onPress={() => void save()}
         />
@@ -116,3 +117,5 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ save: { minWidth: 112 } });

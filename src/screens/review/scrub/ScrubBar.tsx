@@ -81,7 +81,6 @@ export function ScrubBar(): ReactElement {
   const [width, setWidth] = useState(0);
   useLayoutEffect(() => control.ruler.setState({ width }), [control, width]);
   useEffect(() => control.follow(), [control]);
-  useEffect(() => clip.sound?.prepareWaveform(), [clip]);
 
   return (
     <View style={styles.bar}>
@@ -114,7 +113,7 @@ export function ScrubBar(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: ROWS.height, flexDirection: 'row', gap: space.xs },
+  bar: { height: ROWS.height, flexDirection: 'row', gap: space.xs, paddingLeft: space.l, paddingRight: space.s },
   slider: { flex: 1 },
   zoom: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: (ROWS.top + ROWS.bottom - TOUCH_TARGET) / 2 },
   preparing: {
