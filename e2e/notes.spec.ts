@@ -8,8 +8,8 @@ const CLIP = 'h264-23976.mp4';
 async function stored(page: Page, text: string) {
   const read = () =>
     page.evaluate(async () => {
-      const done = (request: IDBRequest) =>
-        new Promise<any>((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const done = <T>(request: IDBRequest<T>) =>
+        new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
       let all = '';
       for (const { name } of await indexedDB.databases()) {
         const db: IDBDatabase = await done(indexedDB.open(name!));
@@ -38,6 +38,7 @@ test('a reload keeps notes, half-typed text, the name, In and the playhead', asy
   await page.keyboard.press('i');
   await goToFrame(page, 10);
   await field(page, 'Note').pressSequentially('Half a tho');
+  await expect(rows(page)).toHaveText([/Half a tho/, /Edge flickers 🎬/]);
   await stored(page, 'Half a tho');
   await stored(page, '"playhead":10');
 
@@ -171,7 +172,7 @@ test('missing media still lists the notes, and is relinked', async ({ page }) =>
   await page.goto('/');
   await page.getByTestId('project-card').waitFor();
   await page.evaluate(async () => {
-    const removeMovies = async (folder: any) => {
+    const removeMovies = async (folder: FileSystemDirectoryHandle) => {
       for await (const [name, entry] of folder.entries()) {
         if (entry.kind === 'directory') await removeMovies(entry);
         else if ((await (await entry.getFile()).slice(4, 8).text()) === 'ftyp') await folder.removeEntry(name);

@@ -1,13 +1,12 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
-import { coversFrame, inFrameOrder } from '@/notes/noteRules';
+import { useMemo, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { inFrameOrder } from '@/notes/noteRules';
 import type { Note } from '@/notes/records';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import { useDesk, useMarkup, useReview } from '../review';
+import { useDesk, useMarkup } from '../review';
 import { NoteRow } from './NoteRow';
+import { useCurrentInSight } from './useCurrentInSight';
 
 const EMPTY_TEXT = {
   all: 'No notes yet. Write one below, or choose Pin and tap the picture.',
@@ -17,8 +16,8 @@ const EMPTY_TEXT = {
 
 const renderRow = ({ item }: { item: Note }): ReactElement => <NoteRow note={item} />;
 
+/** Not a FlashList: screen readers and the Tab key would meet its recycled rows out of frame order. */
 export function NoteList(): ReactElement {
-  const { player } = useReview();
   const { notes } = useMarkup();
   const filter = useDesk(({ scope, resolvedOnly }) => (resolvedOnly ? 'resolved' : scope));
   const listed = useMemo(
@@ -26,27 +25,17 @@ export function NoteList(): ReactElement {
     [notes, filter],
   );
 
-  const list = useRef<FlashListRef<Note>>(null);
-  const writingNoteId = useDesk((desk) => desk.writingNoteId);
-  const rowToShow = useStore(player.state, ({ shown, speed }) => {
-    if (speed !== 0 || !shown) return -1;
-    return listed.findIndex((note) => (writingNoteId ? note.id === writingNoteId : coversFrame(note, shown.index)));
-  });
-  useEffect(() => {
-    if (rowToShow < 0 || !list.current) return;
-    const { startIndex, endIndex } = list.current.computeVisibleIndices();
-    if (rowToShow < startIndex || rowToShow >= endIndex)
-      void list.current.scrollToIndex({ index: rowToShow, viewPosition: 0.5 });
-  }, [rowToShow]);
+  const following = useCurrentInSight(listed);
 
   return (
-    <FlashList
-      ref={list}
+    <FlatList
+      {...following}
       data={listed}
-      keyExtractor={({ id }) => id}
+      // A browser reports no layout for a row that has only moved, so such a row is made anew.
+      keyExtractor={({ id }, position) => `${position} ${id}`}
       renderItem={renderRow}
+      initialNumToRender={20}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={
         <Text tone="secondary" style={styles.empty}>
           {EMPTY_TEXT[notes.length === 0 ? 'all' : filter]}

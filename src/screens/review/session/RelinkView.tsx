@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { OpenProject } from '@/library/openProject';
 import { inFrameOrder } from '@/notes/noteRules';
@@ -50,7 +49,7 @@ export function RelinkView({ project, assetId, onRelinked }: Props): ReactElemen
       <TitleBar title={state.project.name} />
       <NotSaved project={project} />
       <View style={styles.column}>
-        <FlashList
+        <FlatList
           data={inFrameOrder(state.markup[assetId].notes)}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
