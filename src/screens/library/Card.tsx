@@ -57,7 +57,7 @@ export function Card({ card: { project, asset, unsaved }, onOpen, onMenu }: Prop
           <View style={styles.details}>
             <Film size={13} color={colors.secondary} />
             <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.shrinking}>
-              Video · {formatRate(asset.timing.rate)} fps · {editedDate(project.updatedAt)}
+              Video · {editedDate(project.updatedAt)} · {formatRate(asset.timing.rate)} fps
             </Text>
           </View>
           <Text variant="caption" tone="secondary">
