@@ -11,6 +11,8 @@ export interface Waveform {
 /** A clip's sound. Its times are sound seconds: 0 is the start of the clip's first picture, at the file's own rate. */
 export interface ClipSound {
   readonly waveform: StoreApi<Waveform>;
+  /** Turns true when some of the sound cannot be decoded or played. */
+  readonly failed: StoreApi<boolean>;
   /** Loads the stored waveform, or takes and stores it in the background. Later calls do nothing. */
   prepareWaveform(): void;
   /**

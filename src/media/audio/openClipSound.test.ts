@@ -195,6 +195,7 @@ describe('faults never reach the picture', () => {
     await until(() => clip.audio.decode.mock.calls.length >= 4);
     await clip.sound.close();
     expect([clip.audio.voices.length, clip.files.stored.size]).toEqual([0, 0]);
+    expect(clip.sound.failed.getState()).toBe(true);
   });
 
   test('a device that cannot start is tried once', async () => {
@@ -205,5 +206,6 @@ describe('faults never reach the picture', () => {
     sound.follow(0, 1);
     sound.blip(0, 0.04);
     expect(audio.output.wake).toHaveBeenCalledTimes(1);
+    expect(sound.failed.getState()).toBe(true);
   });
 });

@@ -26,7 +26,8 @@ export async function openClipSound(options: ClipSoundOptions): Promise<ClipSoun
 
   const closing = new AbortController();
   const { signal } = closing;
-  const blocks = new SoundBlocks(track, durationSeconds, signal);
+  const failed = createStore(() => false);
+  const blocks = new SoundBlocks(track, durationSeconds, signal, () => failed.setState(true));
   const follower = new Follower(blocks, audio.output);
   const blipper = new Blipper(blocks, audio.output);
   const waveform = createStore(() => emptyWaveform(durationSeconds));
@@ -38,9 +39,9 @@ export async function openClipSound(options: ClipSoundOptions): Promise<ClipSoun
     if (signal.aborted || outputFailed) return;
     try {
       action();
-    } catch (error) {
+    } catch {
       outputFailed = true;
-      console.warn('The sound device failed, so the clip is silent.', error);
+      failed.setState(true);
     }
   };
   const stop = (): void =>
@@ -51,6 +52,7 @@ export async function openClipSound(options: ClipSoundOptions): Promise<ClipSoun
 
   return {
     waveform,
+    failed,
     prepareWaveform() {
       if (signal.aborted) return;
       waveformTaken ??= takeWaveform({ waveform, track, files, path: waveformPath, signal }).catch((error: unknown) =>

@@ -9,12 +9,12 @@ const BLOCKS_KEPT = 16;
 /** The sound as numbered blocks at the output's rate, of which the most recently used stay in memory. */
 export class SoundBlocks {
   private readonly kept = new Map<number, Promise<Samples | null>>();
-  private warned = false;
 
   constructor(
     private readonly track: SoundTrack,
     private readonly durationSeconds: number,
     private readonly closed: AbortSignal,
+    private readonly onUndecodable: () => void,
   ) {}
 
   /** Null outside the clip, and where the sound cannot be decoded. */
@@ -31,9 +31,8 @@ export class SoundBlocks {
     const stretch = { start: block * BLOCK_SECONDS, duration: BLOCK_SECONDS, sampleRate: OUTPUT_RATE };
     try {
       return await this.track.read(stretch, createPacer(this.closed));
-    } catch (error) {
-      if (!this.warned && !this.closed.aborted) console.warn('Part of the sound cannot be decoded.', error);
-      this.warned = true;
+    } catch {
+      if (!this.closed.aborted) this.onUndecodable();
       return null;
     }
   }

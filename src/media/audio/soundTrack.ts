@@ -1,8 +1,8 @@
 import { EncodedPacketSink, type EncodedPacket, type Input, type InputAudioTrack } from 'mediabunny';
 import type { AudioPort, Samples } from '@/platform/audio/port';
 import type { LocalFile } from '@/platform/files/port';
+import { demux } from '@/platform/video/demuxer';
 import { readEdits, type Segment } from '../container/edits';
-import { openContainer } from '../container/openContainer';
 import type { Pacer } from './pacer';
 import { isPcm, packSound, type Encoding } from './packSound';
 import { packetRuns } from './packetRuns';
@@ -108,7 +108,7 @@ export async function openSoundTrack(
   originSeconds: number,
   audio: AudioPort,
 ): Promise<SoundTrack | null> {
-  const input = openContainer(file);
+  const input = demux(file);
   try {
     const track = await input.getPrimaryAudioTrack();
     const [codec, config] = [await track?.getCodec(), await track?.getDecoderConfig()];

@@ -1,1 +1,0 @@
-export { demux as openContainer } from '@/platform/video/demuxer';
