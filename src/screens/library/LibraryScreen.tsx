@@ -1,3 +1,4 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Film from 'lucide-react-native/icons/film';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
@@ -16,12 +17,14 @@ import { useNarrow } from '@/ui/theme';
 import { importFrom } from '../import/importQueue';
 import { useLibrary } from '../LibraryContext';
 import { Page } from '../Page';
+import { useAppNavigation } from '../routes';
 import { CardGrid } from './CardGrid';
 import { ImportButton } from './ImportButton';
 import { ProjectSheet } from './ProjectSheet';
 import { StorageNote } from './StorageNote';
 
 function EmptyLibrary(): ReactElement {
+  const navigation = useAppNavigation();
   const invitation = picker.watchDrops ? 'Choose a video, or drop one here.' : 'Choose a video.';
   return (
     <Page title="Library">
@@ -32,6 +35,13 @@ function EmptyLibrary(): ReactElement {
       >
         <Button name="Files" text="Files" icon={FolderOpen} look="primary" onPress={() => importFrom('files')} />
         <Button name="Photos" text="Photos" icon={Images} look="filled" onPress={() => importFrom('photos')} />
+        <Button
+          name="Transfer"
+          text="Transfer"
+          icon={ArrowLeftRight}
+          look="filled"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Transfer' })}
+        />
       </Notice>
     </Page>
   );

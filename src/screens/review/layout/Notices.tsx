@@ -5,6 +5,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { OpenProject } from '@/library/openProject';
+import type { ClipSound } from '@/media/audio/clipSound';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { ICON, TOUCH_TARGET, colors, space } from '@/ui/theme';
@@ -21,6 +22,23 @@ function Banner({ text, children }: { text: string; children?: ReactNode }): Rea
       {children}
     </View>
   );
+}
+
+/** A banner that can be dismissed. */
+function Remark({ text }: { text: string }): ReactElement | null {
+  const [read, setRead] = useState(false);
+  if (read) return null;
+  return (
+    <Banner text={text}>
+      <Button name="Dismiss" icon={X} onPress={() => setRead(true)} />
+    </Banner>
+  );
+}
+
+const SOUND_FAULT = 'This device cannot play this clip’s sound. Export it again with AAC or PCM audio.';
+
+function SoundFault({ sound }: { sound: ClipSound }): ReactElement | null {
+  return useStore(sound.failed) ? <Remark text={SOUND_FAULT} /> : null;
 }
 
 export function NotSaved({ project }: { project: OpenProject }): ReactElement | null {
@@ -41,17 +59,15 @@ export function NotSaved({ project }: { project: OpenProject }): ReactElement | 
 }
 
 export function Notices(): ReactElement {
-  const { project } = useReview();
+  const { project, clip } = useReview();
   const { facts, inIndex, outIndex } = useAsset();
-  const [rateNoticeRead, setRateNoticeRead] = useState(false);
   return (
     <>
       <NotSaved project={project} />
-      {facts.variableRate && !rateNoticeRead && (
-        <Banner text="This clip’s frame rate varies. Frame numbers count its pictures; timecode follows the clock.">
-          <Button name="Dismiss" icon={X} onPress={() => setRateNoticeRead(true)} />
-        </Banner>
+      {facts.variableRate && (
+        <Remark text="This clip’s frame rate varies. Frame numbers count its pictures; timecode follows the clock." />
       )}
+      {facts.hasAudio && (clip.sound ? <SoundFault sound={clip.sound} /> : <Remark text={SOUND_FAULT} />)}
       {inIndex !== null && outIndex !== null && outIndex < inIndex && (
         <Banner text="Out is before In, so the whole clip plays. Set either one again." />
       )}
