@@ -231,3 +231,11 @@ test.describe('by touch', () => {
     }
   });
 });
+
+test('a pin and its words undo as one', async ({ page }) => {
+  await importClip(page, 'h264-23976.mp4');
+  await addPin(page, 0.5, 0.5, 'Hand drifts');
+  await expect(page.getByTestId('note-row')).toHaveCount(1);
+  await button(page, 'Undo').click();
+  await expect(page.getByTestId('note-row')).toHaveCount(0);
+});

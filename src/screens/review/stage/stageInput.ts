@@ -1,11 +1,11 @@
 import { Keyboard } from 'react-native';
-import { movePin, newNote } from '@/notes/noteRules';
+import { movePin } from '@/notes/noteRules';
 import { pinTool } from '@/notes/tools/pinTool';
 import { routePointers, type Pinch } from '@/notes/tools/pointers';
 import { selectTool } from '@/notes/tools/selectTool';
 import type { Tool, ToolHost } from '@/notes/tools/tool';
 import type { PointerAreaProps } from '@/platform/layers/port';
-import { finishWriting } from '../notes/writing';
+import { finishWriting, startNote } from '../notes/writing';
 import { markupOf, type Review } from '../review';
 import { shownPins } from './shownPins';
 import type { ToolName } from './stageControl';
@@ -27,11 +27,7 @@ export function stageInput(review: Review): Pick<PointerAreaProps, 'pointers' | 
     pause: () => player.pause(),
     pan: (from, to) => pinch({ from, to, factor: 1 }),
     addPin(pinAt) {
-      if (!player.state.getState().shown) return;
-      const { label } = desk.getState();
-      const note = newNote(markupOf(review), project.author, { index: player.pause(), label, text: '', pinAt });
-      project.apply({ put: [note], remove: [] });
-      host.write(note.id);
+      if (player.state.getState().shown) startNote(review, { text: '', pinAt });
     },
     holdPin: (heldPin) => stage.state.setState({ heldPin }),
     movePin(noteId, at) {
