@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Clip } from '@/media/clip';
 import type { MediaFacts, ProbedMedia } from '@/media/facts';
+import { giveWay } from '@/media/foreground';
 import type { LocalFile } from '@/platform/files/port';
 import type { Library, MediaStatus } from './library';
 import { MissingMediaError } from './openProject';
@@ -77,15 +78,17 @@ export class MediaShelf {
       this.letGo(source);
     };
     const onProgress = (fraction: number): void => this.setStatus(asset.id, fraction);
-    const done = this.services.files.copyIn(file, mediaPath(asset), { signal: copying.signal, onProgress }).then(
-      () => finish(undefined),
-      (cause: Error) => {
-        finish('missing');
-        if (copying.signal.aborted) return;
-        const message = `“${file.name}” could not be copied into the library, and will need relinking. ${cause.message}`;
-        this.services.onError(new Error(message, { cause }));
-      },
-    );
+    const done = this.services.files
+      .copyIn(file, mediaPath(asset), { signal: copying.signal, onProgress, turn: giveWay })
+      .then(
+        () => finish(undefined),
+        (cause: Error) => {
+          finish('missing');
+          if (copying.signal.aborted) return;
+          const message = `“${file.name}” could not be copied into the library, and will need relinking. ${cause.message}`;
+          this.services.onError(new Error(message, { cause }));
+        },
+      );
     const activity: Activity = {
       projectId: asset.projectId,
       stop() {

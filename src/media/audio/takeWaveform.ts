@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Samples } from '@/platform/audio/port';
 import type { FilesPort } from '@/platform/files/port';
+import { giveWay } from '../foreground';
 import type { Waveform } from './clipSound';
 import { createPacer, type Pacer } from './pacer';
 import type { SoundTrack } from './soundTrack';
@@ -51,7 +52,8 @@ export async function takeWaveform({ waveform, track, files, path, signal }: Wav
   let filled = stored.length;
   waveform.setState({ filled });
 
-  const pace = createPacer(signal);
+  const slice = createPacer(signal);
+  const pace: Pacer = () => giveWay()?.then(slice) ?? slice();
   let [failures, reportedAt] = [0, 0];
   for (let next = filled; next < peaks.length && failures < FAILURE_LIMIT && !signal.aborted;) {
     const part = peaks.subarray(next, next + PEAKS_PER_STRETCH);

@@ -6,6 +6,7 @@ import { Timeline, type Timing } from '@/time/timeline';
 import type { ClipSound } from '../audio/clipSound';
 import type { Clip, Frame, Preparation, Quality } from '../clip';
 import type { MediaFacts } from '../facts';
+import { inForeground } from '../foreground';
 import { PreviewPass, type Focus } from '../previews/previewPass';
 import type { PreviewShelf } from '../previews/previewShelf';
 import { delay, throwIfAborted } from '../waiting';
@@ -97,7 +98,7 @@ export class TieredClip implements Clip {
   async fullPicture(index: FrameIndex, signal?: AbortSignal): Promise<Picture> {
     throwIfAborted(signal);
     const held = this.peek(index);
-    return held?.quality === 'full' ? held.picture.retain() : this.lanes.full.request(index, signal);
+    return held?.quality === 'full' ? held.picture.retain() : inForeground(this.lanes.full.request(index, signal));
   }
 
   prefetch(wanted: Record<Quality, readonly FrameIndex[]>): void {

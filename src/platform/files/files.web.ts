@@ -1,7 +1,7 @@
 import { blobFile } from './blobFile.web';
 import { PARTIAL_FOLDER, type FilesPort } from './port';
 
-const COPY_CHUNK_BYTES = 8 * 2 ** 20;
+const COPY_CHUNK_BYTES = 4 * 2 ** 20;
 
 /** TypeScript's DOM library lacks `move`. */
 interface MovableFile extends FileSystemFileHandle {
@@ -30,7 +30,7 @@ async function unlessMissing<T>(work: () => Promise<T>): Promise<T | null> {
   }
 }
 
-type Append = (bytes: Uint8Array) => Promise<void>;
+type Append = (data: Uint8Array | Blob) => Promise<void>;
 
 /** A new file would show as empty while it is written, so it is filled elsewhere and then moved. */
 async function writeWhole(path: string, fill: (append: Append) => Promise<void>): Promise<void> {
@@ -39,7 +39,7 @@ async function writeWhole(path: string, fill: (append: Append) => Promise<void>)
   const partial = (await folder.getFileHandle(name, { create: true })) as MovableFile;
   const stream = await partial.createWritable();
   try {
-    await fill((bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>));
+    await fill((data) => stream.write(data as Uint8Array<ArrayBuffer> | Blob));
     await stream.close();
     await partial.move(...(await locate(path, true)));
   } catch (error) {
@@ -62,11 +62,13 @@ export const files: FilesPort = {
 
   write: (path, bytes) => writeWhole(path, (append) => append(bytes)),
 
-  copyIn: (file, path, { signal, onProgress } = {}) =>
+  copyIn: (file, path, { signal, onProgress, turn } = {}) =>
     writeWhole(path, async (append) => {
       for (let start = 0; start < file.size; start += COPY_CHUNK_BYTES) {
         const end = Math.min(start + COPY_CHUNK_BYTES, file.size);
-        await append(await file.read(start, end));
+        await turn?.();
+        // As a Blob, the bytes never pass through the page.
+        await append((file.location as Blob).slice(start, end));
         signal?.throwIfAborted();
         onProgress?.(end / file.size);
       }

@@ -13,6 +13,8 @@ export interface Task {
   signal?: AbortSignal;
   /** 0–1. */
   onProgress?: (fraction: number) => void;
+  /** Awaited between steps, where the platform takes steps, so that more urgent work can go first. */
+  turn?: () => Promise<unknown> | undefined;
 }
 
 /** The app's private storage. Paths are relative and use "/"; folders are made as needed. */

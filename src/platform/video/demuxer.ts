@@ -2,11 +2,12 @@ import { CustomSource, Input, MATROSKA, MP4, MPEG_TS, QTFF, WEBM } from 'mediabu
 import type { LocalFile } from '../files/port';
 
 /** Playlist formats are left out, because they name other files and addresses. The caller disposes the input. */
-export function demux(file: Pick<LocalFile, 'size' | 'read'>): Input {
+export function demux(file: Pick<LocalFile, 'size' | 'read'>, readAhead: 'near' | 'far' = 'near'): Input {
   const source = new CustomSource({
     getSize: () => file.size,
     read: (start, end) => file.read(start, end),
-    prefetchProfile: 'fileSystem',
+    // Despite its name, "network" only means reading further ahead the longer a run goes on.
+    prefetchProfile: readAhead === 'far' ? 'network' : 'fileSystem',
     // A read ahead that fails is made again, and reported, when its bytes are needed.
     handleUnhandledError: () => undefined,
   });

@@ -12,7 +12,7 @@ const KEPT_AFTER_JUMP = 4;
 const BACKWARD_REACH = 12;
 /** After this many later pictures, the one that was asked for is not coming. */
 const GIVE_UP_AFTER = 32;
-const QUEUE_DEPTH = 2;
+const QUEUE_DEPTH = 4;
 /** A decoder that fails before it has given this many pictures may just have been started in a bad place. */
 const PICTURES_TO_SETTLE = 8;
 

@@ -29,7 +29,7 @@ async function decoderFor(track: InputVideoTrack, historyBytes: number): Promise
 export async function openVideoTrack({ file, size, historyBytes }: OpenOrder): Promise<VideoTrack> {
   const read = async (start: number, end: number): Promise<Uint8Array> =>
     new Uint8Array(await file.slice(start, end).arrayBuffer());
-  const track = await demux({ size: file.size, read }).getPrimaryVideoTrack();
+  const track = await demux({ size: file.size, read }, 'far').getPrimaryVideoTrack();
   if (!track) throw new Error('The file holds no video.');
   return {
     decode: await decoderFor(track, historyBytes),
