@@ -22,10 +22,11 @@ export async function watchStage(page: Page) {
       const canvas = stage.querySelector<HTMLCanvasElement>('[data-testid=stage-picture]')!;
       const [outer, inner] = [stage.getBoundingClientRect(), canvas.getBoundingClientRect()];
       const toPoints = outer.width / width;
-      const toCanvas = canvas.width / inner.width;
-      const left = (outer.left + box.left * toPoints - inner.left) * toCanvas;
-      const top = (outer.top + (box.top + box.height * 0.375) * toPoints - inner.top) * toCanvas;
-      const length = Math.floor(box.width * toPoints * toCanvas);
+      // An anamorphic picture is still squeezed on the canvas.
+      const [across, down] = [canvas.width / inner.width, canvas.height / inner.height];
+      const left = (outer.left + box.left * toPoints - inner.left) * across;
+      const top = (outer.top + (box.top + box.height * 0.375) * toPoints - inner.top) * down;
+      const length = Math.floor(box.width * toPoints * across);
       const strip = new OffscreenCanvas(length, 1).getContext('2d', { willReadFrequently: true })!;
       window.sightings = [];
       new MutationObserver(() => {
