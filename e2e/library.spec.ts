@@ -119,6 +119,7 @@ test('rename, search, and a delete that leaves nothing stored', async ({ page })
   await button(page, 'Rename').click();
   await field(page, 'Project name').fill('Night pass');
   await field(page, 'Project name').press('Enter');
+  await expect(field(page, 'Project name')).toBeHidden();
   const search = page.getByLabel('Search projects');
   await search.fill('day');
   await expect(page.getByText('No projects match')).toBeVisible();
