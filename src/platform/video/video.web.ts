@@ -8,7 +8,7 @@ const IDLE_MS = 5000;
 
 export const video: VideoPort = {
   async open(file, { packetTimes }, { width, height }) {
-    const opening = { file: file.location as Blob, size: { width, height } };
+    const opening = { file: file.location as File, size: { width, height } };
     // Two decoders, so that the user's jumps never send the background pass back to a keyframe.
     const forPictures = new DecoderClient({ ...opening, historyBytes: HISTORY_BYTES });
     const forPreviews = new DecoderClient({ ...opening, historyBytes: 0 });

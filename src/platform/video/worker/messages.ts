@@ -2,7 +2,7 @@ import type { Size } from '@/notes/geometry';
 
 export interface OpenOrder {
   type: 'open';
-  file: Blob;
+  file: File;
   /** The upright picture's, in square pixels. */
   size: Size;
   /** Bytes of decoded pictures that the worker may keep for stepping back. */

@@ -1,4 +1,5 @@
 import { EncodedPacketSink, type InputVideoTrack } from 'mediabunny';
+import { blobFile } from '../../files/blobFile.web';
 import { demux, isPhotoJpeg } from '../demuxer';
 import { GopDecoder } from './gopDecoder';
 import { photoJpegDecoder, proresDecoder } from './intraDecoders';
@@ -27,9 +28,7 @@ async function decoderFor(track: InputVideoTrack, historyBytes: number): Promise
 }
 
 export async function openVideoTrack({ file, size, historyBytes }: OpenOrder): Promise<VideoTrack> {
-  const read = async (start: number, end: number): Promise<Uint8Array> =>
-    new Uint8Array(await file.slice(start, end).arrayBuffer());
-  const track = await demux({ size: file.size, read }, 'far').getPrimaryVideoTrack();
+  const track = await demux(blobFile(file), 'far').getPrimaryVideoTrack();
   if (!track) throw new Error('The file holds no video.');
   return {
     decode: await decoderFor(track, historyBytes),
