@@ -4,7 +4,7 @@ import typescript from 'typescript-eslint';
 import { importDirection } from './scripts/importDirection.mjs';
 
 export default defineConfig(
-  globalIgnores(['dist', '.cache', '.expo', 'ios', 'android', 'test-results']),
+  globalIgnores(['dist', '.cache', '.expo', 'ios', 'android', 'test-results', '**/generated']),
   typescript.configs.recommended,
   {
     rules: {

@@ -1,5 +1,5 @@
 /** Packages that ship ES modules alone, which jest has to compile. */
-const ES_MODULES = ['arktype', 'arkregex', '@ark', '@noble', '@mediabunny', 'expo[^/]*'];
+const ES_MODULES = ['arktype', 'arkregex', '@ark', '@noble', '@mediabunny', 'uqr', 'expo[^/]*'];
 
 module.exports = {
   testEnvironment: 'node',

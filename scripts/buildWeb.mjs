@@ -1,12 +1,13 @@
 // Exports the web app to dist/, unless dist/ was built from these very sources or APP_DIST names another build.
 import './installPackages.mjs';
 import { createHash } from 'node:crypto';
-import { copyFileSync, existsSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { prepareAssets } from './prepareAssets.mjs';
 import { ROOT, expo } from './run.mjs';
 
 const FILES = ['app.json', 'index.ts', 'package-lock.json', 'public/index.html', 'tsconfig.json'];
-const FOLDERS = ['assets', 'patches', 'src'];
+const FOLDERS = ['assets', 'patches', 'scripts/prepare', 'src'];
 const BUILT_FROM = join(ROOT, 'dist/.sources');
 
 function hashSources() {
@@ -16,7 +17,8 @@ function hashSources() {
   const hash = createHash('sha256');
   for (const name of [...FILES, ...inFolders].sort()) {
     const path = join(ROOT, name);
-    if (statSync(path).isFile() && !/\.test\.tsx?$/.test(name)) hash.update(name).update(readFileSync(path));
+    if (statSync(path).isFile() && !/\.test\.tsx?$|^assets.generated/.test(name))
+      hash.update(name).update(readFileSync(path));
   }
   return hash.digest('hex');
 }
@@ -27,7 +29,7 @@ const current = existsSync(BUILT_FROM) && readFileSync(BUILT_FROM, 'utf8') === s
 if (!current && !process.env.APP_DIST) {
   console.log('Building the app. The first time takes a few minutes.');
   rmSync(BUILT_FROM, { force: true });
-  copyFileSync(join(ROOT, 'node_modules/canvaskit-wasm/bin/full/canvaskit.wasm'), join(ROOT, 'public/canvaskit.wasm'));
+  await prepareAssets();
   expo(['export', '--platform', 'web', '--output-dir', 'dist']);
   writeFileSync(BUILT_FROM, sources);
 }

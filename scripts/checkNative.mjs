@@ -4,6 +4,7 @@ import assert from 'node:assert/strict';
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { prepareAssets } from './prepareAssets.mjs';
 import { ROOT, expo } from './run.mjs';
 
 /** Prebuild rewrites package.json and adds two folders, so it works on a copy. */
@@ -36,6 +37,7 @@ function checkBundles() {
   expo(['export', ...platforms, '--output-dir', '.cache/native', ...bytecode, ...process.argv.slice(2)]);
 }
 
+await prepareAssets();
 checkNativeProjects();
 checkBundles();
 console.log('iOS and Android bundle, and their projects ask only for the expected permissions.');

@@ -28,8 +28,9 @@ export async function startLibrary(onWait: () => void): Promise<Library> {
       files,
       picker,
       previews,
-      probe: (file, signal) => probeVideo(file, video, signal),
-      openClip: (request) => openVideoClip({ ...request, previews, files, video, pictures, audio }),
+      probe: (pick, task) => probeVideo(pick.files[0], video, task?.signal),
+      openClip: async (request) =>
+        openVideoClip({ ...request, file: await request.openFile(0), previews, files, video, pictures, audio }),
       newId: randomUUID,
       now: () => new Date().toISOString(),
       onError: showError,

@@ -3,7 +3,8 @@ import type { ProbedMedia } from '@/media/facts';
 import type { LocalFile } from '@/platform/files/port';
 import type { Timing } from '@/time/timeline';
 import type { OpenProject } from './openProject';
-import type { Asset, Project, Settings } from './records';
+import type { Asset, Project } from './records';
+import type { Settings } from './settings';
 
 export interface ProjectCard {
   project: Project;

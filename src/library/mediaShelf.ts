@@ -133,7 +133,7 @@ export class MediaShelf {
   async relink(asset: Asset, [file, ...others]: readonly LocalFile[]): Promise<void> {
     try {
       if (!file || others.length > 0) throw new Error(`Choose one file: “${asset.fileName}”.`);
-      const probed = await this.services.probe(file);
+      const probed = await this.services.probe({ type: 'video', name: file.name, files: [file] });
       if (probed.facts.fingerprint !== asset.facts.fingerprint) {
         const difference = differenceBetween(asset.facts, probed.facts);
         throw new Error(`“${file.name}” is not this project’s media: ${difference}. Choose “${asset.fileName}”.`);
@@ -157,7 +157,14 @@ export class MediaShelf {
     const file = picked ?? (await this.services.files.open(mediaPath(asset)));
     const table = await this.read(tablePath(asset));
     if (!file || !table) throw new MissingMediaError(`“${asset.fileName}” is not in the library.`);
-    return this.services.openClip({ file, table, facts: asset.facts, folder: assetFolder(asset), assetId: asset.id });
+    return this.services.openClip({
+      openFile: async () => file,
+      attachedAudio: null,
+      table,
+      facts: asset.facts,
+      folder: assetFolder(asset),
+      assetId: asset.id,
+    });
   }
 
   private letGo(source: Source): void {

@@ -19,6 +19,7 @@ export function newRecords(
       currentAssetId: assetId,
       openNotes: 0,
       resolvedNotes: 0,
+      compare: null,
     },
     asset: {
       kind: 'asset',

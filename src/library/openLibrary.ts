@@ -5,12 +5,11 @@ import type { Library, ProjectCard } from './library';
 import { MediaShelf } from './mediaShelf';
 import { newRecords } from './newRecords';
 import { exportsFolder, projectFolder, thumbnailPath } from './paths';
-import type { Asset, LibraryRecord, Project, Settings } from './records';
+import type { Asset, LibraryRecord, Project } from './records';
 import { readContents, sweepOrphans } from './recovery';
 import type { LibraryServices } from './services';
 import { Sessions } from './sessions';
-
-const DEFAULT_SETTINGS: Settings = { reviewerName: '', defaultRate: { num: 24, den: 1 } };
+import { DEFAULT_SETTINGS, type Settings } from './settings';
 
 function cardOf(project: Project, assets: readonly Asset[], unsaved = false): ProjectCard {
   return { project, asset: assets.find(({ id }) => id === project.currentAssetId)!, unsaved };
@@ -55,7 +54,7 @@ export async function openLibrary(services: LibraryServices): Promise<Library> {
     }
   }
 
-  const sessions = new Sessions(store, { author, media, write }, ({ project, assets, saving }) =>
+  const sessions = new Sessions(store, { author, media, files, write }, ({ project, assets, saving }) =>
     changeCards((all) =>
       all.map((card) => (card.project.id === project.id ? cardOf(project, assets, saving === 'failed') : card)),
     ),
@@ -76,7 +75,7 @@ export async function openLibrary(services: LibraryServices): Promise<Library> {
     },
 
     async inspect(file, signal) {
-      const probed = await services.probe(file, signal);
+      const probed = await services.probe({ type: 'video', name: file.name, files: [file] }, { signal });
       await media.ensureSpace(file.size);
       return probed;
     },

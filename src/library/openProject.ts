@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Clip } from '@/media/clip';
 import type { Author, Edit, Markup } from '@/notes/records';
+import type { SpeechRecord } from '@/notes/speechRecords';
 import type { LocalFile } from '@/platform/files/port';
 import type { Asset, Project, ProjectRecord } from './records';
 
@@ -10,6 +11,8 @@ export interface ProjectState {
   assets: readonly Asset[];
   /** By asset id. A list keeps its identity until one of its records changes. */
   markup: Readonly<Record<string, Markup>>;
+  /** Of all versions, oldest first. */
+  speech: readonly SpeechRecord[];
   /** 'failed' lasts until every edit is on disk. */
   saving: 'saved' | 'saving' | 'failed';
   canUndo: boolean;
@@ -42,6 +45,10 @@ export interface OpenProject {
   openClip(assetId: string): Promise<Clip>;
   /** Rejects, naming the difference, unless the files are that version's media. Takes over the picked files. */
   relink(assetId: string, files: readonly LocalFile[]): Promise<void>;
+  /** Stores a pasted or merged image, and resolves to the name that its drawing carries. Call it before `apply`. */
+  addImage(bytes: Uint8Array, format: 'png' | 'jpeg'): Promise<string>;
+  /** Null when the image is gone. */
+  readImage(name: string): Promise<Uint8Array | null>;
   /** A fresh path, ending in that file name, for an export. It is swept at start-up, and goes with the project. */
   exportPath(fileName: string): string;
   /** Each `openProject` is paired with one `close`. Unsaved edits outlive it. */

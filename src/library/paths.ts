@@ -8,6 +8,7 @@ type AssetKey = Pick<Asset, 'id' | 'projectId'>;
 export const projectFolder = (projectId: string): string => `${PROJECTS_FOLDER}/${projectId}`;
 export const exportsFolder = (projectId: string): string => `${EXPORTS_FOLDER}/${projectId}`;
 export const assetFolder = ({ projectId, id }: AssetKey): string => `${projectFolder(projectId)}/${id}`;
+export const imagesFolder = (projectId: string): string => `${projectFolder(projectId)}/images`;
 export const tablePath = (asset: AssetKey): string => `${assetFolder(asset)}/frames.bin`;
 export const thumbnailPath = (asset: AssetKey): string => `${assetFolder(asset)}/thumbnail.jpg`;
 

@@ -2,18 +2,19 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clip } from '@/media/clip';
 import { applyChanges, changesOf, editOf, effectiveChanges, type Changes } from '@/notes/edit';
 import type { Author, Edit } from '@/notes/records';
-import type { LocalFile } from '@/platform/files/port';
+import type { FilesPort, LocalFile } from '@/platform/files/port';
 import { History } from './history';
 import type { MediaShelf } from './mediaShelf';
 import type { ApplyOptions, OpenProject, ProjectState } from './openProject';
-import { exportsFolder } from './paths';
+import { exportsFolder, imagesFolder } from './paths';
 import { editedProject, viewOf } from './projectView';
 import type { Asset, Project, ProjectRecord } from './records';
 import { Saver } from './saver';
 
 export interface SessionServices {
   author: Author;
-  media: Pick<MediaShelf, 'openClip' | 'relink'>;
+  media: Pick<MediaShelf, 'openClip' | 'relink' | 'read' | 'ensureSpace'>;
+  files: Pick<FilesPort, 'write'>;
   write(changes: Changes<ProjectRecord>): Promise<void>;
   onClose(): void;
 }
@@ -80,6 +81,17 @@ export class ProjectSession implements OpenProject {
 
   relink(assetId: string, files: readonly LocalFile[]): Promise<void> {
     return this.services.media.relink(this.records.get(assetId) as Asset, files);
+  }
+
+  async addImage(bytes: Uint8Array, format: 'png' | 'jpeg'): Promise<string> {
+    const name = `${this.author.newId()}.${format}`;
+    await this.services.media.ensureSpace(bytes.length);
+    await this.services.files.write(`${imagesFolder(this.projectId)}/${name}`, bytes);
+    return name;
+  }
+
+  readImage(name: string): Promise<Uint8Array | null> {
+    return this.services.media.read(`${imagesFolder(this.projectId)}/${name}`);
   }
 
   exportPath(fileName: string): string {

@@ -1,8 +1,9 @@
 import type { Markup } from '@/notes/records';
+import { SPEECH_KINDS, type SpeechRecord } from '@/notes/speechRecords';
 import type { ProjectState } from './openProject';
 import type { Project, ProjectRecord } from './records';
 
-export type ProjectView = Pick<ProjectState, 'project' | 'assets' | 'markup'>;
+export type ProjectView = Pick<ProjectState, 'project' | 'assets' | 'markup' | 'speech'>;
 
 function oldestFirst(a: ProjectRecord, b: ProjectRecord): number {
   if (a.createdAt !== b.createdAt) return a.createdAt < b.createdAt ? -1 : 1;
@@ -15,6 +16,10 @@ function reuse<T extends object>(next: T, earlier: T | undefined): T {
   const same =
     earlier && Object.keys(earlier).length === keys.length && keys.every((key) => next[key] === earlier[key]);
   return same ? earlier : next;
+}
+
+function isSpeech(record: ProjectRecord): record is SpeechRecord {
+  return (SPEECH_KINDS as readonly string[]).includes(record.kind);
 }
 
 /** Sorts a project's records into the lists that screens read. */
@@ -53,6 +58,7 @@ export function viewOf(records: Iterable<ProjectRecord>, earlier?: ProjectView):
     project: sorted.find((record) => record.kind === 'project')!,
     assets: reuse<ProjectView['assets']>(assets, earlier?.assets),
     markup: reuse(markup, earlier?.markup),
+    speech: reuse<ProjectView['speech']>(sorted.filter(isSpeech), earlier?.speech),
   };
 }
 

@@ -1,8 +1,10 @@
 import type { MediaFacts } from '@/media/facts';
+import type { CompareSetup } from '@/notes/compareSetup';
 import type { MarkupRecord } from '@/notes/records';
+import type { SpeechRecord } from '@/notes/speechRecords';
 import type { FrameIndex } from '@/time/frames';
-import type { Rate } from '@/time/rate';
 import type { Timing } from '@/time/timeline';
+import type { Settings } from './settings';
 
 export interface Project {
   kind: 'project';
@@ -16,6 +18,8 @@ export interface Project {
   /** Of the current version. Written with every edit, so that the Library need read no notes. */
   openNotes: number;
   resolvedNotes: number;
+  /** How Compare was last set up. */
+  compare: CompareSetup | null;
 }
 
 /** One version of a project's media. */
@@ -45,12 +49,7 @@ export interface Playlist {
   projectIds: string[];
 }
 
-export interface Settings {
-  reviewerName: string;
-  defaultRate: Rate;
-}
-
-export type ProjectRecord = Project | Asset | MarkupRecord;
+export type ProjectRecord = Project | Asset | MarkupRecord | SpeechRecord;
 
 export interface SettingsRecord extends Settings {
   kind: 'settings';

@@ -1,17 +1,10 @@
 import type { Clip } from '@/media/clip';
-import type { MediaFacts, ProbedMedia } from '@/media/facts';
+import type { ProbedMedia } from '@/media/facts';
+import type { ClipRequest, MediaPick } from '@/media/mediaPick';
 import type { PreviewStore } from '@/media/previews/previewStore';
-import type { FilesPort, LocalFile } from '@/platform/files/port';
+import type { FilesPort, Task } from '@/platform/files/port';
 import type { PickerPort } from '@/platform/picker/port';
 import type { RecordStore } from './storage/recordStore';
-
-export interface ClipRequest {
-  file: LocalFile;
-  facts: MediaFacts;
-  table: Uint8Array;
-  folder: string;
-  assetId: string;
-}
 
 /** All that the library needs from outside. */
 export interface LibraryServices {
@@ -19,7 +12,7 @@ export interface LibraryServices {
   files: FilesPort;
   picker: Pick<PickerPort, 'discard' | 'sweep'>;
   previews: Pick<PreviewStore, 'evict' | 'remove' | 'sweep'>;
-  probe(file: LocalFile, signal?: AbortSignal): Promise<ProbedMedia>;
+  probe(pick: MediaPick, task?: Task): Promise<ProbedMedia>;
   openClip(request: ClipRequest): Promise<Clip>;
   newId(): string;
   /** ISO 8601. */

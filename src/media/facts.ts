@@ -13,6 +13,8 @@ export interface MediaFacts extends Size {
   variableRate: boolean;
   /** From the `tmcd` track; `count` is in frames at the detected rate. */
   embeddedTimecode: { count: number; dropFrame: boolean } | null;
+  /** The number in a sequence's first file name. */
+  firstNumber?: number;
   /** Recognises the same media on another device, whatever its name. */
   fingerprint: string;
 }

@@ -6,14 +6,20 @@ export interface Rect extends Size {
   y: number;
 }
 
-/** `frame` is where the whole picture lies. */
-export function toScreen(point: PicturePoint, frame: Rect): ScreenPoint {
-  return { x: frame.x + point.x * frame.width, y: frame.y + point.y * frame.height };
+/** Where the whole picture lies. */
+export interface FrameRect extends Rect {
+  /** The picture's left edge is at the rectangle's right. */
+  mirrored?: boolean;
+}
+
+export function toScreen(point: PicturePoint, frame: FrameRect): ScreenPoint {
+  return { x: frame.x + (frame.mirrored ? 1 - point.x : point.x) * frame.width, y: frame.y + point.y * frame.height };
 }
 
 /** Outside 0–1 for a point beside the picture. */
-export function toPicture(point: ScreenPoint, frame: Rect): PicturePoint {
-  return { x: (point.x - frame.x) / frame.width, y: (point.y - frame.y) / frame.height };
+export function toPicture(point: ScreenPoint, frame: FrameRect): PicturePoint {
+  const x = (point.x - frame.x) / frame.width;
+  return { x: frame.mirrored ? 1 - x : x, y: (point.y - frame.y) / frame.height };
 }
 
 export function distance(a: ScreenPoint, b: ScreenPoint): number {

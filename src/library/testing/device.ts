@@ -47,12 +47,12 @@ export function newDevice() {
           remove: async () => {},
           sweep: async () => {},
         },
-        probe: async (file) => ({
+        probe: async ({ files: [file] }) => ({
           facts: { frameCount: file.size, width: 16, height: 9, fingerprint: String(await file.read(0, file.size)) },
           table: Uint8Array.of(1),
           thumbnail: Uint8Array.of(2),
         }),
-        openClip: async ({ file }) => ({ file, close: async () => void device.closedClips++ }),
+        openClip: async ({ openFile }) => ({ file: await openFile(0), close: async () => void device.closedClips++ }),
         newId: () => `id${++ids}`,
         now: () => new Date(++seconds * 1000).toISOString(),
         onError: (error) => device.errors.push(error.message),

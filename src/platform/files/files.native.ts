@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { deleteIfPresent, diskFile } from './diskFile.native';
-import { PARTIAL_FOLDER, type FilesPort } from './port';
+import { PARTIAL_FOLDER, type FilesPort, type FileWriter } from './port';
+import { writeWhole } from './writeWhole';
 
 const PROGRESS_INTERVAL_MS = 250;
 
@@ -14,15 +15,26 @@ function makeFolderFor(file: File): File {
   return file;
 }
 
-async function writeWhole(path: string, fill: (partial: File) => Promise<void>): Promise<void> {
+function newWriter(path: string): FileWriter & { partial: File } {
   const partial = makeFolderFor(fileAt(`${PARTIAL_FOLDER}/${randomUUID()}`));
-  try {
-    await fill(partial);
-    await partial.move(makeFolderFor(fileAt(path)), { overwrite: true });
-  } catch (error) {
-    deleteIfPresent(partial);
-    throw error;
-  }
+  return {
+    partial,
+    append: (data) =>
+      'base64' in data
+        ? partial.write(data.base64, { encoding: 'base64', append: true })
+        : partial.write(data, { append: true }),
+    async finish() {
+      if (!partial.exists) partial.create();
+      await partial.move(makeFolderFor(fileAt(path)), { overwrite: true });
+    },
+    async abort() {
+      try {
+        deleteIfPresent(partial);
+      } catch {
+        // Start-up sweeps whatever stays.
+      }
+    },
+  };
 }
 
 export const files: FilesPort = {
@@ -31,11 +43,13 @@ export const files: FilesPort = {
     return file.exists ? diskFile(file) : null;
   },
 
-  write: (path, bytes) => writeWhole(path, (partial) => partial.write(bytes)),
+  createWriter: async (path) => newWriter(path),
+
+  write: async (path, bytes) => writeWhole(newWriter(path), (writer) => writer.append(bytes)),
 
   // The system's copy keeps the bytes out of JavaScript. It cannot be stopped, so an abort takes effect at its end.
-  copyIn: (file, path, { signal, onProgress } = {}) =>
-    writeWhole(path, async (partial) => {
+  copyIn: async (file, path, { signal, onProgress } = {}) =>
+    writeWhole(newWriter(path), async ({ partial }) => {
       const timer = setInterval(
         () => onProgress?.(partial.exists ? partial.size / file.size : 0),
         PROGRESS_INTERVAL_MS,

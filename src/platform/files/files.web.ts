@@ -1,5 +1,6 @@
 import { blobFile } from './blobFile.web';
-import { PARTIAL_FOLDER, type FilesPort } from './port';
+import { PARTIAL_FOLDER, type Base64, type FilesPort, type FileWriter } from './port';
+import { writeWhole } from './writeWhole';
 
 const COPY_CHUNK_BYTES = 4 * 2 ** 20;
 
@@ -30,26 +31,30 @@ async function unlessMissing<T>(work: () => Promise<T>): Promise<T | null> {
   }
 }
 
-type Append = (data: Uint8Array | Blob) => Promise<void>;
+interface BlobWriter extends FileWriter {
+  append(data: Uint8Array | Base64 | Blob): Promise<void>;
+}
 
 /** A new file would show as empty while it is written, so it is filled elsewhere and then moved. */
-async function writeWhole(path: string, fill: (append: Append) => Promise<void>): Promise<void> {
+async function createWriter(path: string): Promise<BlobWriter> {
   const name = crypto.randomUUID();
   const folder = await folderAt([PARTIAL_FOLDER], true);
   const partial = (await folder.getFileHandle(name, { create: true })) as MovableFile;
   const stream = await partial.createWritable();
-  try {
-    await fill((data) => stream.write(data as Uint8Array<ArrayBuffer> | Blob));
-    await stream.close();
-    await partial.move(...(await locate(path, true)));
-  } catch (error) {
-    // The first error is the one to report, and start-up sweeps whatever stays.
-    await stream
-      .abort()
-      .then(() => folder.removeEntry(name))
-      .catch(() => {});
-    throw error;
-  }
+  return {
+    append: (data) =>
+      stream.write('base64' in data ? Uint8Array.fromBase64(data.base64) : (data as Uint8Array<ArrayBuffer> | Blob)),
+    async finish() {
+      await stream.close();
+      await partial.move(...(await locate(path, true)));
+    },
+    // Start-up sweeps whatever stays.
+    abort: () =>
+      stream
+        .abort()
+        .then(() => folder.removeEntry(name))
+        .catch(() => {}),
+  };
 }
 
 /** The origin private file system. */
@@ -60,15 +65,17 @@ export const files: FilesPort = {
       return blobFile(await (await folder.getFileHandle(name)).getFile());
     }),
 
-  write: (path, bytes) => writeWhole(path, (append) => append(bytes)),
+  createWriter,
+
+  write: (path, bytes) => writeWhole(createWriter(path), (writer) => writer.append(bytes)),
 
   copyIn: (file, path, { signal, onProgress, turn } = {}) =>
-    writeWhole(path, async (append) => {
+    writeWhole(createWriter(path), async (writer) => {
       for (let start = 0; start < file.size; start += COPY_CHUNK_BYTES) {
         const end = Math.min(start + COPY_CHUNK_BYTES, file.size);
         await turn?.();
         // As a Blob, the bytes never pass through the page.
-        await append((file.location as Blob).slice(start, end));
+        await writer.append((file.location as Blob).slice(start, end));
         signal?.throwIfAborted();
         onProgress?.(end / file.size);
       }

@@ -17,12 +17,27 @@ export interface Task {
   turn?: () => Promise<unknown> | undefined;
 }
 
+/** Bytes as text, which is how a phone's sockets hand them over. Native code decodes them. */
+export interface Base64 {
+  base64: string;
+}
+
+/** Fills a file piece by piece. Await each call before the next. */
+export interface FileWriter {
+  append(data: Uint8Array | Base64): Promise<void>;
+  /** The file appears, whole. */
+  finish(): Promise<void>;
+  /** Drops what was written. It never rejects. */
+  abort(): Promise<void>;
+}
+
 /** The app's private storage. Paths are relative and use "/"; folders are made as needed. */
 export interface FilesPort {
   /** Null when there is no such file. */
   open(path: string): Promise<LocalFile | null>;
   /** The file appears whole or not at all. */
   write(path: string, bytes: Uint8Array): Promise<void>;
+  createWriter(path: string): Promise<FileWriter>;
   /** The copy appears whole or not at all. */
   copyIn(file: LocalFile, path: string, task?: Task): Promise<void>;
   /** Removes a file, or a folder with all in it. A missing path is no error. */

@@ -26,6 +26,28 @@ export function bitmapPicture(bitmap: ImageBitmap): Picture {
   );
 }
 
+function bitmapOf(image: SkImage): Promise<ImageBitmap> {
+  const [width, height] = [image.width(), image.height()];
+  const pixels = image.readPixels(0, 0, {
+    width,
+    height,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  })!;
+  return createImageBitmap(new ImageData(new Uint8ClampedArray(pixels.buffer as ArrayBuffer), width, height));
+}
+
 export const pictures: PicturesPort = {
   decode: async (bytes) => bitmapPicture(await createImageBitmap(new Blob([bytes as Uint8Array<ArrayBuffer>]))),
+
+  async encode(source, { width, height }, encoding) {
+    const bitmap = 'retain' in source ? source.bitmap! : await bitmapOf(source);
+    const canvas = new OffscreenCanvas(width, height);
+    const context = canvas.getContext('2d', { willReadFrequently: true })!;
+    context.imageSmoothingQuality = 'medium';
+    context.drawImage(bitmap, 0, 0, width, height);
+    if (!('retain' in source)) bitmap.close();
+    const blob = await canvas.convertToBlob({ ...encoding, type: `image/${encoding.format}` });
+    return new Uint8Array(await blob.arrayBuffer());
+  },
 };

@@ -16,7 +16,12 @@ export interface Picture extends Size {
   release(): void;
 }
 
+/** `quality` is 0–1. */
+export type Encoding = { format: 'png' } | { format: 'jpeg'; quality: number };
+
 export interface PicturesPort {
   /** Decodes JPEG, PNG or WebP bytes. Rejects when they hold no picture. */
   decode(bytes: Uint8Array): Promise<Picture>;
+  /** Stretches a picture or a CPU image to `size`, and encodes it with no metadata. A JPEG shows alpha over black. */
+  encode(source: Picture | SkImage, size: Size, encoding: Encoding): Promise<Uint8Array>;
 }

@@ -6,7 +6,7 @@ import type { Scope } from '@/notes/records';
 import { files } from '@/platform/files/files';
 import { share } from '@/platform/share/share';
 import { assetOf, markupOf, timelineOf, type Review } from '../review/review';
-import { pinTypeface } from '../review/stage/pinTypeface';
+import { pinTypeface } from '../review/tools/pinTypeface';
 
 interface Export {
   /** What follows the project's and the version's names in the file's name. */

@@ -4,42 +4,13 @@ import type { Library } from '@/library/library';
 import type { OpenProject } from '@/library/openProject';
 import type { Asset } from '@/library/records';
 import type { Clip } from '@/media/clip';
-import type { LoopMode, Player } from '@/media/playback/playerState';
-import type { Label, Markup, Scope } from '@/notes/records';
+import type { Player } from '@/media/playback/playerState';
+import type { Markup } from '@/notes/records';
 import type { FrameIndex } from '@/time/frames';
 import type { Timeline } from '@/time/timeline';
+import type { Desk } from './desk';
 import type { StageControl } from './stage/stageControl';
-
-export type SheetName = 'goTo' | 'playback' | 'label' | 'export' | 'more' | 'timing' | 'keys' | 'note';
-
-/** The choices that the stage, the notes panel and the transport share. */
-export interface Desk {
-  /** For new notes and pins. */
-  label: Label;
-  /** The note being written. Setting it focuses the Note field, and new drawings on its frames belong to it. */
-  writingNoteId: string | null;
-  /** Which notes' pins and drawings show. */
-  scope: Scope;
-  /** The name of the sheet or menu that is open over Review. */
-  sheet: SheetName | null;
-  /** Only the stage and the transport show. */
-  fullScreen: boolean;
-  notesOpen: boolean;
-  /** The Notes panel lists resolved notes alone. */
-  resolvedOnly: boolean;
-  /** The note whose menu the 'note' sheet shows. */
-  menuNoteId: string | null;
-  /** Asks the Note field to take the focus; the field clears it. */
-  wantsNoteField: boolean;
-  /** A field outside any sheet has the focus. */
-  typing: boolean;
-  /** The reviewer chose not to give a name for now. */
-  nameDeclined: boolean;
-  /** The speed that Play uses, times the clip's rate. */
-  pace: number;
-  loop: LoopMode;
-  muted: boolean;
-}
+import type { ToolState } from './tools/toolState';
 
 /** One version under review. */
 export interface Review {
@@ -50,9 +21,18 @@ export interface Review {
   player: Player;
   desk: StoreApi<Desk>;
   stage: StageControl;
+  tools: StoreApi<ToolState>;
 }
 
 export const ReviewContext = createContext<Review | null>(null);
+
+/** Calls the listener whenever one of the review's stores changes. Returns the function that stops it. */
+export function onReviewChange(review: Review, listener: () => void): () => void {
+  const { project, player, desk, stage, tools, library } = review;
+  const stores = [project.state, player.state, desk, stage.state, tools, library.settings];
+  const stops = stores.map((store) => store.subscribe(listener));
+  return () => stops.forEach((stop) => stop());
+}
 
 export function useReview(): Review {
   return use(ReviewContext)!;

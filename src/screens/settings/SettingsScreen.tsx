@@ -2,33 +2,30 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { NAME_LIMIT, checkRate } from '@/library/forms';
-import type { Settings } from '@/library/records';
 import { formatRate } from '@/time/rate';
 import { Field } from '@/ui/Field';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import { messageOf } from '@/ui/toast';
 import { RateField } from '../import/RateField';
 import { useLibrary } from '../LibraryContext';
 import { Page } from '../Page';
+import { DrawingSettings } from './DrawingSettings';
+import { GuideSettings } from './GuideSettings';
+import { LabelSettings } from './LabelSettings';
+import { ProSettings } from './ProSettings';
+import { SpeechSettings } from './SpeechSettings';
+import { saveSettings, settingsProblem } from './saveSettings';
 
 export function SettingsScreen(): ReactElement {
   const library = useLibrary();
   const { reviewerName, defaultRate } = useStore(library.settings);
   const [rateText, setRateText] = useState(formatRate(defaultRate));
-  const [problem, setProblem] = useState<string | null>(null);
-
-  function save(changes: Partial<Settings>): void {
-    library.updateSettings(changes).then(
-      () => setProblem(null),
-      (error) => setProblem(`Not saved. ${messageOf(error)}`),
-    );
-  }
+  const problem = useStore(settingsProblem);
 
   function changeRate(text: string): void {
     setRateText(text);
     const { value } = checkRate(text);
-    if (value) save({ defaultRate: value });
+    if (value) saveSettings(library, { defaultRate: value });
   }
 
   return (
@@ -50,7 +47,7 @@ export function SettingsScreen(): ReactElement {
           autoCorrect={false}
           maxLength={NAME_LIMIT}
           value={reviewerName}
-          onChangeText={(text) => save({ reviewerName: text })}
+          onChangeText={(text) => saveSettings(library, { reviewerName: text })}
         />
         <RateField
           name="Default fps"
@@ -59,6 +56,11 @@ export function SettingsScreen(): ReactElement {
           error={checkRate(rateText).errors['']}
           onChangeText={changeRate}
         />
+        <LabelSettings />
+        <DrawingSettings />
+        <GuideSettings />
+        <SpeechSettings />
+        <ProSettings />
       </ScrollView>
     </Page>
   );

@@ -37,8 +37,11 @@ export class File extends Entry {
   get size() {
     return fs.statSync(this.uri).size;
   }
-  write(bytes) {
-    return fs.promises.writeFile(this.uri, bytes);
+  create() {
+    fs.writeFileSync(this.uri, '', { flag: 'wx' });
+  }
+  write(content, { encoding, append } = {}) {
+    return fs.promises.writeFile(this.uri, content, { encoding, flag: append ? 'a' : 'w' });
   }
   copy(to) {
     return fs.promises.copyFile(this.uri, to.uri, fs.constants.COPYFILE_EXCL);

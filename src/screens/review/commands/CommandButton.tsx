@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore, type ReactElement } from 'react';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { showError } from '@/ui/toast';
-import { useReview, type Review } from '../review';
+import { onReviewChange, useReview, type Review } from '../review';
 import type { Command } from './command';
 
 export function runCommand(command: Command, review: Review, repeat = false): void {
@@ -26,14 +26,7 @@ export function describeKeys({ keys }: Command): string | undefined {
 /** A value derived from the review's stores. It must be a primitive, or keep its identity. */
 export function useReviewValue<T>(read: (review: Review) => T): T {
   const review = useReview();
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stores = [review.project.state, review.player.state, review.desk, review.stage.state];
-      const subscriptions = stores.map((store) => store.subscribe(onChange));
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-    },
-    [review],
-  );
+  const subscribe = useCallback((onChange: () => void) => onReviewChange(review, onChange), [review]);
   return useSyncExternalStore(subscribe, () => read(review));
 }
 

@@ -1,5 +1,9 @@
 import { capturePng } from '../../export/capture';
+import { captionCommands } from '../captions/captionCommands';
+import { compareCommands } from '../compare/compareCommands';
 import { stageCommands } from '../stage/stageCommands';
+import { toolCommands } from '../tools/toolCommands';
+import { versionCommands } from '../versions/versionCommands';
 import type { Command } from './command';
 import { labelCommands, noteCommands } from './noteCommands';
 import { screenCommands } from './screenCommands';
@@ -7,8 +11,9 @@ import { transportCommands } from './transportCommands';
 
 /** Every command of Review, under the headings of the list of keys. */
 export const commandTable: Readonly<Record<string, readonly Command[]>> = {
-  Transport: Object.values(transportCommands),
-  Notes: [...Object.values(noteCommands), ...labelCommands],
-  Picture: [...Object.values(stageCommands), capturePng],
+  Transport: Object.values({ ...transportCommands, ...versionCommands }),
+  Tools: Object.values(toolCommands),
+  Notes: [...Object.values(noteCommands), ...labelCommands, ...Object.values<Command>(captionCommands)],
+  Picture: [...Object.values(stageCommands), ...Object.values<Command>(compareCommands), capturePng],
   Screen: Object.values(screenCommands),
 };

@@ -5,20 +5,12 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import PanelRight from 'lucide-react-native/icons/panel-right';
 import Share from 'lucide-react-native/icons/share';
-import type { SheetName } from '../review';
 import type { Command } from './command';
-
-function opens(sheet: SheetName, { pausing = false } = {}): Command['run'] {
-  return ({ desk, player }) => {
-    if (pausing && player.state.getState().speed !== 0) player.pause();
-    desk.setState({ sheet });
-  };
-}
+import { opens } from './opens';
 
 export const screenCommands = {
   goTo: { name: 'Go to frame', keys: ['='], run: opens('goTo') },
   playback: { name: 'Speed and direction', run: opens('playback') },
-  label: { name: 'Label colour', run: opens('label') },
   export: { name: 'Export', icon: Share, run: opens('export', { pausing: true }) },
   more: { name: 'More', icon: Ellipsis, run: opens('more') },
   timing: { name: 'Frame rate and numbering', icon: Clock, run: opens('timing', { pausing: true }) },

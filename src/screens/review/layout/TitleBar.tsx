@@ -6,7 +6,13 @@ import { Text } from '@/ui/Text';
 import { colors, space } from '@/ui/theme';
 import { useAppNavigation } from '../../routes';
 
-export function TitleBar({ title, children }: { title?: string; children?: ReactNode }): ReactElement {
+interface Props {
+  title?: string;
+  afterTitle?: ReactNode;
+  children?: ReactNode;
+}
+
+export function TitleBar({ title, afterTitle, children }: Props): ReactElement {
   const navigation = useAppNavigation();
   return (
     <View style={styles.bar}>
@@ -16,6 +22,8 @@ export function TitleBar({ title, children }: { title?: string; children?: React
           {title}
         </Text>
       )}
+      {afterTitle}
+      <View style={styles.gap} />
       {children}
     </View>
   );
@@ -31,5 +39,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
   },
-  title: { flex: 1, marginLeft: 2 },
+  title: { flexShrink: 1, marginLeft: 2, marginRight: space.s },
+  gap: { flex: 1 },
 });

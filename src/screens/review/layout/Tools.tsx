@@ -3,10 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, space } from '@/ui/theme';
 import { CommandButton } from '../commands/CommandButton';
 import { noteCommands } from '../commands/noteCommands';
-import { screenCommands } from '../commands/screenCommands';
 import { LabelDot } from '../notes/labels';
 import { useDesk } from '../review';
-import { stageCommands } from '../stage/stageCommands';
+import { toolCommands } from '../tools/toolCommands';
 import { PlaybackControls } from '../transport/PlaybackControls';
 import { RAIL_WIDTH } from './useLayout';
 
@@ -14,9 +13,9 @@ function ToolButtons(): ReactElement {
   const label = useDesk((desk) => desk.label);
   return (
     <>
-      <CommandButton command={stageCommands.select} />
-      <CommandButton command={stageCommands.pin} />
-      <CommandButton command={screenCommands.label} shortcut="1–5">
+      <CommandButton command={toolCommands.select} />
+      <CommandButton command={toolCommands.pin} />
+      <CommandButton command={toolCommands.label} shortcut="1–5">
         <LabelDot label={label} />
       </CommandButton>
       <View style={styles.gap} />

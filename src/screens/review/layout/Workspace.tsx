@@ -2,9 +2,11 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '@/ui/theme';
+import { CaptionOverlay } from '../captions/CaptionOverlay';
 import { CommandButton } from '../commands/CommandButton';
 import { screenCommands } from '../commands/screenCommands';
 import { useCommandKeys } from '../commands/useCommandKeys';
+import { CompareBar } from '../compare/CompareBar';
 import { NotesPanel } from '../notes/NotesPanel';
 import { useDesk } from '../review';
 import { ScrubBar } from '../scrub/ScrubBar';
@@ -42,7 +44,9 @@ export function Workspace(): ReactElement {
               {!fullScreen && !short && !squeezed && <ViewBar />}
               <View style={styles.fill}>
                 <Stage />
+                <CaptionOverlay />
               </View>
+              {!fullScreen && !squeezed && <CompareBar />}
               {fullScreen && (
                 <CommandButton command={screenCommands.leaveFullScreen} look="filled" style={styles.corner} />
               )}

@@ -8,6 +8,7 @@ import { Button } from '@/ui/Button';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 import { colors, space, TOUCH_TARGET } from '@/ui/theme';
+import { SilenceMarks } from '../captions/SilenceMarks';
 import { useReview, useShownIndex, useTimeline } from '../review';
 import { Handle } from './Handle';
 import { canZoomIn, framesOn, isZoomed, type Ruler } from './ruler';
@@ -88,6 +89,7 @@ export function ScrubBar(): ReactElement {
         {ruler.width > 0 && (
           <PointerArea pointers={control.pointers} onWheel={control.onWheel} cursor="pointer">
             <Track ruler={ruler} />
+            <SilenceMarks ruler={ruler} />
             {isZoomed(ruler) && <Ends ruler={ruler} />}
             <Handle ruler={control.ruler} />
           </PointerArea>

@@ -7,28 +7,14 @@ import type { Clip } from '@/media/clip';
 import { createPlayer } from '@/media/playback/player';
 import { annotatedFrames } from '@/notes/noteRules';
 import type { FrameIndex, FrameRange } from '@/time/frames';
+import { FRESH_DESK, type Desk } from '../desk';
 import { followWriting } from '../notes/writing';
-import { assetOf, changeAsset, markupOf, timelineOf, type Desk, type Review } from '../review';
+import { assetOf, changeAsset, markupOf, timelineOf, type Review } from '../review';
+import { followStage } from '../stage/followStage';
 import { createStageControl } from '../stage/stageControl';
+import { createToolState } from '../tools/toolState';
 
 const PLAYHEAD_REST_MS = 400;
-
-const FRESH_DESK: Desk = {
-  label: 0,
-  writingNoteId: null,
-  scope: 'all',
-  sheet: null,
-  fullScreen: false,
-  notesOpen: true,
-  resolvedOnly: false,
-  menuNoteId: null,
-  wantsNoteField: false,
-  typing: false,
-  nameDeclined: false,
-  pace: 1,
-  loop: 'off',
-  muted: false,
-};
 
 type Stop = () => void;
 
@@ -107,8 +93,19 @@ export function startReview(
   const timeline = timelineOf({ project, assetId, clip });
   const player = createPlayer(clip, timeline, timeline.clamp(assetOf({ project, assetId }).playhead));
   const desk = createStore<Desk>(() => FRESH_DESK);
-  const review: Review = { library, project, assetId, clip, player, desk, stage: createStageControl() };
-  const stops = [configurePlayer, prepareAnnotated, rememberPlayhead, followWriting].map((start) => start(review));
+  const review: Review = {
+    library,
+    project,
+    assetId,
+    clip,
+    player,
+    desk,
+    stage: createStageControl(),
+    tools: createToolState(),
+  };
+  const stops = [configurePlayer, prepareAnnotated, rememberPlayhead, followWriting, followStage].map((start) =>
+    start(review),
+  );
   clip.sound?.prepareWaveform();
   return {
     review,

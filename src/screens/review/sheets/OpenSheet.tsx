@@ -2,36 +2,21 @@ import type { ComponentType, ReactElement } from 'react';
 import { Sheet } from '@/ui/Sheet';
 import { ExportSheet } from '../../export/ExportSheet';
 import { TimingSheet } from '../../import/TimingSheet';
-import { chooseLabel } from '../commands/noteCommands';
+import { captionSheets } from '../captions/captionSheets';
 import { screenCommands } from '../commands/screenCommands';
-import { LabelChoices } from '../notes/labels';
-import { changeAsset, useAsset, useDesk, useReview, type SheetName } from '../review';
+import { noteSheets } from '../notes/noteSheets';
+import { pageSheets } from '../pages/pageSheets';
+import { changeAsset, useAsset, useDesk, useReview } from '../review';
+import { stageSheets } from '../stage/stageSheets';
+import { toolSheets } from '../tools/toolSheets';
+import { versionSheets } from '../versions/versionSheets';
 import { CommandRows } from './CommandRows';
 import { GoToSheet } from './GoToSheet';
 import { KeysSheet } from './KeysSheet';
-import { NoteSheet } from './NoteSheet';
 import { PlaybackSheet } from './PlaybackSheet';
+import type { SheetProps } from './sheetProps';
 
-interface Props {
-  onClose(): void;
-}
-
-function LabelSheet({ onClose }: Props): ReactElement {
-  const review = useReview();
-  return (
-    <Sheet title="Label for new notes" width={360} onClose={onClose}>
-      <LabelChoices
-        chosen={useDesk(({ label }) => label)}
-        onChoose={(label) => {
-          chooseLabel(review, label);
-          onClose();
-        }}
-      />
-    </Sheet>
-  );
-}
-
-function MoreSheet({ onClose }: Props): ReactElement {
+function MoreSheet({ onClose }: SheetProps): ReactElement {
   const { timing, fullScreen, keys } = screenCommands;
   return (
     <Sheet title={useAsset().fileName} width={380} onClose={onClose}>
@@ -40,21 +25,27 @@ function MoreSheet({ onClose }: Props): ReactElement {
   );
 }
 
-function AssetTimingSheet({ onClose }: Props): ReactElement {
+function AssetTimingSheet({ onClose }: SheetProps): ReactElement {
   const review = useReview();
   return <TimingSheet asset={useAsset()} onSave={(timing) => changeAsset(review, { timing })} onClose={onClose} />;
 }
 
-const SHEETS: Record<SheetName, ComponentType<Props>> = {
+const SHEETS = {
   export: ExportSheet,
   goTo: GoToSheet,
   keys: KeysSheet,
-  label: LabelSheet,
   more: MoreSheet,
-  note: NoteSheet,
   playback: PlaybackSheet,
   timing: AssetTimingSheet,
-};
+  ...captionSheets,
+  ...noteSheets,
+  ...pageSheets,
+  ...stageSheets,
+  ...toolSheets,
+  ...versionSheets,
+} satisfies Record<string, ComponentType<SheetProps>>;
+
+export type SheetName = keyof typeof SHEETS;
 
 export function OpenSheet(): ReactElement | null {
   const { desk } = useReview();

@@ -1,21 +1,14 @@
-import type { SkTypeface } from '@shopify/react-native-skia';
-import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Size } from '@/notes/geometry';
-import { PaintLayer } from '@/platform/layers/PaintLayer';
 import { PictureLayer } from '@/platform/layers/PictureLayer';
-import { PointerArea } from '@/platform/layers/PointerArea';
-import type { PaintLayerHandle, PictureLayerHandle } from '@/platform/layers/port';
+import type { PictureLayerHandle } from '@/platform/layers/port';
 import { Text } from '@/ui/Text';
 import { colors, space } from '@/ui/theme';
-import { showError } from '@/ui/toast';
-import { useReviewValue } from '../commands/CommandButton';
 import { useReview } from '../review';
-import { keepPictureDrawn, keepPinsDrawn } from './drawStage';
-import { pinTypeface } from './pinTypeface';
-import { shownPins } from './shownPins';
-import { stageInput } from './stageInput';
+import { ToolArea } from '../tools/ToolArea';
+import { keepPictureDrawn } from './drawStage';
 import { frameRect, type Layout } from './viewport';
 
 function PictureView({ layout }: { layout: Layout }): ReactElement {
@@ -25,15 +18,6 @@ function PictureView({ layout }: { layout: Layout }): ReactElement {
   useLayoutEffect(() => keepPictureDrawn(review, layer.current!), [review]);
   const frame = frameRect(viewport, layout);
   return <PictureLayer ref={layer} systemPlayer={review.clip.systemPlayer} size={layout.stage} frame={frame} />;
-}
-
-function PinsView(): ReactElement {
-  const review = useReview();
-  const layer = useRef<PaintLayerHandle>(null);
-  const [typeface, setTypeface] = useState<SkTypeface>();
-  useEffect(() => void pinTypeface().then(setTypeface, showError), []);
-  useLayoutEffect(() => typeface && keepPinsDrawn(review, layer.current!, typeface), [review, typeface]);
-  return <PaintLayer ref={layer} />;
 }
 
 /** Covers the picture's place, where the system player's view would otherwise show some other frame. */
@@ -55,25 +39,12 @@ function NoPicture(): ReactElement | null {
   );
 }
 
-/** Tells a screen reader what the layers show. */
-function Description(): ReactElement {
-  const numbers = useReviewValue((review) =>
-    shownPins(review)
-      .map(({ pinNumber }) => pinNumber)
-      .join(', '),
-  );
-  const name = numbers ? `Picture, marked ${numbers}` : 'Picture';
-  return <View accessible role="img" aria-label={name} style={StyleSheet.absoluteFill} />;
-}
-
 export function Stage(): ReactElement {
   const review = useReview();
   const { stage, clip } = review;
   const [size, setSize] = useState<Size | null>(null);
   const pixelRatio = useWindowDimensions().scale;
   const layout = useStore(stage.state, (state) => state.layout);
-  const tool = useStore(stage.state, (state) => state.tool);
-  const input = useMemo(() => stageInput(review), [review]);
 
   useLayoutEffect(() => {
     if (size?.width && size.height) stage.state.setState({ layout: { stage: size, picture: clip.facts, pixelRatio } });
@@ -82,12 +53,10 @@ export function Stage(): ReactElement {
   return (
     <View testID="stage" style={styles.stage} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       {layout && (
-        <PointerArea {...input} keepsFocus cursor={tool === 'pin' ? 'crosshair' : 'default'}>
+        <ToolArea>
           <PictureView layout={layout} />
           <NoPicture />
-          <PinsView />
-          <Description />
-        </PointerArea>
+        </ToolArea>
       )}
     </View>
   );

@@ -1,16 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { PicturePoint } from '@/notes/geometry';
 import type { Layout, Viewport } from './viewport';
 
-export type ToolName = 'select' | 'pin';
-
 export interface StageState {
-  tool: ToolName;
   viewport: Viewport;
   /** Null while the stage has no size. */
   layout: Layout | null;
-  /** The pin that is being dragged, and where it is for now. */
-  heldPin: { noteId: string; at: PicturePoint } | null;
 }
 
 export interface StageControl {
@@ -20,7 +14,7 @@ export interface StageControl {
 }
 
 export function createStageControl(): StageControl {
-  const state = createStore<StageState>(() => ({ tool: 'select', viewport: 'fit', layout: null, heldPin: null }));
+  const state = createStore<StageState>(() => ({ viewport: 'fit', layout: null }));
   return {
     state,
     changeViewport(change) {

@@ -8,8 +8,8 @@ import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { showError, showMessage } from '@/ui/toast';
-import { LabelChoices } from '../notes/labels';
-import { describeNote } from '../notes/NoteSummary';
+import { LabelChoices } from './labels';
+import { describeNote } from './NoteSummary';
 import { markupOf, useDesk, useMarkup, useReview, useTimeline, type Review } from '../review';
 
 function deleteNote(review: Review, note: Note): void {

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function CompareButton(_props: { compact: boolean }): ReactElement | null {
+  return null;
+}

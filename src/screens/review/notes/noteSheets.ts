@@ -1,0 +1,3 @@
+import { NoteSheet } from './NoteSheet';
+
+export const noteSheets = { note: NoteSheet };
