@@ -9,13 +9,13 @@ it.each([
   ['con.cut', 'con cut'],
   [' ... ', 'Untitled'],
 ])('names an export of %j after %j', (project, expected) => {
-  expect(exportFileName(project, 'v3', '1036.png')).toBe(`${expected}_v3_1036.png`);
+  expect(exportFileName([project, 'v3'], '1036.png')).toBe(`${expected}_v3_1036.png`);
 });
 
 it('gives one visible path segment that fits any file system', () => {
   const name = fc.string({ unit: 'binary', maxLength: 300, size: 'max' });
   const property = fc.property(name, name, (project, version) => {
-    const fileName = exportFileName(project, version, '99999999_clean.png');
+    const fileName = exportFileName([project, version], '99999999_clean.png');
     expect(fileName).toMatch(/^[^. ][^/\\\p{Cc}\p{Cs}]*\.png$/u);
     expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(255);
   });

@@ -25,6 +25,6 @@ function safeName(name: string): string {
 }
 
 /** "sh010 ball drop_v3_1036.png". Users' names may hold anything; `ending` is the app's own. */
-export function exportFileName(projectName: string, versionName: string, ending: string): string {
-  return `${safeName(projectName)}_${safeName(versionName)}_${ending}`;
+export function exportFileName(names: readonly string[], ending: string): string {
+  return [...names.map(safeName), ending].join('_');
 }

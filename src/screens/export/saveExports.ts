@@ -1,29 +1,10 @@
-import { exportFileName } from '@/export/fileName';
 import { framePng } from '@/export/framePng';
 import { notesJson } from '@/export/notesJson';
 import { pinsOn } from '@/notes/pins';
 import type { Scope } from '@/notes/records';
-import { files } from '@/platform/files/files';
-import { share } from '@/platform/share/share';
 import { assetOf, markupOf, timelineOf, type Review } from '../review/review';
 import { pinTypeface } from '../review/tools/pinTypeface';
-
-interface Export {
-  /** What follows the project's and the version's names in the file's name. */
-  ending: string;
-  mimeType: string;
-  bytes: Uint8Array;
-}
-
-async function deliver(review: Review, { ending, mimeType, bytes }: Export, signal?: AbortSignal): Promise<void> {
-  const { library, project } = review;
-  const path = project.exportPath(exportFileName(project.state.getState().project.name, assetOf(review).name, ending));
-  await library.ensureSpace(bytes.length);
-  await files.write(path, bytes);
-  const file = await files.open(path);
-  if (!file) throw new Error('The export could not be stored. Try again.');
-  if (!signal?.aborted) await share.share(file, mimeType);
-}
+import { deliver, wholeContent } from './deliver';
 
 /** Stops on the frame that is shown, and shares it at its full size. */
 export async function savePng(review: Review, options: { drawings: boolean }, signal?: AbortSignal): Promise<void> {
@@ -39,7 +20,7 @@ export async function savePng(review: Review, options: { drawings: boolean }, si
   } finally {
     picture.release();
   }
-  await deliver(review, { ending, mimeType: 'image/png', bytes }, signal);
+  await deliver(review, { ending, mimeType: 'image/png', ...wholeContent(bytes) }, signal);
 }
 
 export async function saveNotesJson(review: Review, scope: Scope, signal?: AbortSignal): Promise<void> {
@@ -47,5 +28,5 @@ export async function saveNotesJson(review: Review, scope: Scope, signal?: Abort
   const { notes } = markupOf(review);
   const source = { assetName: fileName, mediaFingerprint: facts.fingerprint, timeline: timelineOf(review), notes };
   const ending = scope === 'open' ? 'open_notes.json' : 'notes.json';
-  await deliver(review, { ending, mimeType: 'application/json', bytes: notesJson(source, scope) }, signal);
+  await deliver(review, { ending, mimeType: 'application/json', ...wholeContent(notesJson(source, scope)) }, signal);
 }

@@ -1,0 +1,45 @@
+import { exportFileName } from '@/export/fileName';
+import { files } from '@/platform/files/files';
+import type { FileWriter, LocalFile } from '@/platform/files/port';
+import { writeWhole } from '@/platform/files/writeWhole';
+import { share } from '@/platform/share/share';
+import { assetOf, type Review } from '../review/review';
+import { recordExport } from './recentExports';
+
+export interface Export {
+  /** What the file's name begins with; the project's and the version's names, unless given. */
+  names?: readonly string[];
+  /** The rest of the file's name: "notes.pdf". */
+  ending: string;
+  mimeType: string;
+  estimatedBytes: number;
+  /** Appends the content. The caller finishes the file, or drops it. */
+  write(writer: FileWriter): Promise<void>;
+}
+
+/** For an export that is already in memory. */
+export function wholeContent(bytes: Uint8Array): Pick<Export, 'estimatedBytes' | 'write'> {
+  return { estimatedBytes: bytes.length, write: (writer) => writer.append(bytes) };
+}
+
+/** Checks for space, then writes the file whole or not at all. */
+export async function storeExport(review: Review, made: Export, signal?: AbortSignal): Promise<LocalFile> {
+  const { library, project } = review;
+  const name = exportFileName(made.names ?? [project.state.getState().project.name, assetOf(review).name], made.ending);
+  const path = project.exportPath(name);
+  await library.ensureSpace(made.estimatedBytes);
+  await writeWhole(files.createWriter(path), async (writer) => {
+    await made.write(writer);
+    if (signal?.aborted) throw Object.assign(new Error('The export was cancelled.'), { name: 'AbortError' });
+  });
+  const file = await files.open(path);
+  if (!file) throw new Error('The export could not be stored. Try again.');
+  recordExport({ name, path, mimeType: made.mimeType });
+  return file;
+}
+
+/** Stores an export and hands it to the share sheet. */
+export async function deliver(review: Review, made: Export, signal?: AbortSignal): Promise<void> {
+  const file = await storeExport(review, made, signal);
+  if (!signal?.aborted) await share.share(file, made.mimeType);
+}
