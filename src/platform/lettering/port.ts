@@ -9,7 +9,12 @@ export interface LetterStyle {
   bold?: boolean;
   /** A rim that keeps the text readable on any picture. */
   outline?: string;
+  /** For a line of a longer paragraph. Otherwise the line's first letter decides. */
+  rightToLeft?: boolean;
 }
+
+/** The width of the stroke that makes the rim, as a fraction of the font size. Half of it shows. */
+export const OUTLINE_WIDTH = 0.18;
 
 /** Sets a line of users' text in any script, shaped by the system's text engine and fonts. Skia alone has neither. */
 export interface LetteringPort {
