@@ -36,7 +36,6 @@ function withParagraph<T>(
     return read(paragraph);
   } finally {
     paragraph.dispose();
-    builder.dispose();
   }
 }
 
