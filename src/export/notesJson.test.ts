@@ -2,18 +2,28 @@ import fc from 'fast-check';
 import type { Note, Scope } from '@/notes/records';
 import { aNote } from '@/notes/tools/testing/aNote';
 import { Timeline } from '@/time/timeline';
-import { notesJson } from './notesJson';
+import { writeNotesJson } from './notesJson';
 
 const timing = { rate: { num: 30000, den: 1001 }, dropFrame: true, startFrame: 1001, startTimecode: 0 };
 
-function exported(notes: Note[], scope: Scope = 'all') {
-  const source = { assetName: 'cut.mov', mediaFingerprint: 'f00d', timeline: new Timeline(timing, 2000), notes };
-  return JSON.parse(new TextDecoder().decode(notesJson(source, scope)));
+async function exported(notes: Note[], scope: Scope = 'all') {
+  const source = {
+    asset: { fileName: 'cut.mov', facts: { type: 'video', fingerprint: 'f00d' } },
+    timeline: new Timeline(timing, 2000),
+    markup: { projectId: 'project', assetId: 'asset', notes, replies: [], drawings: [], arcs: [] },
+    labelNames: ['a', 'b', 'c', 'd', 'e'],
+    readImage: async () => null,
+  };
+  const pieces: Uint8Array[] = [];
+  await writeNotesJson(source, scope, { append: async (bytes) => void pieces.push(bytes as Uint8Array) });
+  return JSON.parse(Buffer.concat(pieces).toString());
 }
 
-it('writes a pinned note with its frame number and its annotation', () => {
+it('writes a pinned note with its frame number and its annotation', async () => {
   const shared = { assetId: 'asset', frame: 2801 };
-  expect(exported([aNote({ index: 1800, pinNumber: 1, pinAt: { x: 0.25, y: 0.5 }, label: 3, text: 'Hand' })])).toEqual({
+  expect(
+    await exported([aNote({ index: 1800, pinNumber: 1, pinAt: { x: 0.25, y: 0.5 }, label: 3, text: 'Hand' })]),
+  ).toEqual({
     schema: 1,
     assetName: 'cut.mov',
     fps: 29.97,
@@ -22,7 +32,11 @@ it('writes a pinned note with its frame number and its annotation', () => {
     dropFrame: true,
     startTimecode: '00:00:00;00',
     frameCount: 2000,
+    mediaKind: 'video',
     mediaFingerprint: 'f00d',
+    labelNames: ['a', 'b', 'c', 'd', 'e'],
+    replies: [],
+    arcs: [],
     notes: [
       {
         ...shared,
@@ -55,22 +69,22 @@ it('writes a pinned note with its frame number and its annotation', () => {
   });
 });
 
-it('lists notes in frame order, and leaves resolved ones and their pins out of the open scope', () => {
+it('lists notes in frame order, and leaves resolved ones and their pins out of the open scope', async () => {
   const resolved = aNote({ index: 10, status: 'resolved', pinNumber: 1, pinAt: { x: 0, y: 0 } });
   const notes = [aNote({ index: 50 }), resolved, aNote({ index: 30 })];
-  expect(exported(notes).notes).toMatchObject([{ frame: 1011 }, { frame: 1031 }, { frame: 1051 }]);
-  expect(exported(notes, 'open')).toMatchObject({ notes: [{ frame: 1031 }, { frame: 1051 }], annotations: [] });
+  expect((await exported(notes)).notes).toMatchObject([{ frame: 1011 }, { frame: 1031 }, { frame: 1051 }]);
+  expect(await exported(notes, 'open')).toMatchObject({ notes: [{ frame: 1031 }, { frame: 1051 }], annotations: [] });
 });
 
-it('gives a message instead of an empty file', () => {
-  expect(() => exported([])).toThrow('no notes to export');
-  expect(() => exported([aNote({ status: 'resolved' })], 'open')).toThrow('no open notes to export');
+it('gives a message instead of an empty file', async () => {
+  await expect(exported([])).rejects.toThrow('no notes to export');
+  await expect(exported([aNote({ status: 'resolved' })], 'open')).rejects.toThrow('no open notes to export');
 });
 
-it('gives back any text unchanged, lone surrogates included', () => {
+it('gives back any text unchanged, lone surrogates included', async () => {
   const anyText = fc.array(fc.nat(0xffff)).map((units) => String.fromCharCode(...units));
-  const property = fc.property(anyText, (text) => {
-    expect(exported([aNote({ text, reviewer: text })]).notes[0]).toMatchObject({ text, reviewer: text });
+  const property = fc.asyncProperty(anyText, async (text) => {
+    expect((await exported([aNote({ text, reviewer: text })])).notes[0]).toMatchObject({ text, reviewer: text });
   });
-  fc.assert(property, { seed: 1, examples: [['"&<|\n\u0007\ud83c']] });
+  await fc.assert(property, { seed: 1, examples: [['"&<|\n\u0007\ud83c']] });
 });

@@ -1,13 +1,16 @@
-import type { FrameIndex } from '@/time/frames';
+import { clamp, type FrameIndex, type FrameRange } from '@/time/frames';
 import type { PicturePoint } from './geometry';
+import { groupBy, perList } from './groupBy';
 import {
   NOTE_TEXT_LIMIT,
   type Author,
+  type Drawing,
   type Edit,
   type Label,
   type Markup,
   type MarkupRecord,
   type Note,
+  type Reply,
   type Scope,
 } from './records';
 
@@ -18,14 +21,35 @@ export interface NoteDraft {
   pinAt: PicturePoint | null;
 }
 
+const notesById = perList((notes: readonly Note[]) => new Map(notes.map((note) => [note.id, note])));
+const repliesByNote = perList((replies: readonly Reply[]) => groupBy(replies, ({ noteId }) => noteId));
+const NO_REPLIES: readonly Reply[] = [];
+
+export function noteById(markup: Markup, id: string | null): Note | undefined {
+  return id === null ? undefined : notesById(markup.notes).get(id);
+}
+
+/** Oldest first. */
+export function repliesTo(markup: Markup, noteId: string): readonly Reply[] {
+  return repliesByNote(markup.replies).get(noteId) ?? NO_REPLIES;
+}
+
 /** Cuts text to the limit, never inside a surrogate pair. */
 export function limitNoteText(text: string): string {
   return text.length <= NOTE_TEXT_LIMIT ? text : Array.from(text).slice(0, NOTE_TEXT_LIMIT).join('');
 }
 
+function placeOn(markup: Markup, index: FrameIndex): { order: number; pinNumber: number } {
+  const siblings = markup.notes.filter((note) => note.index === index);
+  return {
+    order: siblings.reduce((highest, { order }) => Math.max(highest, order), -1) + 1,
+    pinNumber: siblings.reduce((highest, { pinNumber }) => Math.max(highest, pinNumber ?? 0), 0) + 1,
+  };
+}
+
 /** Follows the other notes of its frame, and takes the next pin number there if it has a pin. */
 export function newNote(markup: Markup, author: Author, { index, label, text, pinAt }: NoteDraft): Note {
-  const siblings = markup.notes.filter((note) => note.index === index);
+  const { order, pinNumber } = placeOn(markup, index);
   return {
     kind: 'note',
     id: author.newId(),
@@ -35,15 +59,29 @@ export function newNote(markup: Markup, author: Author, { index, label, text, pi
     origin: null,
     index,
     lastIndex: index,
-    pinNumber: pinAt ? Math.max(0, ...siblings.map((note) => note.pinNumber ?? 0)) + 1 : null,
+    pinNumber: pinAt ? pinNumber : null,
     pinAt,
-    order: Math.max(-1, ...siblings.map((note) => note.order)) + 1,
+    order,
     label,
     text: limitNoteText(text),
     status: 'open',
     reviewer: author.reviewer,
     resolvedAt: null,
     source: 'manual',
+  };
+}
+
+export function newReply(note: Note, author: Author, text: string): Reply {
+  return {
+    kind: 'reply',
+    id: author.newId(),
+    projectId: note.projectId,
+    assetId: note.assetId,
+    createdAt: author.now(),
+    origin: null,
+    noteId: note.id,
+    text: limitNoteText(text),
+    reviewer: author.reviewer,
   };
 }
 
@@ -56,10 +94,11 @@ export function deleteNotes(markup: Markup, ids: Iterable<string>): Edit {
   const doomed = new Set(ids);
   const deleted = markup.notes.filter(({ id }) => doomed.has(id));
   const attached = attachedTo(markup, doomed);
+  const deletedOn = groupBy(deleted, ({ index }) => index);
   const renumbered = markup.notes.flatMap((note) => {
     const { id, index, pinNumber } = note;
     if (pinNumber === null || doomed.has(id)) return [];
-    const freed = deleted.filter((gone) => gone.index === index && (gone.pinNumber ?? Infinity) < pinNumber).length;
+    const freed = deletedOn.get(index)?.filter((gone) => (gone.pinNumber ?? Infinity) < pinNumber).length;
     return freed ? [{ ...note, pinNumber: pinNumber - freed }] : [];
   });
   return { put: renumbered, remove: [...deleted, ...attached].map(({ id }) => id) };
@@ -81,9 +120,39 @@ export function relabelNote(note: Note, label: Label): Edit {
   return change(note, { label });
 }
 
+/** Notes that have the status already keep their time of resolving. */
+export function setStatus(notes: readonly Note[], status: Note['status'], author: Author): Edit {
+  const resolvedAt = status === 'resolved' ? author.now() : null;
+  const changing = notes.filter((note) => note.status !== status);
+  return { put: changing.map((note) => ({ ...note, status, resolvedAt })), remove: [] };
+}
+
 export function toggleResolved(note: Note, author: Author): Edit {
-  const resolving = note.status === 'open';
-  return change(note, { status: resolving ? 'resolved' : 'open', resolvedAt: resolving ? author.now() : null });
+  return setStatus([note], note.status === 'open' ? 'resolved' : 'open', author);
+}
+
+/** The notes that start on the note's frame, itself included, in their order. */
+export function siblingsOf(markup: Markup, note: Note): Note[] {
+  return inFrameOrder(markup.notes.filter(({ index }) => index === note.index));
+}
+
+/** Moves a note up (-1) or down (1) among those of its frame. Pins keep their numbers. */
+export function reorderNote(markup: Markup, note: Note, by: -1 | 1): Edit {
+  const siblings = siblingsOf(markup, note);
+  const from = siblings.findIndex(({ id }) => id === note.id);
+  siblings.splice(clamp(from + by, 0, siblings.length - 1), 0, ...siblings.splice(from, 1));
+  return { put: siblings.map((sibling, order) => ({ ...sibling, order })), remove: [] };
+}
+
+/** A note that starts on another frame joins the end of that frame's notes, and the pins that it leaves close up. */
+export function setNoteRange(markup: Markup, note: Note, { first, last }: FrameRange): Edit {
+  const drawings = markup.drawings
+    .filter(({ noteId }) => noteId === note.id)
+    .map((drawing) => ({ ...drawing, index: clamp(drawing.index, first, last) }));
+  if (first === note.index) return { put: [{ ...note, lastIndex: last }, ...drawings], remove: [] };
+  const { order, pinNumber } = placeOn(markup, first);
+  const moved = { ...note, index: first, lastIndex: last, order, pinNumber: note.pinNumber && pinNumber };
+  return { put: [moved, ...drawings, ...deleteNotes(markup, [note.id]).put], remove: [] };
 }
 
 /** The notes that were written on this device before the reviewer had a name. */
@@ -108,11 +177,20 @@ export function inFrameOrder(notes: readonly Note[]): Note[] {
   return [...notes].sort((a, b) => a.index - b.index || a.order - b.order || (a.createdAt < b.createdAt ? -1 : 1));
 }
 
-/** The frames on which a note starts or a loose drawing lies, ascending. */
+/** The drawings that show on a frame, the topmost last. A note's drawings hold over its range, and hide with it. */
+export function drawingsOn(markup: Markup, index: FrameIndex, scope: Scope): Drawing[] {
+  return markup.drawings.filter((drawing) => {
+    const note = noteById(markup, drawing.noteId);
+    return note ? coversFrame(note, index) && (scope === 'all' || note.status === 'open') : drawing.index === index;
+  });
+}
+
+/** The frames on which a note starts, or a loose drawing or an arc's point lies, ascending. */
 export function annotatedFrames(markup: Markup, scope: Scope): FrameIndex[] {
   const notes = markup.notes.filter(({ status }) => scope === 'all' || status === 'open');
-  const looseDrawings = markup.drawings.filter(({ noteId }) => noteId === null);
-  return [...new Set([...notes, ...looseDrawings].map(({ index }) => index))].sort((a, b) => a - b);
+  const looseDrawings = markup.drawings.filter(({ noteId }) => !noteById(markup, noteId));
+  const arcPoints = markup.arcs.flatMap(({ points }) => points);
+  return [...new Set([...notes, ...looseDrawings, ...arcPoints].map(({ index }) => index))].sort((a, b) => a - b);
 }
 
 /** Brings a deleted note back as it was in `before`, whatever has been edited since. Its pin takes its old place. */
