@@ -1,3 +1,4 @@
+import { clamp } from '@/time/frames';
 import type { PicturePoint, ScreenPoint, Size } from './geometry';
 
 /** On the stage or in an export; `x` and `y` are its top left corner. */
@@ -33,4 +34,48 @@ export function cellsWithin(rect: Rect, limit: Size): Rect | null {
   const width = Math.min(Math.ceil(limit.width), Math.ceil(rect.x + rect.width)) - x;
   const height = Math.min(Math.ceil(limit.height), Math.ceil(rect.y + rect.height)) - y;
   return width > 0 && height > 0 ? { x, y, width, height } : null;
+}
+
+/** The smallest rectangle that holds the points, with `margin` to spare on every side. */
+export function boxAround(points: Iterable<ScreenPoint>, margin = 0): Rect {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of points) {
+    left = Math.min(left, x);
+    top = Math.min(top, y);
+    right = Math.max(right, x);
+    bottom = Math.max(bottom, y);
+  }
+  return { x: left - margin, y: top - margin, width: right - left + 2 * margin, height: bottom - top + 2 * margin };
+}
+
+/** Clockwise from the top left. */
+export function cornersOf({ x, y, width, height }: Rect): ScreenPoint[] {
+  return [
+    { x, y },
+    { x: x + width, y },
+    { x: x + width, y: y + height },
+    { x, y: y + height },
+  ];
+}
+
+export function grown({ x, y, width, height }: Rect, margin: number): Rect {
+  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
+}
+
+export function contains({ x, y, width, height }: Rect, point: ScreenPoint): boolean {
+  return point.x >= x && point.x <= x + width && point.y >= y && point.y <= y + height;
+}
+
+/** Null when they share no area. */
+export function overlapOf(a: Rect, b: Rect): Rect | null {
+  const [x, y] = [Math.max(a.x, b.x), Math.max(a.y, b.y)];
+  const width = Math.min(a.x + a.width, b.x + b.width) - x;
+  const height = Math.min(a.y + a.height, b.y + b.height) - y;
+  return width > 0 && height > 0 ? { x, y, width, height } : null;
+}
+
+/** The nearest place on the picture. */
+export function ontoPicture(point: ScreenPoint, frame: FrameRect): PicturePoint {
+  const { x, y } = toPicture(point, frame);
+  return { x: clamp(x, 0, 1), y: clamp(y, 0, 1) };
 }
