@@ -1,4 +1,12 @@
-import { PaintStyle, Skia, StrokeCap, StrokeJoin, type SkCanvas, type SkPaint, type SkTypeface } from '@shopify/react-native-skia';
+import {
+  PaintStyle,
+  Skia,
+  StrokeCap,
+  StrokeJoin,
+  type SkCanvas,
+  type SkPaint,
+  type SkTypeface,
+} from '@shopify/react-native-skia';
 import type { FrameRect } from '@/notes/frameRect';
 import type { ScreenPoint, Size } from '@/notes/geometry';
 import type { LetteringPort } from '@/platform/lettering/port';

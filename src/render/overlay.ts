@@ -29,7 +29,12 @@ export interface OverlayKit extends Omit<MarkupScene, 'frame' | 'scale'> {
 /** In points. Pins cover as much of a large export as they do of a picture that is shown this wide. */
 const TYPICAL_STAGE = 960;
 
-export async function overlayOf(kit: OverlayKit, markup: Markup, index: FrameIndex, scope: Scope): Promise<Overlay | null> {
+export async function overlayOf(
+  kit: OverlayKit,
+  markup: Markup,
+  index: FrameIndex,
+  scope: Scope,
+): Promise<Overlay | null> {
   const drawings = drawingsOn(markup, index, scope);
   const arcs = markup.arcs.filter((arc) => arcCovers(arc, index));
   const pins = pinsOn(markup.notes, index, scope);

@@ -85,7 +85,17 @@ function imagePainting(image: Drawing, { frame, scale }: MarkupScene, picture: P
   return {
     bounds: grown(box, scale),
     paint(canvas) {
-      if (!picture) return withPaint('#A0A0A0', scale, (paint) => paintLines(canvas, [[a, b, c, d, a, c], [b, d]], paint));
+      if (!picture)
+        return withPaint('#A0A0A0', scale, (paint) =>
+          paintLines(
+            canvas,
+            [
+              [a, b, c, d, a, c],
+              [b, d],
+            ],
+            paint,
+          ),
+        );
       stretchOver(canvas, box, picture, frame.mirrored);
       withPaint('black', null, (paint) => {
         paint.setAlphaf(image.opacity);

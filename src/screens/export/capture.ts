@@ -1,6 +1,38 @@
 import Camera from 'lucide-react-native/icons/camera';
+import { encodeFrame } from '@/export/framePng';
+import { pictures } from '@/platform/pictures/pictures';
+import type { Overlay } from '@/render/overlay';
+import type { FrameIndex } from '@/time/frames';
 import type { Command } from '../review/commands/command';
-import { savePng } from './saveExports';
+import { markupOf, timelineOf, type Review } from '../review/review';
+import { overlaysOf } from '../review/tools/overlays';
+import { deliver, wholeContent } from './deliver';
+
+/** Stops on the frame that is shown, and encodes it at its full size. */
+export async function shownFramePng(
+  review: Review,
+  { drawings }: { drawings: boolean },
+  signal?: AbortSignal,
+): Promise<{ bytes: Uint8Array; index: FrameIndex }> {
+  const { player, clip, desk, project } = review;
+  const index = player.pause();
+  const markup = markupOf(review);
+  const picture = await clip.fullPicture(index, signal);
+  let overlay: Overlay | null = null;
+  try {
+    if (drawings) overlay = await overlaysOf(project, clip.facts)(markup, index, desk.getState().scope);
+    return { bytes: await encodeFrame({ picture, size: clip.facts, overlay }, pictures), index };
+  } finally {
+    overlay?.release();
+    picture.release();
+  }
+}
+
+export async function savePng(review: Review, options: { drawings: boolean }, signal?: AbortSignal): Promise<void> {
+  const { bytes, index } = await shownFramePng(review, options, signal);
+  const ending = `${timelineOf(review).numberOf(index)}${options.drawings ? '' : '_clean'}.png`;
+  await deliver(review, { ending, mimeType: 'image/png', ...wholeContent(bytes) }, signal);
+}
 
 export const capturePng: Command = {
   name: 'Capture PNG',

@@ -20,7 +20,7 @@ function pinsOf(review: Review, typeface: SkTypeface): Drawn<Painting[]> {
     inputs: [JSON.stringify(pane), activeId, ...looks],
     content: pins.flatMap((pin): Painting[] => {
       const painting = pinPainting(pin, scene, pin.id === activeId);
-const bounds = cellsWithin(painting.bounds, pane.area);
+      const bounds = cellsWithin(painting.bounds, pane.area);
       return bounds ? [{ bounds, paint: painting.paint }] : [];
     }),
   };

@@ -16,6 +16,11 @@ export async function loadImage(project: OpenProject, name: string): Promise<Pic
 export function overlaysOf(project: OpenProject, size: Size): OverlaySource {
   return async (markup, index, scope) => {
     const typeface = await pinTypeface();
-    return overlayOf({ size, typeface, lettering, loadImage: (name) => loadImage(project, name) }, markup, index, scope);
+    return overlayOf(
+      { size, typeface, lettering, loadImage: (name) => loadImage(project, name) },
+      markup,
+      index,
+      scope,
+    );
   };
 }
