@@ -4,6 +4,7 @@ import { START_FRAME_LIMIT } from '@/time/frames';
 import { RATE_LIMITS, canDropFrame, formatRate, parseRate, type Rate } from '@/time/rate';
 import { formatTimecode, parseTimecode } from '@/time/timecode';
 import type { Timing } from '@/time/timeline';
+import type { Asset } from './records';
 
 /** In code points, for a project's name and a reviewer's. */
 export const NAME_LIMIT = 120;
@@ -44,6 +45,15 @@ const startFrame = type('string').pipe((text, context) =>
     : context.error({ message: `Type a whole number from 0 to ${START_FRAME_LIMIT}.` }),
 );
 
+const AUDIO_OFFSET_LIMIT = 99999;
+
+const audioOffset = type('string').pipe((text, context) => {
+  const typed = text.trim().replace('−', '-');
+  return /^[-+]?\d+$/.test(typed) && Math.abs(Number(typed)) <= AUDIO_OFFSET_LIMIT
+    ? Number(typed)
+    : context.error({ message: `Type a whole number of frames from −${AUDIO_OFFSET_LIMIT} to ${AUDIO_OFFSET_LIMIT}.` });
+});
+
 const timing = type({ rate, startFrame, startTimecode: 'string', dropFrame: 'boolean' }).pipe((fields, context) => {
   const mode = { rate: fields.rate, dropFrame: fields.dropFrame && canDropFrame(fields.rate) };
   const startTimecode = parseTimecode(fields.startTimecode, mode);
@@ -61,6 +71,8 @@ function checked<T>(result: T | ArkErrors): Checked<T> {
 
 export const checkName = (text: string): Checked<string> => checked<string>(projectName(text));
 export const checkRate = (text: string): Checked<Rate> => checked<Rate>(rate(text));
+export const checkStartFrame = (text: string): Checked<number> => checked<number>(startFrame(text));
+export const checkAudioOffset = (text: string): Checked<number> => checked<number>(audioOffset(text));
 export const checkTiming = (draft: TimingDraft): Checked<Timing> => checked<Timing>(timing({ ...draft }));
 
 /** Drop-frame follows the media's own timecode, and is otherwise on wherever the rate has it. */
@@ -68,14 +80,24 @@ function prefersDropFrame({ embeddedTimecode }: MediaFacts): boolean {
   return embeddedTimecode?.dropFrame ?? true;
 }
 
-export function suggestTiming(facts: MediaFacts, defaultRate: Rate): Timing {
-  const rate = facts.detectedRate ?? defaultRate;
-  const dropFrame = prefersDropFrame(facts) && canDropFrame(rate);
-  return { rate, dropFrame, startFrame: 0, startTimecode: facts.embeddedTimecode?.count ?? 0 };
+function suggestStartFrame({ type, firstNumber }: MediaFacts, earlier?: Asset): number {
+  if (type === 'pdf') return 1;
+  // A camera's date stamp is no frame number.
+  if (firstNumber !== undefined && firstNumber <= START_FRAME_LIMIT) return firstNumber;
+  if (earlier && earlier.facts.type !== 'pdf') return earlier.timing.startFrame;
+  return type === 'sequence' ? 1 : 0;
 }
 
-export function suggestName(fileName: string): string {
-  return [...fileName.replace(/(?<=.)\.\w+$/, '').trim()].slice(0, NAME_LIMIT).join('');
+/** What the media does not state follows `earlier`, the version that it comes after. */
+export function suggestTiming(facts: MediaFacts, defaultRate: Rate, earlier?: Asset): Timing {
+  const rate = facts.detectedRate ?? earlier?.timing.rate ?? defaultRate;
+  const dropFrame = prefersDropFrame(facts) && canDropFrame(rate);
+  return {
+    rate,
+    dropFrame,
+    startFrame: suggestStartFrame(facts, earlier),
+    startTimecode: facts.embeddedTimecode?.count ?? 0,
+  };
 }
 
 export function draftOf(current: Timing, facts: MediaFacts): TimingDraft {

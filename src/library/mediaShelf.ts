@@ -2,23 +2,26 @@ import { createStore } from 'zustand/vanilla';
 import type { Clip } from '@/media/clip';
 import type { MediaFacts, ProbedMedia } from '@/media/facts';
 import { giveWay } from '@/media/foreground';
+import type { ClipRequest, MediaPick } from '@/media/mediaPick';
+import { sortFiles } from '@/media/sortFiles';
 import type { LocalFile } from '@/platform/files/port';
-import type { Library, MediaStatus } from './library';
+import type { AudioChoice, Library, MediaStatus, NewVersion } from './library';
 import { MissingMediaError } from './openProject';
-import { assetFolder, mediaPath, tablePath, thumbnailPath } from './paths';
-import type { Asset } from './records';
+import { assetFolder, audioPath, copyingPath, extensionOf, tablePath, thumbnailPath } from './paths';
+import type { Asset, AttachedAudio } from './records';
 import type { LibraryServices } from './services';
 import { ensureSpace } from './space';
+import { bytesOf, copyMedia, openStoredMedia } from './storedMedia';
 
-/** A picked file, which is discarded once the copy and every clip that reads it have let go. */
+/** Picked files, which are discarded once the copy and every clip that reads them have let go. */
 interface Source {
-  file: LocalFile;
+  pick: MediaPick;
   users: number;
 }
 
 /** A copy or an open clip. Either writes into its asset's folder until it has stopped. */
 interface Activity {
-  projectId: string;
+  assetId: string;
   stop(): Promise<void>;
 }
 
@@ -35,6 +38,8 @@ export class MediaShelf {
   /** By asset id, while the copy runs. */
   private readonly sources = new Map<string, Source>();
   private readonly activities = new Set<Activity>();
+  /** Copies take turns, so that forty clips do not fight over the disk, and the first is whole soonest. */
+  private lastCopy: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly services: LibraryServices) {}
 
@@ -45,8 +50,8 @@ export class MediaShelf {
   /** Counts what running copies have yet to write as taken. */
   ensureSpace(bytes: number): Promise<void> {
     let promised = 0;
-    for (const [assetId, { file }] of this.sources)
-      promised += file.size * (1 - Number(this.status.getState()[assetId]));
+    for (const [assetId, { pick }] of this.sources)
+      promised += bytesOf(pick) * (1 - Number(this.status.getState()[assetId]));
     return ensureSpace(bytes + promised, this.services.files, this.services.previews);
   }
 
@@ -54,9 +59,28 @@ export class MediaShelf {
     this.status.setState({ [assetId]: status });
   }
 
-  async storeProbed(asset: Asset, { table, thumbnail }: ProbedMedia): Promise<void> {
-    await this.services.files.write(tablePath(asset), table);
-    await this.services.files.write(thumbnailPath(asset), thumbnail);
+  /** Writes all that must be there before a new version's record is, and returns that record. */
+  async prepare(asset: Asset, { pick, probed, audio }: NewVersion): Promise<Asset> {
+    await this.makeWay(asset, pick, probed);
+    return { ...asset, audio: await this.storeAudio(asset, audio ?? null) };
+  }
+
+  /** Copies the chosen file, if there is a new one, and returns what the version's record should say. */
+  async storeAudio(asset: Asset, choice: AudioChoice | null): Promise<AttachedAudio | null> {
+    if (!choice) return null;
+    const { file, offsetFrames } = choice;
+    if (!file) return asset.audio && { ...asset.audio, offsetFrames };
+    const storedName = `audio-${this.services.newId()}${extensionOf(file.name)}`;
+    await this.ensureSpace(file.size);
+    await this.services.files.copyIn(file, audioPath(asset, storedName), {});
+    return { fileName: file.name, storedName, offsetFrames };
+  }
+
+  /** Tidies up once the record that replaced `before` is on disk. */
+  async audioChanged(before: Asset, choice: AudioChoice | null): Promise<void> {
+    if (choice?.file) this.services.picker.discard(choice.file);
+    if (before.audio && (!choice || choice.file))
+      await this.services.files.remove(audioPath(before, before.audio.storedName));
   }
 
   async read(path: string): Promise<Uint8Array | null> {
@@ -64,12 +88,15 @@ export class MediaShelf {
     return file && file.read(0, file.size);
   }
 
-  /** Takes over the picked file. */
-  startCopy(asset: Asset, file: LocalFile): void {
-    const source = { file, users: 1 };
+  /** Takes over the picked files. */
+  startCopy(asset: Asset, { pick, audio }: Pick<NewVersion, 'pick' | 'audio'>): void {
+    const { files, picker, onError } = this.services;
+    const source = { pick, users: 1 };
     const copying = new AbortController();
+    const { signal } = copying;
     this.sources.set(asset.id, source);
     this.setStatus(asset.id, 0);
+    if (audio?.file) picker.discard(audio.file);
 
     const finish = (status: MediaStatus | undefined): void => {
       this.sources.delete(asset.id);
@@ -77,20 +104,29 @@ export class MediaShelf {
       this.setStatus(asset.id, status);
       this.letGo(source);
     };
-    const onProgress = (fraction: number): void => this.setStatus(asset.id, fraction);
-    const done = this.services.files
-      .copyIn(file, mediaPath(asset), { signal: copying.signal, onProgress, turn: giveWay })
+    const onProgress = (fraction: number): void => {
+      const rounded = Math.floor(fraction * 100) / 100;
+      if (rounded !== this.status.getState()[asset.id]) this.setStatus(asset.id, rounded);
+    };
+    const stopped = new Promise((_, reject) => signal.addEventListener('abort', reject));
+    const done = Promise.race([this.lastCopy, stopped])
+      .then(() => copyMedia(files, asset, pick, { signal, onProgress, turn: giveWay }))
       .then(
-        () => finish(undefined),
+        async () => {
+          // A mark that stays costs start-up one look at the media.
+          await files.remove(copyingPath(asset.id)).catch(() => {});
+          finish(undefined);
+        },
         (cause: Error) => {
           finish('missing');
-          if (copying.signal.aborted) return;
-          const message = `“${file.name}” could not be copied into the library, and will need relinking. ${cause.message}`;
-          this.services.onError(new Error(message, { cause }));
+          if (signal.aborted) return;
+          const message = `“${pick.name}” could not be copied into the library, and will need relinking. ${cause.message}`;
+          onError(new Error(message, { cause }));
         },
       );
+    this.lastCopy = Promise.allSettled([this.lastCopy, done]);
     const activity: Activity = {
-      projectId: asset.projectId,
+      assetId: asset.id,
       stop() {
         copying.abort();
         return done;
@@ -102,9 +138,9 @@ export class MediaShelf {
   async openClip(asset: Asset): Promise<Clip> {
     const source = this.sources.get(asset.id);
     if (source) source.users++;
-    const opening = this.open(asset, source?.file);
+    const opening = this.open(asset, source?.pick);
     const activity: Activity = {
-      projectId: asset.projectId,
+      assetId: asset.id,
       stop: () =>
         opening.then(
           (clip) => clip.close(),
@@ -129,37 +165,61 @@ export class MediaShelf {
     }
   }
 
-  /** Takes over the picked files. */
-  async relink(asset: Asset, [file, ...others]: readonly LocalFile[]): Promise<void> {
+  /** Takes over the picked files, among which may be others. */
+  async relink(asset: Asset, picked: readonly LocalFile[]): Promise<void> {
+    let taken = new Set<LocalFile>();
     try {
-      if (!file || others.length > 0) throw new Error(`Choose one file: “${asset.fileName}”.`);
-      const probed = await this.services.probe({ type: 'video', name: file.name, files: [file] });
-      if (probed.facts.fingerprint !== asset.facts.fingerprint) {
-        const difference = differenceBetween(asset.facts, probed.facts);
-        throw new Error(`“${file.name}” is not this project’s media: ${difference}. Choose “${asset.fileName}”.`);
-      }
-      await this.ensureSpace(file.size);
-      await this.storeProbed(asset, probed);
-    } catch (error) {
-      if (file) for (const picked of [file, ...others]) this.services.picker.discard(picked);
-      throw error;
+      const { pick, probed } = await this.findMedia(asset, picked);
+      await this.makeWay(asset, pick, probed);
+      this.startCopy(asset, { pick });
+      taken = new Set(pick.files);
+    } finally {
+      for (const file of picked) if (!taken.has(file)) this.services.picker.discard(file);
     }
-    this.startCopy(asset, file);
   }
 
-  /** Resolves once nothing more will be written for the project. */
-  async stop(projectId: string): Promise<void> {
-    const own = [...this.activities].filter((activity) => activity.projectId === projectId);
+  /** Stops all that writes for the version, then removes its files and previews. */
+  async remove(asset: Asset): Promise<void> {
+    const own = [...this.activities].filter(({ assetId }) => assetId === asset.id);
     await Promise.allSettled(own.map((activity) => activity.stop()));
+    this.setStatus(asset.id, undefined);
+    for (const path of [assetFolder(asset), copyingPath(asset.id)]) await this.services.files.remove(path);
+    await this.services.previews.remove(asset.id);
   }
 
-  private async open(asset: Asset, picked: LocalFile | undefined): Promise<Clip> {
-    const file = picked ?? (await this.services.files.open(mediaPath(asset)));
+  private async findMedia(asset: Asset, picked: readonly LocalFile[]): Promise<Pick<NewVersion, 'pick' | 'probed'>> {
+    const candidates = sortFiles(picked).picks.filter(({ type }) => type === asset.facts.type);
+    const named = candidates.filter(({ name }) => name === asset.fileName);
+    let mismatch = 'That is not this project’s media.';
+    for (const pick of named.length > 0 ? named : candidates) {
+      const probed = await this.services.probe(pick);
+      if (probed.facts.fingerprint === asset.facts.fingerprint) return { pick, probed };
+      mismatch = `“${pick.name}” is not this project’s media: ${differenceBetween(asset.facts, probed.facts)}.`;
+    }
+    throw new Error(`${mismatch} Choose “${asset.fileName}”.`);
+  }
+
+  private async makeWay(asset: Asset, pick: MediaPick, { table, thumbnail }: ProbedMedia): Promise<void> {
+    const { files } = this.services;
+    await this.ensureSpace(bytesOf(pick));
+    await files.write(copyingPath(asset.id), new Uint8Array());
+    await files.write(tablePath(asset), table);
+    await files.write(thumbnailPath(asset), thumbnail);
+  }
+
+  private async open(asset: Asset, pick: MediaPick | undefined): Promise<Clip> {
+    const { files } = this.services;
+    const openFile: ClipRequest['openFile'] | null = pick
+      ? async (position) => pick.files[position]
+      : await openStoredMedia(files, asset);
     const table = await this.read(tablePath(asset));
-    if (!file || !table) throw new MissingMediaError(`“${asset.fileName}” is not in the library.`);
+    if (!openFile || !table) {
+      if (!pick) this.setStatus(asset.id, 'missing');
+      throw new MissingMediaError(`“${asset.fileName}” is not in the library.`);
+    }
     return this.services.openClip({
-      openFile: async () => file,
-      attachedAudio: null,
+      openFile,
+      attachedAudio: await this.openAudio(asset),
       table,
       facts: asset.facts,
       folder: assetFolder(asset),
@@ -167,7 +227,15 @@ export class MediaShelf {
     });
   }
 
+  private async openAudio(asset: Asset): Promise<ClipRequest['attachedAudio']> {
+    if (!asset.audio) return null;
+    const { fileName, storedName, offsetFrames } = asset.audio;
+    const file = await this.services.files.open(audioPath(asset, storedName));
+    if (!file) this.services.onError(new Error(`“${fileName}” is not in the library. Attach it again.`));
+    return file && { file, offsetFrames };
+  }
+
   private letGo(source: Source): void {
-    if (--source.users === 0) this.services.picker.discard(source.file);
+    if (--source.users === 0) for (const file of source.pick.files) this.services.picker.discard(file);
   }
 }

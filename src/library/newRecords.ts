@@ -1,38 +1,40 @@
 import type { Author } from '@/notes/records';
-import type { NewProject } from './library';
+import type { NewVersion } from './library';
 import type { Asset, Project } from './records';
+import { suggestVersionName } from './shotNames';
 
-/** The records of a project with its first version. */
-export function newRecords(
-  { name, timing, file, probed }: NewProject,
+export function newAsset(
+  { versionName, timing, pick, probed }: NewVersion,
+  { projectId, siblings }: { projectId: string; siblings: readonly Asset[] },
   author: Author,
-): { project: Project; asset: Asset } {
-  const [projectId, assetId, createdAt] = [author.newId(), author.newId(), author.now()];
+): Asset {
   return {
-    project: {
-      kind: 'project',
-      id: projectId,
-      projectId,
-      name,
-      createdAt,
-      updatedAt: createdAt,
-      currentAssetId: assetId,
-      openNotes: 0,
-      resolvedNotes: 0,
-      compare: null,
-    },
-    asset: {
-      kind: 'asset',
-      id: assetId,
-      projectId,
-      name: 'v1',
-      fileName: file.name,
-      createdAt,
-      facts: probed.facts,
-      timing,
-      inIndex: null,
-      outIndex: null,
-      playhead: 0,
-    },
+    kind: 'asset',
+    id: author.newId(),
+    projectId,
+    name: versionName ?? suggestVersionName(pick.name, siblings),
+    fileName: pick.name,
+    createdAt: author.now(),
+    facts: probed.facts,
+    timing,
+    audio: null,
+    inIndex: null,
+    outIndex: null,
+    playhead: 0,
+  };
+}
+
+export function newProject(name: string, { id, projectId, createdAt }: Asset): Project {
+  return {
+    kind: 'project',
+    id: projectId,
+    projectId,
+    name,
+    createdAt,
+    updatedAt: createdAt,
+    currentAssetId: id,
+    openNotes: 0,
+    resolvedNotes: 0,
+    compare: null,
   };
 }

@@ -3,38 +3,50 @@ import { changesOf, type Changes } from '@/notes/edit';
 import type { Author } from '@/notes/records';
 import type { Library, ProjectCard } from './library';
 import { MediaShelf } from './mediaShelf';
-import { newRecords } from './newRecords';
+import { newAsset, newProject } from './newRecords';
 import { exportsFolder, projectFolder, thumbnailPath } from './paths';
+import { openPlaylists } from './playlists';
 import type { Asset, LibraryRecord, Project } from './records';
-import { readContents, sweepOrphans } from './recovery';
+import { readContents } from './recovery';
 import type { LibraryServices } from './services';
 import { Sessions } from './sessions';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
+import { bytesOf } from './storedMedia';
+import { sweepOrphans, sweepProject, sweepProjects } from './sweep';
+import { versionActions } from './versions';
 
 function cardOf(project: Project, assets: readonly Asset[], unsaved = false): ProjectCard {
-  return { project, asset: assets.find(({ id }) => id === project.currentAssetId)!, unsaved };
+  return {
+    project,
+    asset: assets.find(({ id }) => id === project.currentAssetId)!,
+    versionCount: assets.length,
+    unsaved,
+  };
 }
 
 function lastEditedFirst(cards: ProjectCard[]): ProjectCard[] {
-  return cards.sort((a, b) => Date.parse(b.project.updatedAt) - Date.parse(a.project.updatedAt));
+  // ISO dates sort as text.
+  return cards.sort(
+    ({ project: a }, { project: b }) => Number(a.updatedAt < b.updatedAt) - Number(a.updatedAt > b.updatedAt),
+  );
 }
 
 export async function openLibrary(services: LibraryServices): Promise<Library> {
-  const { store, files, previews, newId, now } = services;
-  const contents = await readContents(services);
+  const { store, files, newId, now } = services;
+  const { contents, missing } = await readContents(services);
   const [storedSettings] = await store.ofKind('settings');
   // Leftovers only take up space, so they are no reason to keep the user from their notes.
   await sweepOrphans(services, contents).catch(services.onError);
 
   const settings = createStore<Settings>(() => ({ ...DEFAULT_SETTINGS, ...storedSettings }));
   const cards = createStore<readonly ProjectCard[]>(() =>
-    lastEditedFirst(contents.projects.map((project) => cardOf(project, contents.assets))),
+    lastEditedFirst(contents.map(({ project, assets }) => cardOf(project, assets))),
   );
   const changeCards = (change: (cards: readonly ProjectCard[]) => ProjectCard[]): void =>
     cards.setState(lastEditedFirst(change(cards.getState())), true);
 
   const media = new MediaShelf(services);
-  for (const { id } of contents.missing) media.setStatus(id, 'missing');
+  for (const { id } of missing) media.setStatus(id, 'missing');
 
   const author: Author = {
     newId,
@@ -54,13 +66,24 @@ export async function openLibrary(services: LibraryServices): Promise<Library> {
     }
   }
 
-  const sessions = new Sessions(store, { author, media, files, write }, ({ project, assets, saving }) =>
-    changeCards((all) =>
-      all.map((card) => (card.project.id === project.id ? cardOf(project, assets, saving === 'failed') : card)),
-    ),
+  const sessions = new Sessions(
+    store,
+    { author, media, files, write },
+    {
+      onLoad: (projectId, records) => sweepProject(files, projectId, records).catch(services.onError),
+      onChange({ project, assets, saving }) {
+        const card = cardOf(project, assets, saving === 'failed');
+        changeCards((all) => all.map((other) => (other.project.id === project.id ? card : other)));
+      },
+    },
   );
+  const projectIds = new Set(contents.map(({ project }) => project.id));
+  const { forgetProject, ...playlists } = openPlaylists(await store.ofKind('playlist'), projectIds, author, write);
+  sweepProjects(files, contents, sessions).catch(services.onError);
 
   return {
+    ...playlists,
+    ...versionActions({ store, sessions, media, author }),
     cards,
     settings,
     mediaStatus: media.status,
@@ -74,41 +97,39 @@ export async function openLibrary(services: LibraryServices): Promise<Library> {
       return write(new Map([['settings', { ...settings.getState(), kind: 'settings', id: 'settings' }]]));
     },
 
-    async inspect(file, signal) {
-      const probed = await services.probe({ type: 'video', name: file.name, files: [file] }, { signal });
-      await media.ensureSpace(file.size);
+    async inspect(pick, signal) {
+      const probed = await services.probe(pick, { signal });
+      await media.ensureSpace(bytesOf(pick));
       return probed;
     },
 
     async createProject(request) {
-      const { project, asset } = newRecords(request, author);
-      await media.ensureSpace(request.file.size);
+      const bare = newAsset(request, { projectId: newId(), siblings: [] }, author);
+      const project = newProject(request.name, bare);
       try {
-        await media.storeProbed(asset, request.probed);
+        const asset = await media.prepare(bare, request);
         await write(changesOf<LibraryRecord>({ put: [project, asset], remove: [] }));
+        media.startCopy(asset, request);
+        changeCards((all) => [cardOf(project, [asset]), ...all]);
       } catch (error) {
+        await media.remove(bare);
         await files.remove(projectFolder(project.id));
         throw error;
       }
-      media.startCopy(asset, request.file);
-      changeCards((all) => [cardOf(project, [asset]), ...all]);
       return project.id;
     },
 
-    async renameProject(projectId, name) {
-      const open = await sessions.open(projectId);
-      open.apply({ put: [{ ...open.state.getState().project, name }], remove: [] }, { undoable: false });
-      await open.flush().finally(() => open.close());
-    },
+    renameProject: (projectId, name) =>
+      sessions.change(projectId, ({ project }) => ({ put: [{ ...project, name }], remove: [] })),
 
     // Records go first: files that outlive them are swept at the next start.
     async deleteProject(projectId) {
-      const assets = (await store.ofKind('asset')).filter((asset) => asset.projectId === projectId);
+      const assets = await sessions.using(projectId, async ({ state }) => state.getState().assets);
       await sessions.erase(projectId);
       changeCards((all) => all.filter(({ project }) => project.id !== projectId));
-      await media.stop(projectId);
+      await forgetProject(projectId).catch(services.onError);
+      for (const asset of assets) await media.remove(asset);
       for (const folder of [projectFolder(projectId), exportsFolder(projectId)]) await files.remove(folder);
-      for (const { id } of assets) await previews.remove(id);
     },
   };
 }

@@ -22,6 +22,16 @@ export interface Project {
   compare: CompareSetup | null;
 }
 
+/** Sound that was attached to a sequence. */
+export interface AttachedAudio {
+  /** What the file was called when it was attached. */
+  fileName: string;
+  /** Its generated name in the version's folder. */
+  storedName: string;
+  /** It starts this many frames after the first; before it, if negative. */
+  offsetFrames: number;
+}
+
 /** One version of a project's media. */
 export interface Asset {
   kind: 'asset';
@@ -34,6 +44,7 @@ export interface Asset {
   createdAt: string;
   facts: MediaFacts;
   timing: Timing;
+  audio: AttachedAudio | null;
   /** Either may be unset, and Out may lie before In. */
   inIndex: FrameIndex | null;
   outIndex: FrameIndex | null;
@@ -46,6 +57,9 @@ export interface Playlist {
   id: string;
   name: string;
   createdAt: string;
+  /** Sorts the playlists, lowest first. */
+  order: number;
+  /** The shots, in order, each once. */
   projectIds: string[];
 }
 

@@ -1,15 +1,14 @@
-import { changesOf } from '@/notes/edit';
-import { PARTIAL_FOLDER } from '@/platform/files/port';
-import { EXPORTS_FOLDER, PROJECTS_FOLDER, mediaPath, projectFolder } from './paths';
+import { applyChanges, changesOf } from '@/notes/edit';
+import { COPYING_FOLDER, copyingPath, mediaPath } from './paths';
+import { editedProject, viewOf } from './projectView';
 import type { Asset, Project } from './records';
 import type { LibraryServices } from './services';
 import type { RecordStore } from './storage/recordStore';
+import { withoutVersion } from './versions';
 
-export interface Contents {
-  projects: Project[];
+export interface ProjectContents {
+  project: Project;
   assets: Asset[];
-  /** Those of the assets whose media has to be relinked. */
-  missing: Asset[];
 }
 
 export async function eraseRecords(store: RecordStore, projectId: string): Promise<void> {
@@ -17,28 +16,44 @@ export async function eraseRecords(store: RecordStore, projectId: string): Promi
   await store.write(changesOf({ put: [], remove }));
 }
 
-/** Reads what the Library lists. An import that was cut short is dropped, unless someone has worked on it. */
-export async function readContents({ store, files }: LibraryServices): Promise<Contents> {
-  const [projects, assets] = await Promise.all([store.ofKind('project'), store.ofKind('asset')]);
-  const media = await Promise.all(assets.map((asset) => files.open(mediaPath(asset))));
-  const missing = assets.filter((_, position) => !media[position]);
-
-  const dropped = new Set<string>();
-  for (const { id: assetId, projectId } of missing) {
-    const records = await store.ofProject(projectId);
-    if (records.some(({ id }) => id !== projectId && id !== assetId)) continue;
-    await eraseRecords(store, projectId);
-    dropped.add(projectId);
+/** Drops a version, and with the last one its project, unless someone has worked on it. Says whether it did. */
+async function dropIfUntouched(store: RecordStore, { id: assetId, projectId }: Asset): Promise<boolean> {
+  const records = await store.ofProject(projectId);
+  if (records.some((record) => 'assetId' in record && record.assetId === assetId)) return false;
+  const view = viewOf(records);
+  if (view.assets.length === 1) await eraseRecords(store, projectId);
+  else {
+    const changes = new Map(changesOf(withoutVersion(view, records, assetId)));
+    const left = new Map(records.map((record) => [record.id, record]));
+    applyChanges(left, changes);
+    const project = editedProject(left.get(projectId) as Project, left.values(), view.project.updatedAt);
+    await store.write(changes.set(projectId, project));
   }
-  const kept = ({ projectId }: Project | Asset): boolean => !dropped.has(projectId);
-  return { projects: projects.filter(kept), assets: assets.filter(kept), missing: missing.filter(kept) };
+  return true;
 }
 
-/** Removes the files that no record accounts for. `contents` must be the whole library, and nothing may be writing. */
-export async function sweepOrphans({ files, previews, picker }: LibraryServices, contents: Contents): Promise<void> {
-  picker.sweep();
-  const projectIds = new Set(contents.projects.map(({ id }) => id));
-  const orphans = (await files.list(PROJECTS_FOLDER)).filter((id) => !projectIds.has(id));
-  for (const path of [...orphans.map(projectFolder), EXPORTS_FOLDER, PARTIAL_FOLDER]) await files.remove(path);
-  await previews.sweep(new Set(contents.assets.map(({ id }) => id)));
+/** Reads what the Library lists, and which versions need relinking because their copy was cut short. */
+export async function readContents({
+  store,
+  files,
+}: LibraryServices): Promise<{ contents: ProjectContents[]; missing: Asset[] }> {
+  const [stored, copying] = await Promise.all([store.ofKind('asset'), files.list(COPYING_FOLDER)]);
+  const assets = new Map(stored.map((asset) => [asset.id, asset]));
+  const missing: Asset[] = [];
+  for (const assetId of copying) {
+    const asset = assets.get(assetId);
+    if (asset && !(await files.open(mediaPath(asset)))) {
+      if (!(await dropIfUntouched(store, asset))) {
+        missing.push(asset);
+        continue;
+      }
+      assets.delete(assetId);
+    }
+    await files.remove(copyingPath(assetId));
+  }
+
+  const projects = await store.ofKind('project');
+  const contents = new Map(projects.map((project): [string, ProjectContents] => [project.id, { project, assets: [] }]));
+  for (const asset of assets.values()) contents.get(asset.projectId)?.assets.push(asset);
+  return { contents: [...contents.values()], missing };
 }

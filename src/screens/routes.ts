@@ -5,7 +5,7 @@ export type TabRoutes = { Library: undefined; Transfer: undefined; Settings: und
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Review: { projectId: string };
+  Review: { projectId: string; playlistId?: string; playThrough?: boolean };
 };
 
 export function useAppNavigation(): NativeStackNavigationProp<StackRoutes> {

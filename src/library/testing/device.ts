@@ -1,5 +1,6 @@
 import 'fake-indexeddb/auto';
 import { IDBFactory } from 'fake-indexeddb';
+import { sortFiles } from '@/media/sortFiles';
 import { database } from '@/platform/database/database.web';
 import { openLibrary } from '../openLibrary';
 import { openRecordStore } from '../storage/recordStore';
@@ -32,6 +33,8 @@ export function newDevice() {
     kindsRead: new Set(),
     discarded: [],
     errors: [],
+    removedPreviews: [],
+    opened: [],
     closedClips: 0,
     stop: async () => store?.close(),
 
@@ -44,15 +47,25 @@ export function newDevice() {
         picker: { discard: ({ name }) => device.discarded.push(name), sweep: () => {} },
         previews: {
           evict: async () => void ([device.free, device.previewBytes] = [device.free + device.previewBytes, 0]),
-          remove: async () => {},
+          remove: async (assetId) => void device.removedPreviews.push(assetId),
           sweep: async () => {},
         },
-        probe: async ({ files: [file] }) => ({
-          facts: { frameCount: file.size, width: 16, height: 9, fingerprint: String(await file.read(0, file.size)) },
+        probe: async ({ type, files: [file] }) => ({
+          facts: {
+            type,
+            frameCount: file.size,
+            width: 16,
+            height: 9,
+            fingerprint: String(await file.read(0, file.size)),
+          },
           table: Uint8Array.of(1),
           thumbnail: Uint8Array.of(2),
         }),
-        openClip: async ({ openFile }) => ({ file: await openFile(0), close: async () => void device.closedClips++ }),
+        openClip: async (request) => ({
+          ...request,
+          file: await request.openFile(0),
+          close: async () => void device.closedClips++,
+        }),
         newId: () => `id${++ids}`,
         now: () => new Date(++seconds * 1000).toISOString(),
         onError: (error) => device.errors.push(error.message),
@@ -80,13 +93,16 @@ export function newDevice() {
   }
 
   const files = {
-    open: async (path) => (disk.has(path) ? pickedFile(path, disk.get(path)) : null),
+    async open(path) {
+      device.opened.push(path);
+      return disk.has(path) ? pickedFile(path, disk.get(path)) : null;
+    },
     write: async (path, bytes) => void disk.set(path, new TextDecoder().decode(bytes)),
     async copyIn(file, path, { signal }) {
       if (device.holdCopies) {
         await new Promise((resolve, reject) => {
           device.heldCopies.push((error) => (error ? reject(error) : resolve()));
-          signal.onabort = () => reject(signal.reason);
+          signal?.addEventListener('abort', () => reject(signal.reason));
         });
       }
       await files.write(path, await file.read(0, file.size));
@@ -98,12 +114,18 @@ export function newDevice() {
   return device;
 }
 
+/** A file is taken for a clip, and a list of them for a sequence. */
+export async function inspected(library, picked) {
+  const pick = Array.isArray(picked)
+    ? sortFiles(picked).picks[0]
+    : { type: 'video', name: picked.name, files: [picked] };
+  return { timing: TIMING, pick, probed: await library.inspect(pick) };
+}
+
 export async function importFile(library, file = pickedFile('shot.mov')) {
   const id = await library.createProject({
-    name: file.name,
-    timing: TIMING,
-    file,
-    probed: await library.inspect(file),
+    name: file.name ?? 'sequence',
+    ...(await inspected(library, file)),
   });
   const project = await library.openProject(id);
   const assetId = project.state.getState().project.currentAssetId;

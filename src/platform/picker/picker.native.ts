@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { deleteIfPresent, diskFile } from '../files/diskFile.native';
 import type { LocalFile } from '../files/port';
+import { isUsersOwn, pickFolder } from './folders.native';
 import { PhotosDeniedError, type PickerPort } from './port';
 
 const picked = new Directory(Paths.cache, 'picked');
@@ -29,19 +30,23 @@ export const picker: PickerPort = {
     return Promise.all((assets ?? []).map(({ uri, name }) => gather(uri, name)));
   },
 
+  pickFolder,
+
   async pickPhotos() {
     const { assets, errorCode, errorMessage } = await launchImageLibrary({
-      mediaType: 'video',
+      mediaType: 'mixed',
       selectionLimit: 0,
       // Any other mode may transcode, which changes the frames.
       assetRepresentationMode: 'current',
     });
     if (errorCode === 'permission') throw new PhotosDeniedError();
-    if (errorCode) throw new Error(`Photos could not hand over the video: ${errorMessage ?? errorCode}`);
+    if (errorCode) throw new Error(`Photos could not hand over the media: ${errorMessage ?? errorCode}`);
     return Promise.all((assets ?? []).flatMap(({ uri, fileName }) => (uri ? [gather(uri, fileName)] : [])));
   },
 
-  discard: (file) => deleteIfPresent(new File(file.location as string)),
+  discard(file) {
+    if (!isUsersOwn(file)) deleteIfPresent(new File(file.location as string));
+  },
   // The second folder holds what Android's picker was still copying when the app was ended.
   sweep: () => [picked, new Directory(Paths.cache, 'DocumentPicker')].forEach(deleteIfPresent),
 };

@@ -1,14 +1,14 @@
 import { blobFile } from '../files/blobFile.web';
-import type { LocalFile } from '../files/port';
+import { droppedFolders, foldersOf } from './folders.web';
 import type { PickerPort } from './port';
 
-function pick(accept: string): Promise<LocalFile[]> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', multiple: true, hidden: true, accept });
+function pick(options: { accept?: string; webkitdirectory?: boolean }): Promise<File[]> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', multiple: true, hidden: true }, options);
   // Safari sends no events to an input outside the document.
   document.body.append(input);
   return new Promise((resolve) => {
     input.onchange = input.oncancel = (): void => {
-      resolve(Array.from(input.files ?? [], blobFile));
+      resolve(Array.from(input.files ?? []));
       input.remove();
     };
     input.click();
@@ -17,8 +17,9 @@ function pick(accept: string): Promise<LocalFile[]> {
 
 /** A browser hands over the user's own files, so there are no copies to remove. */
 export const picker: PickerPort = {
-  pickFiles: () => pick(''),
-  pickPhotos: () => pick('video/*'),
+  pickFiles: async () => (await pick({})).map(blobFile),
+  pickFolder: async () => foldersOf(await pick({ webkitdirectory: true })),
+  pickPhotos: async () => (await pick({ accept: 'video/*,image/*' })).map(blobFile),
   discard: () => {},
   sweep: () => {},
 
@@ -39,7 +40,7 @@ export const picker: PickerPort = {
     on('dragleave', ({ relatedTarget }) => onHover(relatedTarget !== null));
     on('drop', ({ dataTransfer }) => {
       onHover(false);
-      onDrop(Array.from(dataTransfer!.files, blobFile));
+      onDrop(droppedFolders(dataTransfer!));
     });
     return () => watching.abort();
   },

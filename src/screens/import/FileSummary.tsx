@@ -1,29 +1,37 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatBytes } from '@/library/space';
-import type { ProbedMedia } from '@/media/facts';
-import type { LocalFile } from '@/platform/files/port';
+import { bytesOf } from '@/library/storedMedia';
+import type { MediaFacts, ProbedMedia } from '@/media/facts';
+import type { MediaPick } from '@/media/mediaPick';
 import { Text } from '@/ui/Text';
 import { radius, space } from '@/ui/theme';
+import { lengthOf } from './mediaWords';
 import { Thumbnail } from './Thumbnail';
 
-export function FileSummary({ file, probed }: { file: LocalFile; probed?: ProbedMedia }): ReactElement {
+function describeContent({ files }: MediaPick, facts: MediaFacts): string {
+  const gaps = facts.frameCount - files.length;
+  if (facts.type === 'video') return `${lengthOf(facts)} · ${facts.hasAudio ? 'With sound' : 'No sound'}`;
+  return facts.type === 'sequence' && gaps > 0 ? `${lengthOf(facts)} · ${gaps} missing` : lengthOf(facts);
+}
+
+export function FileSummary({ pick, probed }: { pick: MediaPick; probed?: ProbedMedia }): ReactElement {
   const facts = probed?.facts;
   return (
     <View style={styles.summary}>
       {probed && <Thumbnail jpeg={probed.thumbnail} style={styles.thumbnail} />}
       <View style={styles.words}>
         <Text variant="strong" numberOfLines={2}>
-          {file.name}
+          {pick.name}
         </Text>
         <Text variant="caption" tone="secondary">
-          {facts && `${facts.width} × ${facts.height} · ${facts.codec} · `}
-          {formatBytes(file.size)}
+          {facts && facts.type !== 'pdf' && `${facts.width} × ${facts.height} · `}
+          {facts && `${facts.codec} · `}
+          {formatBytes(bytesOf(pick))}
         </Text>
         {facts && (
           <Text variant="caption" tone="secondary">
-            {facts.frameCount === 1 ? '1 frame' : `${facts.frameCount} frames`} ·{' '}
-            {facts.hasAudio ? 'With sound' : 'No sound'}
+            {describeContent(pick, facts)}
           </Text>
         )}
       </View>

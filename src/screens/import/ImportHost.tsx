@@ -9,12 +9,8 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { colors, radius, space } from '@/ui/theme';
 import { showError } from '@/ui/toast';
-import { dequeue, enqueue, importQueue } from './importQueue';
-import { ImportSheet } from './ImportSheet';
-
-function leaveOut(count: number): void {
-  for (const file of dequeue(count)) picker.discard(file);
-}
+import { enqueueFolders, finishJob, importQueue } from './importQueue';
+import { JobSheet } from './JobSheet';
 
 function PhotosDeniedSheet(): ReactElement {
   return (
@@ -26,22 +22,31 @@ function PhotosDeniedSheet(): ReactElement {
       }
     >
       <Text>
-        Frame Review needs access to Photos to copy the videos that you choose. They stay on this device. Allow access
-        in the system’s settings, or import from Files.
+        Frame Review needs access to Photos to copy the videos and pictures that you choose. They stay on this device.
+        Allow access in the system’s settings, or import from Files.
       </Text>
     </Sheet>
   );
 }
 
-/** Takes dropped files on any screen, and shows each picked file's sheet in turn. The last one opens for review. */
+/** Takes dropped files on any screen, and shows each pick's sheet in turn. The last one opens for review. */
 export function ImportHost({ onOpen }: { onOpen(projectId: string): void }): ReactElement {
-  const { files, served, photosDenied } = useStore(importQueue);
+  const { jobs, photosDenied } = useStore(importQueue);
+  const [job] = jobs;
   const [hovering, setHovering] = useState(false);
-  useEffect(() => picker.watchDrops?.({ onHover: setHovering, onDrop: enqueue }), []);
+  useEffect(
+    () =>
+      picker.watchDrops?.({
+        onHover: setHovering,
+        onDrop: (reading) => void reading.then(enqueueFolders).catch(showError),
+      }),
+    [],
+  );
 
-  function onCreated(projectId: string): void {
-    dequeue(1);
-    if (importQueue.getState().files.length === 0) onOpen(projectId);
+  function onDone(projectId?: string): void {
+    finishJob(job);
+    // A version is added from its project's Review, which moves on to it by itself.
+    if (projectId && !job.projectId && importQueue.getState().jobs.length === 0) onOpen(projectId);
   }
 
   return (
@@ -51,16 +56,7 @@ export function ImportHost({ onOpen }: { onOpen(projectId: string): void }): Rea
           <Notice icon={Import} title="Drop to import" />
         </View>
       )}
-      {files.length > 0 && (
-        <ImportSheet
-          key={served}
-          file={files[0]}
-          waiting={files.length - 1}
-          onCreated={onCreated}
-          onSkip={() => leaveOut(1)}
-          onClose={() => leaveOut(files.length)}
-        />
-      )}
+      {job && <JobSheet key={job.key} job={job} onDone={onDone} />}
       {photosDenied && <PhotosDeniedSheet />}
     </>
   );

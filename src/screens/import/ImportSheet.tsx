@@ -1,104 +1,161 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { checkName, checkTiming, draftOf, suggestName, suggestTiming, type TimingDraft } from '@/library/forms';
-import type { ProbedMedia } from '@/media/facts';
-import type { LocalFile } from '@/platform/files/port';
+import Layers from 'lucide-react-native/icons/layers';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { checkName, checkTiming, draftOf, suggestTiming, type TimingDraft } from '@/library/forms';
+import type { ImportItem } from '@/library/gather';
+import type { ProjectCard } from '@/library/library';
+import { projectOfShot, suggestName } from '@/library/shotNames';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { colors } from '@/ui/theme';
+import { colors, radius, space } from '@/ui/theme';
 import { messageOf } from '@/ui/toast';
+import { ProjectChooser } from '../library/ProjectChooser';
 import { useLibrary } from '../LibraryContext';
+import { AudioFields, audioChoiceOf, audioDraftOf } from './AudioFields';
 import { FileSummary } from './FileSummary';
+import { claim } from './importQueue';
+import type { JobProps } from './JobSheet';
+import { Refusals } from './Refusals';
 import { TimingFields } from './TimingFields';
+import { useInspections } from './useInspections';
 
-interface Props {
-  file: LocalFile;
-  /** How many files wait behind this one. */
-  waiting: number;
-  onCreated(projectId: string): void;
-  /** Leaves this file out. */
-  onSkip(): void;
-  /** Leaves out this file and those that wait. */
-  onClose(): void;
-}
-
-export function ImportSheet({ file, waiting, onCreated, onSkip, onClose }: Props): ReactElement {
+/** Imports one clip, sequence or PDF: as a project, or as a version of one. */
+export function ImportSheet({ job, item, onDone }: JobProps & { item: ImportItem }): ReactElement {
+  const { pick } = item;
   const library = useLibrary();
-  const [name, setName] = useState(() => suggestName(file.name));
-  const [form, setForm] = useState<{ probed: ProbedMedia; draft: TimingDraft } | null>(null);
-  const [problem, setProblem] = useState<string | null>(null);
-  const [creating, setCreating] = useState(false);
+  const [items] = useState([item]);
+  const [{ probed, problem: refusal } = {}] = useInspections(items);
+  const [cards] = useState(library.cards.getState());
+  const [target, setTarget] = useState(cards.find(({ project }) => project.id === job.projectId));
+  const [offered] = useState(() => projectOfShot(cards, pick.name));
+  const [choosing, setChoosing] = useState(false);
+  const [name, setName] = useState(() => suggestName(pick.name, cards));
+  const [typed, setTyped] = useState<TimingDraft | null>(null);
+  const [audioDraft, setAudioDraft] = useState(item.audio ? audioDraftOf(item.audio) : null);
+  const [failure, setFailure] = useState<string | null>(null);
+  const [busy, setBusy] = useState(false);
 
-  useEffect(() => {
-    const reading = new AbortController();
-    library.inspect(file, reading.signal).then(
-      (probed) => {
-        const timing = suggestTiming(probed.facts, library.settings.getState().defaultRate);
-        setForm({ probed, draft: draftOf(timing, probed.facts) });
-      },
-      (error) => reading.signal.aborted || setProblem(messageOf(error)),
-    );
-    return () => reading.abort();
-  }, [library, file]);
-
+  /** Until something is typed, the timing follows the version before. */
+  const draftFor = (card: ProjectCard | undefined): TimingDraft | undefined =>
+    typed ??
+    (probed &&
+      draftOf(suggestTiming(probed.facts, library.settings.getState().defaultRate, card?.asset), probed.facts));
+  const draft = draftFor(target);
   const checkedName = checkName(name);
-  const timing = form && checkTiming(form.draft).value;
-  const request = form && timing && checkedName.value && { name: checkedName.value, timing, file, probed: form.probed };
+  const audio = audioChoiceOf(audioDraft);
+  const ready = !busy && audio !== undefined && !!draft && !!checkTiming(draft).value;
 
-  function create(): void {
-    if (!request || creating) return;
-    setCreating(true);
-    setProblem(null);
-    library.createProject(request).then(onCreated, (error) => {
-      setProblem(messageOf(error));
-      setCreating(false);
-    });
+  async function store(card: ProjectCard | undefined): Promise<void> {
+    if (!ready || !probed || (!card && !checkedName.value)) return;
+    setBusy(true);
+    setFailure(null);
+    const version = { pick, probed, audio, timing: checkTiming(draftFor(card)!).value! };
+    try {
+      if (card) await library.addVersion(card.project.id, version);
+      const projectId = card?.project.id ?? (await library.createProject({ ...version, name: checkedName.value! }));
+      claim(job, [...pick.files, audio?.file]);
+      onDone(projectId);
+    } catch (error) {
+      setFailure(messageOf(error));
+      setBusy(false);
+    }
+  }
+  const submit = (): void => void store(target);
+
+  if (choosing) {
+    return (
+      <Sheet key="choosing" title="A version of which project?" width={520} onClose={() => setChoosing(false)}>
+        <ProjectChooser
+          onChoose={(card) => {
+            setTarget(card);
+            setChoosing(false);
+          }}
+        />
+      </Sheet>
+    );
   }
 
+  const problem = failure ?? refusal;
   return (
     <Sheet
-      title={waiting > 0 ? `New project · ${waiting} more to come` : 'New project'}
+      title={target ? `New version of “${target.project.name}”` : 'New project'}
       width={520}
-      // The library is taking the file over, so it is too late to leave it out.
-      onClose={() => creating || onClose()}
+      // The library is taking the files over, so it is too late to leave them out.
+      onClose={() => busy || onDone()}
       actions={
         <>
-          <Button
-            name={waiting > 0 ? 'Skip' : 'Cancel'}
-            look={form ? 'plain' : 'filled'}
-            disabled={creating}
-            onPress={onSkip}
-          />
-          {form && <Button name="Create project" look="primary" disabled={!request || creating} onPress={create} />}
+          <Button name="Cancel" look={probed ? 'plain' : 'filled'} disabled={busy} onPress={() => onDone()} />
+          {probed && (
+            <Button
+              name={target ? 'Add to project' : 'Create project'}
+              look="primary"
+              disabled={!ready || !(target || checkedName.value)}
+              onPress={submit}
+            />
+          )}
         </>
       }
     >
-      <FileSummary file={file} probed={form?.probed} />
+      <FileSummary pick={pick} probed={probed} />
+      <Refusals job={job} />
       {!!problem && (
         <Text role="alert" tone="danger">
           {problem}
         </Text>
       )}
-      {!form && !problem && <ActivityIndicator aria-label="Reading the file" color={colors.secondary} />}
-      {form && (
+      {!probed && !problem && <ActivityIndicator aria-label="Reading the file" color={colors.secondary} />}
+      {probed && draft && (
         <>
-          <Field
-            name="Project name"
-            value={name}
-            error={checkedName.errors['']}
-            onChangeText={setName}
-            onSubmitEditing={create}
-          />
-          <TimingFields
-            facts={form.probed.facts}
-            draft={form.draft}
-            onChange={(draft) => setForm({ ...form, draft })}
-            onSubmit={create}
-          />
+          {offered && !target && (
+            <View style={styles.offer}>
+              <Text style={styles.offerText}>This looks like a new version of “{offered.project.name}”.</Text>
+              <Button name="Add to project" look="filled" disabled={!ready} onPress={() => void store(offered)} />
+            </View>
+          )}
+          {!target && (
+            <Field
+              name="Project name"
+              value={name}
+              error={checkedName.errors['']}
+              onChangeText={setName}
+              onSubmitEditing={submit}
+            />
+          )}
+          {pick.type !== 'pdf' && (
+            <TimingFields facts={probed.facts} draft={draft} onChange={setTyped} onSubmit={submit} />
+          )}
+          {pick.type === 'sequence' && (
+            <AudioFields draft={audioDraft} picked={job.unclaimed} onChange={setAudioDraft} onSubmit={submit} />
+          )}
+          {!job.projectId && cards.length > 0 && (
+            <Button
+              name={target ? 'Make it a new project' : 'Make it a version of a project'}
+              text={target ? 'Make it a new project' : 'Make it a version of a project…'}
+              icon={Layers}
+              look="filled"
+              style={styles.destination}
+              onPress={() => (target ? setTarget(undefined) : setChoosing(true))}
+            />
+          )}
         </>
       )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  offer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    padding: space.s,
+    paddingLeft: space.m,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+  offerText: { flex: 1 },
+  destination: { alignSelf: 'flex-start' },
+});

@@ -2,8 +2,14 @@ import { useMemo, type ReactElement } from 'react';
 import { Image, StyleSheet, View, type ViewProps } from 'react-native';
 import { colors } from '@/ui/theme';
 
+/** Few enough to pass as arguments. */
+const CHUNK_BYTES = 8192;
+
 function dataUri(jpeg: Uint8Array): string {
-  return `data:image/jpeg;base64,${btoa(Array.from(jpeg, (byte) => String.fromCharCode(byte)).join(''))}`;
+  let text = '';
+  for (let start = 0; start < jpeg.length; start += CHUNK_BYTES)
+    text += String.fromCharCode(...jpeg.subarray(start, start + CHUNK_BYTES));
+  return `data:image/jpeg;base64,${btoa(text)}`;
 }
 
 /** The whole picture, in a 16:9 box. */

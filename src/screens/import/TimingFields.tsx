@@ -17,8 +17,8 @@ interface Props {
   onSubmit(): void;
 }
 
-function rateHint({ detectedRate, variableRate }: MediaFacts, typed: Rate | null): string {
-  if (!detectedRate) return 'The file states no rate.';
+function rateHint({ type, detectedRate, variableRate }: MediaFacts, typed: Rate | null): string {
+  if (!detectedRate) return type === 'sequence' ? 'Pictures state no rate of their own.' : 'The file states no rate.';
   const detected = formatRate(detectedRate);
   if (typed && !sameRate(typed, detectedRate))
     return `The file runs at ${detected} fps. Another rate changes speed and timecode, never the frames.`;

@@ -1,34 +1,76 @@
 import { createStore } from 'zustand/vanilla';
+import { gatherMedia, type Gathered } from '@/library/gather';
 import type { LocalFile } from '@/platform/files/port';
 import { picker } from '@/platform/picker/picker';
-import { PhotosDeniedError } from '@/platform/picker/port';
+import { PhotosDeniedError, type PickedFolder } from '@/platform/picker/port';
 import { showError } from '@/ui/toast';
+import { offerMerge } from '../merge/mergeQueue';
+
+/** What was picked, dropped or received in one go. It gets one sheet. */
+export interface ImportJob extends Gathered {
+  key: number;
+  /** The project that is to get a new version, when that was asked for. */
+  projectId?: string;
+  /** The files that the library has not taken over. They are discarded when the job ends. */
+  unclaimed: Set<LocalFile>;
+}
 
 interface ImportQueue {
-  /** Picked or dropped files, each waiting for its import sheet. */
-  files: readonly LocalFile[];
-  /** How many have left the queue, which tells one sheet from the next. */
-  served: number;
+  /** The first is the one on screen. */
+  jobs: readonly ImportJob[];
   photosDenied: boolean;
 }
 
-export const importQueue = createStore<ImportQueue>(() => ({ files: [], served: 0, photosDenied: false }));
+export const importQueue = createStore<ImportQueue>(() => ({ jobs: [], photosDenied: false }));
 
-export function enqueue(added: readonly LocalFile[]): void {
-  importQueue.setState(({ files }) => ({ files: [...files, ...added] }));
+let queued = 0;
+
+const isNotesFile = ({ name }: LocalFile): boolean => /\.json$/i.test(name);
+
+export function enqueueFolders(picked: readonly PickedFolder[], projectId?: string): void {
+  // Inside a folder of media, a JSON file is some renderer's, and a stray like any other.
+  offerMerge(picked.flatMap(({ name, files }) => (name === '' ? files.filter(isNotesFile) : [])));
+  const folders = picked.map(({ name, files }) => ({
+    name,
+    files: name === '' ? files.filter((file) => !isNotesFile(file)) : files,
+  }));
+  if (folders.every(({ name, files }) => name === '' && files.length === 0)) return;
+  const unclaimed = new Set(folders.flatMap(({ files }) => files));
+  const job = { ...gatherMedia(folders), key: queued++, projectId, unclaimed };
+  importQueue.setState(({ jobs }) => ({ jobs: [...jobs, job] }));
 }
 
-/** Returns the files that it took from the front. */
-export function dequeue(count: number): LocalFile[] {
-  const { files, served } = importQueue.getState();
-  importQueue.setState({ files: files.slice(count), served: served + count });
-  return files.slice(0, count);
+export function enqueue(files: readonly LocalFile[]): void {
+  enqueueFolders([{ name: '', files: [...files] }]);
 }
+
+export function claim({ unclaimed }: ImportJob, files: readonly (LocalFile | undefined)[]): void {
+  for (const file of files) if (file) unclaimed.delete(file);
+}
+
+export function finishJob(job: ImportJob): void {
+  importQueue.setState(({ jobs }) => ({ jobs: jobs.filter((other) => other !== job) }));
+  for (const file of job.unclaimed) picker.discard(file);
+}
+
+const PICKERS = {
+  files: async () => [{ name: '', files: await picker.pickFiles() }],
+  photos: async () => [{ name: '', files: await picker.pickPhotos() }],
+  folder: () => picker.pickFolder(),
+} satisfies Record<string, () => Promise<PickedFolder[]>>;
+
+export type ImportSource = keyof typeof PICKERS;
 
 /** `onPicked` runs once the picker has closed, before any sheet opens. */
-export function importFrom(source: 'files' | 'photos', onPicked?: () => void): void {
-  (source === 'files' ? picker.pickFiles() : picker.pickPhotos()).finally(onPicked).then(enqueue, (error) => {
-    if (error instanceof PhotosDeniedError) importQueue.setState({ photosDenied: true });
-    else showError(error);
-  });
+export function importFrom(
+  source: ImportSource,
+  { onPicked, projectId }: { onPicked?: () => void; projectId?: string } = {},
+): void {
+  PICKERS[source]()
+    .finally(onPicked)
+    .then((folders) => enqueueFolders(folders, projectId))
+    .catch((error) => {
+      if (error instanceof PhotosDeniedError) importQueue.setState({ photosDenied: true });
+      else showError(error);
+    });
 }

@@ -22,13 +22,13 @@ export function ImportButton(): ReactElement {
               name="Files"
               detail="One video or several"
               icon={FolderOpen}
-              onPress={() => importFrom('files', close)}
+              onPress={() => importFrom('files', { onPicked: close })}
             />
             <Row
               name="Photos"
               detail="Videos on this device"
               icon={Images}
-              onPress={() => importFrom('photos', close)}
+              onPress={() => importFrom('photos', { onPicked: close })}
             />
           </View>
         </Sheet>

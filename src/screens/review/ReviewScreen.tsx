@@ -1,18 +1,40 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import type { ProjectCard } from '@/library/library';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { colors } from '@/ui/theme';
-import { messageOf } from '@/ui/toast';
-import type { StackRoutes } from '../routes';
+import { messageOf, showError } from '@/ui/toast';
+import { useLibrary } from '../LibraryContext';
+import { useAppNavigation, type StackRoutes } from '../routes';
 import { TitleBar } from './layout/TitleBar';
 import { Workspace } from './layout/Workspace';
 import { ReviewContext } from './review';
+import { BareTitleBar } from './session/BareTitleBar';
 import { RelinkView } from './session/RelinkView';
-import { useOpening } from './session/useOpening';
+import { SittingContext, createSitting } from './session/sitting';
+import { reviewsClosed, useOpening } from './session/useOpening';
+
+function Loading(): ReactElement {
+  return (
+    <>
+      <TitleBar />
+      <View style={styles.middle}>
+        <ActivityIndicator aria-label="Opening the project" color={colors.secondary} />
+      </View>
+    </>
+  );
+}
+
+/** Changes whenever the project needs another clip: for another version, or other sound. */
+function clipKey(cards: readonly ProjectCard[], projectId: string): string {
+  const asset = cards.find(({ project }) => project.id === projectId)?.asset;
+  return [projectId, asset?.id, asset?.audio?.storedName, asset?.audio?.offsetFrames].join();
+}
 
 function OpenedProject({ projectId, reopen }: { projectId: string; reopen(): void }): ReactElement {
   const opening = useOpening(projectId);
@@ -26,18 +48,11 @@ function OpenedProject({ projectId, reopen }: { projectId: string; reopen(): voi
     case 'missing':
       return <RelinkView project={opening.project} assetId={opening.assetId} onRelinked={reopen} />;
     case 'loading':
-      return (
-        <>
-          <TitleBar />
-          <View style={styles.middle}>
-            <ActivityIndicator aria-label="Opening the project" color={colors.secondary} />
-          </View>
-        </>
-      );
+      return <Loading />;
     case 'failed':
       return (
         <>
-          <TitleBar />
+          {opening.project ? <BareTitleBar project={opening.project} /> : <TitleBar />}
           <Notice icon={CircleAlert} title="This project did not open" text={messageOf(opening.error)}>
             <Button name="Try again" look="primary" onPress={reopen} />
           </Notice>
@@ -47,12 +62,40 @@ function OpenedProject({ projectId, reopen }: { projectId: string; reopen(): voi
 }
 
 export function ReviewScreen(): ReactElement {
-  const { projectId } = useRoute<RouteProp<StackRoutes, 'Review'>>().params;
+  const { projectId, playlistId, playThrough } = useRoute<RouteProp<StackRoutes, 'Review'>>().params;
+  const navigation = useAppNavigation();
+  const key = useStore(useLibrary().cards, (cards) => clipKey(cards, projectId));
   const [attempt, setAttempt] = useState(0);
+  const [interlude, setInterlude] = useState<{ work(): Promise<void> } | null>(null);
+  const [sitting] = useState(() =>
+    createSitting({
+      playlistId,
+      playThrough: !!playThrough,
+      show: (shot) => navigation.setParams(shot),
+      whileClosed: (work) => setInterlude({ work }),
+    }),
+  );
+  useEffect(() => sitting.state.setState({ playlistId }), [sitting, playlistId]);
+  // A reload must not start playing again.
+  useEffect(() => void (playThrough && navigation.setParams({ playThrough: undefined })), [navigation, playThrough]);
+  useEffect(() => {
+    if (interlude)
+      void reviewsClosed()
+        .then(interlude.work)
+        .catch(showError)
+        .then(() => setInterlude(null));
+  }, [interlude]);
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <SafeAreaView style={styles.screen}>
-        <OpenedProject key={`${projectId} ${attempt}`} projectId={projectId} reopen={() => setAttempt(attempt + 1)} />
+        <SittingContext value={sitting}>
+          {interlude ? (
+            <Loading />
+          ) : (
+            <OpenedProject key={`${key} ${attempt}`} projectId={projectId} reopen={() => setAttempt(attempt + 1)} />
+          )}
+        </SittingContext>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

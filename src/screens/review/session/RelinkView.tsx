@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { OpenProject } from '@/library/openProject';
 import { inFrameOrder } from '@/notes/noteRules';
+import type { LocalFile } from '@/platform/files/port';
 import { picker } from '@/platform/picker/picker';
 import { Timeline } from '@/time/timeline';
 import { Button } from '@/ui/Button';
@@ -11,15 +12,17 @@ import { Text } from '@/ui/Text';
 import { colors, space } from '@/ui/theme';
 import { messageOf } from '@/ui/toast';
 import { NotSaved } from '../layout/Notices';
-import { TitleBar } from '../layout/TitleBar';
 import { NoteSummary } from '../notes/NoteSummary';
 import { assetOf } from '../review';
+import { BareTitleBar } from './BareTitleBar';
 
 interface Props {
   project: OpenProject;
   assetId: string;
   onRelinked(): void;
 }
+
+const pickFolderFiles = async (): Promise<LocalFile[]> => (await picker.pickFolder()).flatMap(({ files }) => files);
 
 /** Stands in for the workspace while a version's media is missing. */
 export function RelinkView({ project, assetId, onRelinked }: Props): ReactElement {
@@ -29,9 +32,9 @@ export function RelinkView({ project, assetId, onRelinked }: Props): ReactElemen
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);
 
-  const relink = async (): Promise<void> => {
+  const relink = async (pick: () => Promise<LocalFile[]>): Promise<void> => {
     try {
-      const files = await picker.pickFiles();
+      const files = await pick();
       if (files.length === 0) return;
       setProblem(null);
       setBusy(true);
@@ -46,7 +49,7 @@ export function RelinkView({ project, assetId, onRelinked }: Props): ReactElemen
 
   return (
     <>
-      <TitleBar title={state.project.name} />
+      <BareTitleBar project={project} />
       <NotSaved project={project} />
       <View style={styles.column}>
         <FlatList
@@ -71,8 +74,16 @@ export function RelinkView({ project, assetId, onRelinked }: Props): ReactElemen
                 text={busy ? 'Checking…' : undefined}
                 look="primary"
                 disabled={busy}
-                onPress={() => void relink()}
+                onPress={() => void relink(picker.pickFiles)}
               />
+              {facts.type === 'sequence' && (
+                <Button
+                  name="Choose its folder"
+                  look="filled"
+                  disabled={busy}
+                  onPress={() => void relink(pickFolderFiles)}
+                />
+              )}
               {problem !== null && (
                 <Text role="alert" tone="danger" style={styles.centred}>
                   {problem}

@@ -3,17 +3,24 @@ import { MissingMediaError, type OpenProject } from '@/library/openProject';
 import { showError } from '@/ui/toast';
 import { useLibrary } from '../../LibraryContext';
 import type { Review } from '../review';
+import { joinSitting, useSitting } from './sitting';
 import { startReview } from './startReview';
 
 export type Opening =
   | { phase: 'loading' }
   | { phase: 'ready'; review: Review }
   | { phase: 'missing'; project: OpenProject; assetId: string }
-  | { phase: 'failed'; error: unknown };
+  | { phase: 'failed'; error: unknown; project?: OpenProject };
+
+let closing: Promise<unknown> = Promise.resolve();
+
+/** Resolves once every Review that was left has let go of its project and its media. */
+export const reviewsClosed = (): Promise<unknown> => closing;
 
 /** Opens a project's current version for as long as the caller is mounted. */
 export function useOpening(projectId: string): Opening {
   const library = useLibrary();
+  const sitting = useSitting();
   const [opening, setOpening] = useState<Opening>({ phase: 'loading' });
 
   useEffect(() => {
@@ -29,10 +36,11 @@ export function useOpening(projectId: string): Opening {
         if (left) return { phase: 'loading' };
         const { review, stop } = startReview(library, project, assetId, clip);
         closers.unshift(stop);
+        closers.unshift(joinSitting(review, sitting));
         return { phase: 'ready', review };
       } catch (error) {
         if (error instanceof MissingMediaError) return { phase: 'missing', project, assetId };
-        throw error;
+        return { phase: 'failed', error, project };
       }
     };
     const opened = open()
@@ -41,11 +49,12 @@ export function useOpening(projectId: string): Opening {
     return () => {
       left = true;
       // One that fails must not keep the rest open.
-      void opened.then(() =>
+      const closed = opened.then(() =>
         closers.reduce<Promise<void>>((done, close) => done.then(close).catch(showError), Promise.resolve()),
       );
+      closing = closing.then(() => closed);
     };
-  }, [library, projectId]);
+  }, [library, projectId, sitting]);
 
   return opening;
 }

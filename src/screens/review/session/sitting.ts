@@ -1,0 +1,54 @@
+import { createContext, use } from 'react';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Desk } from '../desk';
+import type { Review } from '../review';
+import { followPlayThrough } from '../versions/shots';
+
+interface SittingState {
+  /** The playlist that Review was opened from. */
+  playlistId: string | undefined;
+  /** When a shot ends, the next one plays. */
+  playThrough: boolean;
+  /** The shot that is opening is to play at once. */
+  rolling: boolean;
+  /** How the last Review was arranged. */
+  desk: Partial<Desk>;
+}
+
+/** One visit to the Review screen. It outlasts the Reviews of the shots and versions that are seen in it. */
+export interface Sitting {
+  state: StoreApi<SittingState>;
+  show(shot: { projectId: string; playlistId: string }): void;
+  /** Closes the Review, does the work, and opens it again. */
+  whileClosed(work: () => Promise<void>): void;
+}
+
+export function createSitting({
+  playlistId,
+  playThrough,
+  ...actions
+}: Omit<Sitting, 'state'> & Pick<SittingState, 'playlistId' | 'playThrough'>): Sitting {
+  return {
+    ...actions,
+    state: createStore<SittingState>(() => ({ playlistId, playThrough, rolling: playThrough, desk: {} })),
+  };
+}
+
+export const SittingContext = createContext<Sitting | null>(null);
+
+export function useSitting(): Sitting {
+  return use(SittingContext)!;
+}
+
+/** Arranges the Review like the one before it, and plays on if it should. Returns the function that parts them. */
+export function joinSitting(review: Review, sitting: Sitting): () => void {
+  review.desk.setState(sitting.state.getState().desk);
+  const stopKeeping = review.desk.subscribe(({ label, fullScreen, notesOpen, nameDeclined, pace, loop, muted }) =>
+    sitting.state.setState({ desk: { label, fullScreen, notesOpen, nameDeclined, pace, loop, muted } }),
+  );
+  const stopFollowing = followPlayThrough(review, sitting);
+  return () => {
+    stopKeeping();
+    stopFollowing();
+  };
+}
