@@ -1,5 +1,14 @@
 /** Packages that ship ES modules alone, which jest has to compile. */
-const ES_MODULES = ['arktype', 'arkregex', '@ark', '@noble', '@mediabunny', 'uqr', 'expo[^/]*'];
+const ES_MODULES = [
+  'arktype',
+  'arkregex',
+  '@ark',
+  '@noble',
+  '@mediabunny',
+  'uqr',
+  'react-native-tcp-socket',
+  'expo[^/]*',
+];
 
 module.exports = {
   testEnvironment: 'node',

@@ -2,15 +2,16 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import open from 'open';
+import { localAddress } from './localAddress.mjs';
 import { DEFAULT_PORT, USAGE, readOptions } from './options.mjs';
 import { serveApp } from './server.mjs';
 
 /** @param {import('./options.mjs').Options} options */
-async function launch({ port, opensBrowser }) {
+async function launch({ port, opensBrowser, transferHost }) {
   const folder = process.env.APP_DIST ?? join(import.meta.dirname, '../dist');
   if (!existsSync(join(folder, 'index.html'))) throw new Error(`There is no web build in ${folder}. Run "npm start".`);
 
-  const { address } = await serveApp(folder, port).catch((error) => {
+  const { address } = await serveApp(folder, port, () => transferHost ?? localAddress()).catch((error) => {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new Error(
       `Port ${port} is busy. If Frame Review is already running, open http://localhost:${port}.\n` +

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import sirv from 'sirv';
+import { WebSocketServer } from 'ws';
+import { RELAY_PATH, relay } from './relay.mjs';
 
 const LOOPBACK = '127.0.0.1';
 
@@ -15,9 +17,10 @@ const HEADERS = {
  * Serves a web build on loopback. Rejects with the code EADDRINUSE when the port is busy.
  * @param {string} folder
  * @param {number} port 0 takes any free port.
+ * @param {() => string | null} transferAddress Where Wi-Fi transfer listens.
  * @returns {Promise<{ address: string, close: () => Promise<void> }>}
  */
-export async function serveApp(folder, port) {
+export async function serveApp(folder, port, transferAddress = () => null) {
   // `dev` looks each file up when it is asked for and has the browser revalidate, so a rebuild is never served stale.
   const serveFile = sirv(folder, { single: true, etag: true, dev: true });
   const server = createServer().listen(port, LOOPBACK);
@@ -28,7 +31,10 @@ export async function serveApp(folder, port) {
   server.on('request', (request, response) => {
     for (const [name, value] of Object.entries(HEADERS)) response.setHeader(name, value);
     const host = request.headers.host?.toLowerCase();
-    if (host === home.host) {
+    if (host === home.host && request.url === RELAY_PATH) {
+      response.writeHead(200, { 'Content-Type': 'application/json', 'Cache-Control': 'no-store' });
+      response.end(JSON.stringify({ address: transferAddress() }));
+    } else if (host === home.host) {
       serveFile(request, response);
     } else if (host === home.host.replace('localhost', LOOPBACK) && request.url?.startsWith('/')) {
       // A browser keeps one library for each address, so there must be one address.
@@ -39,9 +45,23 @@ export async function serveApp(folder, port) {
     }
   });
 
+  const relays = new WebSocketServer({ noServer: true });
+  server.on('upgrade', (request, socket, head) => {
+    const [path, query] = (request.url ?? '').split('?');
+    const wanted = Number(new URLSearchParams(query).get('port'));
+    // Any site's page may open a WebSocket to localhost, but cannot forge its origin.
+    const ownPage = request.headers.host?.toLowerCase() === home.host && request.headers.origin === home.origin;
+    if (ownPage && path === RELAY_PATH && Number.isInteger(wanted) && wanted >= 0 && wanted <= 65535) {
+      relays.handleUpgrade(request, socket, head, (app) => relay(app, transferAddress(), wanted));
+    } else {
+      socket.on('error', () => {}).end('HTTP/1.1 403 Forbidden\r\nConnection: close\r\n\r\n');
+    }
+  });
+
   return {
     address: home.origin,
     async close() {
+      for (const app of relays.clients) app.terminate();
       server.close();
       server.closeAllConnections();
       await once(server, 'close');

@@ -12,7 +12,7 @@ export * from './pictures';
 export const test = base.extend<object, { appAddress: string }>({
   appAddress: [
     async ({}, provide) => {
-      const server = await serveApp(process.env.APP_DIST ?? resolve(__dirname, '../../dist'), 0);
+      const server = await serveApp(process.env.APP_DIST ?? resolve(__dirname, '../../dist'), 0, () => '127.0.0.1');
       await provide(server.address);
       await server.close();
     },

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { LibraryContext } from '@/screens/LibraryContext';
+import { MergeHost } from '@/screens/merge/MergeHost';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { colors } from '@/ui/theme';
@@ -40,6 +41,7 @@ function Content(): ReactElement {
       return (
         <LibraryContext value={state.library}>
           <Navigation />
+          <MergeHost />
         </LibraryContext>
       );
   }

@@ -7,7 +7,7 @@ import { History } from './history';
 import type { MediaShelf } from './mediaShelf';
 import type { ApplyOptions, OpenProject, ProjectState } from './openProject';
 import { exportsFolder, imagesFolder } from './paths';
-import { editedProject, viewOf } from './projectView';
+import { editedProject, viewAfter, viewOf, type ProjectView } from './projectView';
 import type { Asset, Project, ProjectRecord } from './records';
 import { Saver } from './saver';
 
@@ -24,6 +24,11 @@ function movesOnlyPlayhead(before: ProjectRecord | null, after: ProjectRecord | 
   return JSON.stringify({ ...before, playhead: after.playhead }) === JSON.stringify(after);
 }
 
+function leavesVersion(before: ProjectRecord | null, after: ProjectRecord | undefined): boolean {
+  if (before?.kind === 'asset') return !after;
+  return before?.kind === 'project' && after?.kind === 'project' && before.currentAssetId !== after.currentAssetId;
+}
+
 /** Undo restores whole records, but set-up that was changed since must stay as it is. */
 function keepingSetUp(restored: ProjectRecord | null, current: ProjectRecord | undefined): ProjectRecord | null {
   if (restored?.kind !== 'asset' || current?.kind !== 'asset') return restored;
@@ -36,6 +41,7 @@ export class ProjectSession implements OpenProject {
   private readonly records: Map<string, ProjectRecord>;
   private readonly history: History<ProjectRecord>;
   private readonly saver: Saver<ProjectRecord>;
+  private view: ProjectView;
   private erased = false;
 
   constructor(
@@ -47,8 +53,9 @@ export class ProjectSession implements OpenProject {
     this.records = new Map(records.map((record) => [record.id, record]));
     this.history = new History(this.records);
     this.saver = new Saver(services.write, () => this.state.setState({ saving: this.saver.status }));
+    this.view = viewOf(records);
     this.state = createStore<ProjectState>(() => ({
-      ...viewOf(records),
+      ...this.view,
       saving: 'saved',
       canUndo: false,
       canRedo: false,
@@ -56,10 +63,12 @@ export class ProjectSession implements OpenProject {
   }
 
   apply(edit: Edit<ProjectRecord>, { undoable = true, mergeKey }: ApplyOptions = {}): void {
-    const changes = effectiveChanges(this.records, changesOf(edit));
+    const changes = effectiveChanges(this.records, changesOf(this.withoutStrays(edit)));
     if (changes.size === 0) return;
     const inverse = this.commit(changes);
-    if (undoable) this.history.record(inverse, mergeKey);
+    // Undo must not act on a version that is out of sight, or bring back part of one that was removed.
+    if ([...inverse].some(([id, before]) => leavesVersion(before, this.records.get(id)))) this.history.clear();
+    else if (undoable) this.history.record(inverse, mergeKey);
     this.publish();
   }
 
@@ -110,6 +119,11 @@ export class ProjectSession implements OpenProject {
     });
   }
 
+  /** Work that ends after its version was removed has nowhere to go. */
+  private withoutStrays({ put, remove }: Edit<ProjectRecord>): Edit<ProjectRecord> {
+    return { put: put.filter((record) => !('assetId' in record) || this.records.has(record.assetId)), remove };
+  }
+
   private travel(direction: 'undo' | 'redo'): Edit<ProjectRecord> | null {
     let applied: Edit<ProjectRecord> | null = null;
     this.history.travel(direction, (step) => {
@@ -134,17 +148,13 @@ export class ProjectSession implements OpenProject {
       this.records.set(project.id, project);
       toStore.set(project.id, project);
     }
+    this.view = viewAfter(this.view, [...inverse.values()], [...toStore.values()]);
     if (!this.erased) this.saver.add(toStore);
     return inverse;
   }
 
   private publish(): void {
     const { canUndo, canRedo } = this.history;
-    this.state.setState((earlier) => ({
-      ...viewOf(this.records.values(), earlier),
-      saving: this.saver.status,
-      canUndo,
-      canRedo,
-    }));
+    this.state.setState({ ...this.view, saving: this.saver.status, canUndo, canRedo });
   }
 }

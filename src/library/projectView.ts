@@ -1,7 +1,8 @@
-import type { Markup } from '@/notes/records';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { Markup, MarkupRecord } from '@/notes/records';
 import { SPEECH_KINDS, type SpeechRecord } from '@/notes/speechRecords';
 import type { ProjectState } from './openProject';
-import type { Project, ProjectRecord } from './records';
+import type { Asset, Project, ProjectRecord } from './records';
 
 export type ProjectView = Pick<ProjectState, 'project' | 'assets' | 'markup' | 'speech'>;
 
@@ -10,56 +11,69 @@ function oldestFirst(a: ProjectRecord, b: ProjectRecord): number {
   return a.id < b.id ? -1 : 1;
 }
 
-/** The earlier list or object where it holds the very same things, so that screens can skip what has not changed. */
-function reuse<T extends object>(next: T, earlier: T | undefined): T {
-  const keys = Object.keys(next) as (keyof T)[];
-  const same =
-    earlier && Object.keys(earlier).length === keys.length && keys.every((key) => next[key] === earlier[key]);
-  return same ? earlier : next;
+/** The earlier object where it holds the very same things. */
+function reuse<T extends object>(next: T, earlier: T): T {
+  return shallow(next, earlier) ? earlier : next;
 }
 
 function isSpeech(record: ProjectRecord): record is SpeechRecord {
   return (SPEECH_KINDS as readonly string[]).includes(record.kind);
 }
 
-/** Sorts a project's records into the lists that screens read. */
-export function viewOf(records: Iterable<ProjectRecord>, earlier?: ProjectView): ProjectView {
-  const sorted = [...records].sort(oldestFirst);
-  const assets = sorted.filter((record) => record.kind === 'asset');
-  const markup: Record<string, Markup> = {};
-  for (const { id: assetId, projectId } of assets) {
-    const own = sorted.filter((record) => 'assetId' in record && record.assetId === assetId);
-    const before = earlier?.markup[assetId];
-    markup[assetId] = reuse<Markup>(
+type Slots = readonly (ProjectRecord | null)[];
+
+/**
+ * The view once the records `gone` have left it and those `come` have joined it. A list that neither touches keeps its
+ * identity, so that screens can skip it, and costs nothing.
+ */
+export function viewAfter(view: ProjectView, gone: Slots, come: Slots): ProjectView {
+  function listAfter<R extends ProjectRecord>(
+    list: readonly R[],
+    belongs: (record: ProjectRecord) => boolean,
+  ): readonly R[] {
+    const own = (slots: Slots): R[] => slots.filter((record): record is R => record !== null && belongs(record));
+    const [left, joined] = [new Set(own(gone).map(({ id }) => id)), own(come).sort(oldestFirst)];
+    if (left.size === 0 && joined.length === 0) return list;
+    const merged: R[] = [];
+    let next = 0;
+    for (const record of list) {
+      while (next < joined.length && oldestFirst(joined[next], record) < 0) merged.push(joined[next++]);
+      if (!left.has(record.id)) merged.push(record);
+    }
+    return merged.concat(joined.slice(next));
+  }
+
+  function markupAfter({ id: assetId, projectId }: Asset): Markup {
+    const before = view.markup[assetId] ?? { projectId, assetId, notes: [], replies: [], drawings: [], arcs: [] };
+    const of =
+      (kind: MarkupRecord['kind']) =>
+      (record: ProjectRecord): boolean =>
+        record.kind === kind && record.assetId === assetId;
+    return reuse<Markup>(
       {
-        projectId,
-        assetId,
-        notes: reuse<Markup['notes']>(
-          own.filter((record) => record.kind === 'note'),
-          before?.notes,
-        ),
-        replies: reuse<Markup['replies']>(
-          own.filter((record) => record.kind === 'reply'),
-          before?.replies,
-        ),
-        drawings: reuse<Markup['drawings']>(
-          own.filter((record) => record.kind === 'drawing'),
-          before?.drawings,
-        ),
-        arcs: reuse<Markup['arcs']>(
-          own.filter((record) => record.kind === 'arc'),
-          before?.arcs,
-        ),
+        ...before,
+        notes: listAfter(before.notes, of('note')),
+        replies: listAfter(before.replies, of('reply')),
+        drawings: listAfter(before.drawings, of('drawing')),
+        arcs: listAfter(before.arcs, of('arc')),
       },
       before,
     );
   }
+
+  const assets = listAfter(view.assets, ({ kind }) => kind === 'asset');
   return {
-    project: sorted.find((record) => record.kind === 'project')!,
-    assets: reuse<ProjectView['assets']>(assets, earlier?.assets),
-    markup: reuse(markup, earlier?.markup),
-    speech: reuse<ProjectView['speech']>(sorted.filter(isSpeech), earlier?.speech),
+    project: come.find((record) => record?.kind === 'project') ?? view.project,
+    assets,
+    markup: reuse(Object.fromEntries(assets.map((asset) => [asset.id, markupAfter(asset)])), view.markup),
+    speech: listAfter(view.speech, isSpeech),
   };
+}
+
+/** Sorts a project's records into the lists that screens read. */
+export function viewOf(records: readonly ProjectRecord[]): ProjectView {
+  const project = records.find((record) => record.kind === 'project')!;
+  return viewAfter({ project, assets: [], markup: {}, speech: [] }, [], records);
 }
 
 /** The project's record as an edit at that time leaves it. */

@@ -5,6 +5,8 @@ export interface Entitlement {
   /** ISO 8601, like `lastVerified`. */
   purchasedAt: string | null;
   lastVerified: string | null;
+  /** A purchase was begun and is not settled, so the store is asked about it at the next start. */
+  unsettled: boolean;
 }
 
 export interface Settings {
@@ -17,6 +19,12 @@ export interface Settings {
   safeTitle: number;
   /** With 'auto', fingers draw until a pen has been seen. */
   fingerDrawing: 'auto' | 'always' | 'never';
+  /** The speech model to use while it is installed. */
+  speechModel: 'small' | 'better' | 'own';
+  /** Whisper's code for the spoken language, or 'auto'. */
+  speechLanguage: string;
+  /** Whether captions show over the picture. */
+  showCaptions: boolean;
   entitlement: Entitlement;
 }
 
@@ -27,5 +35,8 @@ export const DEFAULT_SETTINGS: Settings = {
   safeAction: 93,
   safeTitle: 90,
   fingerDrawing: 'auto',
-  entitlement: { pro: false, purchasedAt: null, lastVerified: null },
+  speechModel: 'small',
+  speechLanguage: 'auto',
+  showCaptions: true,
+  entitlement: { pro: false, purchasedAt: null, lastVerified: null, unsettled: false },
 };

@@ -7,6 +7,8 @@ export interface LocalFile {
   location: Blob | string;
   /** `end` is exclusive. Reads may overlap in time. */
   read(start: number, end: number): Promise<Uint8Array>;
+  /** Removes a file that the app holds only until it is imported, such as one that came by Wi-Fi. */
+  discard?(): void;
 }
 
 export interface Task {
@@ -49,3 +51,6 @@ export interface FilesPort {
 
 /** Where files wait until they are whole. What a crash leaves there can be removed at start-up. */
 export const PARTIAL_FOLDER = 'partial';
+
+/** Where whole files wait for their import. It goes with the folder above. */
+export const INBOX_FOLDER = `${PARTIAL_FOLDER}/inbox`;

@@ -1,12 +1,46 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import type { ReactElement } from 'react';
-import { Notice } from '@/ui/Notice';
+import { useIsFocused } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { space } from '@/ui/theme';
+import { useLibrary } from '../LibraryContext';
 import { Page } from '../Page';
+import { JobList } from './JobList';
+import { OfferList } from './OfferList';
+import { SessionCard } from './SessionCard';
+import { transferOf } from './transferOf';
+
+const NETWORK_CHECK_MS = 3000;
+
+/** A tablet that sleeps drops its connections. */
+function KeepAwake(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
 
 export function TransferScreen(): ReactElement {
+  const transfer = transferOf(useLibrary());
+  const listening = useStore(transfer.session, ({ phase }) => phase === 'listening');
+  const watching = useIsFocused() || listening;
+
+  useEffect(() => {
+    if (!watching) return;
+    void transfer.checkNetwork();
+    const timer = setInterval(() => transfer.checkNetwork(), NETWORK_CHECK_MS);
+    return () => clearInterval(timer);
+  }, [transfer, watching]);
+
   return (
     <Page title="Transfer">
-      <Notice icon={ArrowLeftRight} title="Wi-Fi transfer is not in this version." />
+      {listening && <KeepAwake />}
+      <ScrollView contentContainerStyle={styles.content}>
+        <SessionCard transfer={transfer} />
+        <JobList transfer={transfer} />
+        <OfferList />
+      </ScrollView>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ content: { maxWidth: 720, gap: space.m, paddingBottom: space.xl } });

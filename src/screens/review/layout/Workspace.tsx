@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '@/ui/theme';
 import { CaptionOverlay } from '../captions/CaptionOverlay';
+import { CaptionsSwitch } from '../captions/CaptionsSwitch';
+import { TalkBar } from '../captions/TalkBar';
 import { CommandButton } from '../commands/CommandButton';
 import { screenCommands } from '../commands/screenCommands';
 import { useCommandKeys } from '../commands/useCommandKeys';
@@ -36,6 +38,7 @@ export function Workspace(): ReactElement {
     <>
       {fullScreen ? <StatusBar hidden /> : <Header layout={layout} />}
       <Notices />
+      <TalkBar />
       <View style={[styles.fill, notesWidth !== null && styles.across]}>
         <View style={[styles.fill, styles.across]}>
           {!fullScreen && !narrow && <ToolRail />}
@@ -46,7 +49,7 @@ export function Workspace(): ReactElement {
                 <Stage />
                 <CaptionOverlay />
               </View>
-              {!fullScreen && !squeezed && <CompareBar />}
+              {!fullScreen && <CompareBar />}
               {fullScreen && (
                 <CommandButton command={screenCommands.leaveFullScreen} look="filled" style={styles.corner} />
               )}
@@ -60,7 +63,9 @@ export function Workspace(): ReactElement {
         </View>
         {!fullScreen && notesOpen && (
           <View style={notesWidth === null ? notesBelow : [styles.notesBeside, { width: notesWidth }]}>
-            <NotesPanel fieldsOnly={squeezed} />
+            <CaptionsSwitch squeezed={squeezed}>
+              <NotesPanel fieldsOnly={squeezed} />
+            </CaptionsSwitch>
           </View>
         )}
       </View>

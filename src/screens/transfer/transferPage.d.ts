@@ -1,0 +1,4 @@
+declare module '*/generated/transferPage.json' {
+  const page: string;
+  export default page;
+}

@@ -1,0 +1,74 @@
+import { delay } from '@/media/waiting';
+import { ApiError, type Api } from './api';
+
+const SLICE_BYTES = 8 * 2 ** 20;
+const RETRY_MS = 1000;
+/** A Wi-Fi connection can die without a word, so a slice that takes longer is given up and resumed. */
+const SLICE_TIMEOUT_MS = 30_000;
+/** The server's answers to a slice that was cut short, or that does not begin where it has got to. */
+const RESUMABLE = [400, 409];
+
+interface Progress {
+  id: string;
+  offset: number;
+  done: boolean;
+}
+
+export interface Sending {
+  signal: AbortSignal;
+  onProgress(bytes: number): void;
+  onWaiting(): void;
+}
+
+async function sendFile(
+  api: Api,
+  file: File,
+  start: Progress,
+  { signal, onProgress, onWaiting }: Sending,
+): Promise<void> {
+  const path = `uploads/${start.id}`;
+  const limited = (): AbortSignal => AbortSignal.any([signal, AbortSignal.timeout(SLICE_TIMEOUT_MS)]);
+  let known: Progress | null = start;
+  while (!known?.done) {
+    try {
+      known ??= await api<Progress>('GET', path, { signal: limited() });
+      const offset: number = known.offset;
+      const body = file.slice(offset, offset + SLICE_BYTES);
+      known = await api<Progress>('PUT', path, {
+        body,
+        headers: { 'Upload-Offset': String(offset) },
+        signal: limited(),
+      });
+      onProgress(known.offset);
+    } catch (error) {
+      if (signal.aborted || (error instanceof ApiError && !RESUMABLE.includes(error.status))) throw error;
+      // To `fetch`, a file that was changed or moved looks just like a connection that failed.
+      await file
+        .slice(0, 1)
+        .arrayBuffer()
+        .catch(() => Promise.reject(new Error(`“${file.name}” has changed or gone. Send it again.`)));
+      known = null;
+      onWaiting();
+      await delay(RETRY_MS);
+    }
+  }
+}
+
+/** Sends the files one slice at a time, and keeps trying for as long as only the connection is at fault. */
+export async function sendFiles(api: Api, files: readonly File[], sending: Sending): Promise<void> {
+  const list = files.map(({ name, size, lastModified }) => ({ name, size, modified: lastModified }));
+  const { uploads } = await api<{ uploads: Progress[] }>('POST', 'uploads', { body: JSON.stringify({ files: list }) });
+  let sent = 0;
+  try {
+    for (const [position, file] of files.entries()) {
+      await sendFile(api, file, uploads[position], {
+        ...sending,
+        onProgress: (bytes) => sending.onProgress(sent + bytes),
+      });
+      sent += file.size;
+    }
+  } catch (error) {
+    await api('DELETE', `uploads/${uploads[0].id}`).catch(() => {});
+    throw error;
+  }
+}
