@@ -2,7 +2,7 @@ import type { MediaPick } from '@/media/mediaPick';
 import { sortFiles } from '@/media/sortFiles';
 import type { LocalFile } from '@/platform/files/port';
 import type { PickedFolder } from '@/platform/picker/port';
-import { namedAfterFolder } from './shotNames';
+import { compareNames, namedAfterFolder } from './shotNames';
 
 export interface ImportItem {
   pick: MediaPick;
@@ -21,8 +21,6 @@ export interface Gathered {
   rivals: boolean;
 }
 
-const byName = new Intl.Collator('en', { numeric: true }).compare;
-
 /** Each folder is sorted by itself, so that "0001.png" in two of them never makes one sequence. */
 export function gatherMedia(folders: readonly PickedFolder[]): Gathered {
   const sorted = folders.map(({ name, files }) => ({ name, ...sortFiles(files) }));
@@ -34,7 +32,7 @@ export function gatherMedia(folders: readonly PickedFolder[]): Gathered {
         audio: pick.type === 'sequence' && audio.length === 1 ? audio[0] : undefined,
       })),
     )
-    .sort((a, b) => byName(a.pick.name, b.pick.name));
+    .sort((a, b) => compareNames(a.pick.name, b.pick.name));
   const refusals = sorted.flatMap((folder) => folder.refusals);
   const sound = sorted.flatMap(({ audio }) => audio);
   if (sound.length > 0 && !items.some(({ pick }) => pick.type === 'sequence'))

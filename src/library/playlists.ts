@@ -4,6 +4,7 @@ import type { Author } from '@/notes/records';
 import { clamp } from '@/time/frames';
 import type { Library, ProjectCard } from './library';
 import type { Playlist } from './records';
+import { compareNames } from './shotNames';
 import { takeTurns } from './storage/inTurn';
 
 type Playlists = Pick<
@@ -87,4 +88,25 @@ export function openPlaylists(
 export function cardsIn({ projectIds }: Playlist, cards: readonly ProjectCard[]): ProjectCard[] {
   const byId = new Map(cards.map((card) => [card.project.id, card]));
   return projectIds.flatMap((id) => byId.get(id) ?? []);
+}
+
+/** The list without the item if it was in it, else with it at the end. */
+export function toggled<T>(list: readonly T[], item: T): T[] {
+  return list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
+}
+
+export function inNameOrder(projectIds: readonly string[], cards: readonly ProjectCard[]): string[] {
+  return cards
+    .filter(({ project }) => projectIds.includes(project.id))
+    .sort((a, b) => compareNames(a.project.name, b.project.name))
+    .map(({ project }) => project.id);
+}
+
+/** The folder's name, else today's date, with a number if a playlist has that name. */
+export function suggestPlaylistName(folderName: string, playlists: readonly Playlist[]): string {
+  const today = new Date().toLocaleDateString(undefined, { day: 'numeric', month: 'short' });
+  const base = folderName || `Dailies ${today}`;
+  let name = base;
+  for (let count = 2; playlists.some((playlist) => playlist.name === name); count++) name = `${base} (${count})`;
+  return name;
 }

@@ -9,7 +9,8 @@ function fold(text: string): string {
 }
 
 /** The cards whose project or file name holds every word of the query. */
-export function searchCards(cards: readonly ProjectCard[], query: string): ProjectCard[] {
+export function searchCards(cards: readonly ProjectCard[], query: string): readonly ProjectCard[] {
+  if (query.trim() === '') return cards;
   const words = fold(query).split(/\s+/);
   return cards.filter(({ project, asset }) => {
     const names = fold(`${project.name} ${asset.fileName}`);

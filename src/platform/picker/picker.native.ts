@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { launchImageLibrary } from 'react-native-image-picker';
+import { launchImageLibrary, type Asset } from 'react-native-image-picker';
 import { deleteIfPresent, diskFile } from '../files/diskFile.native';
 import type { LocalFile } from '../files/port';
 import { isUsersOwn, pickFolder } from './folders.native';
@@ -41,7 +41,11 @@ export const picker: PickerPort = {
     });
     if (errorCode === 'permission') throw new PhotosDeniedError();
     if (errorCode) throw new Error(`Photos could not hand over the media: ${errorMessage ?? errorCode}`);
-    return Promise.all((assets ?? []).flatMap(({ uri, fileName }) => (uri ? [gather(uri, fileName)] : [])));
+    // iOS gives stills random names, and Android a database's ids, so they are numbered in the order of the pick.
+    let stills = 0;
+    const nameOf = ({ type, fileName }: Asset): string | undefined =>
+      type?.startsWith('image/') ? `Photo ${++stills}.${type.slice('image/'.length)}` : fileName;
+    return Promise.all((assets ?? []).flatMap((asset) => (asset.uri ? [gather(asset.uri, nameOf(asset))] : [])));
   },
 
   discard(file) {

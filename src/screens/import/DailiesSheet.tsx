@@ -1,7 +1,8 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { importShot, offerFor } from '@/library/dailies';
-import { NAME_LIMIT, checkName, checkRate, checkStartFrame } from '@/library/forms';
+import { checkName, checkRate, checkStartFrame } from '@/library/forms';
+import { suggestPlaylistName, toggled } from '@/library/playlists';
 import type { MediaPick } from '@/media/mediaPick';
 import { formatRate } from '@/time/rate';
 import { Button } from '@/ui/Button';
@@ -19,19 +20,14 @@ import { counted } from './mediaWords';
 import { Refusals } from './Refusals';
 import { useInspections } from './useInspections';
 
-const todaysName = (): string =>
-  `Dailies ${new Date().toLocaleDateString(undefined, { day: 'numeric', month: 'short' })}`;
-
-const toggled = (picks: readonly MediaPick[], pick: MediaPick): MediaPick[] =>
-  picks.includes(pick) ? picks.filter((other) => other !== pick) : [...picks, pick];
-
 /** Imports many items at once as a playlist. Each becomes a project, or a version of one. */
 export function DailiesSheet({ job, onDone }: JobProps): ReactElement {
   const library = useLibrary();
   const inspections = useInspections(job.items);
   const [picks] = useState(() => job.items.map(({ pick }) => pick));
   const [offers] = useState(() => picks.map((pick) => offerFor(pick, picks, library.cards.getState())));
-  const [name, setName] = useState([...job.folderName].slice(0, NAME_LIMIT).join('') || todaysName());
+  const [suggestedName] = useState(() => suggestPlaylistName(job.folderName, library.playlists.getState()));
+  const [name, setName] = useState(suggestedName);
   const [rateText, setRateText] = useState(formatRate(library.settings.getState().defaultRate));
   const [startText, setStartText] = useState('');
   const [leftOut, setLeftOut] = useState<readonly MediaPick[]>([]);
@@ -56,7 +52,7 @@ export function DailiesSheet({ job, onDone }: JobProps): ReactElement {
   /** What was imported before a cancel still gets its playlist. */
   async function finish(): Promise<void> {
     const projectIds = [...imported.current.values()];
-    if (projectIds.length > 0) await library.createPlaylist(checkedName.value ?? todaysName(), projectIds);
+    if (projectIds.length > 0) await library.createPlaylist(checkedName.value ?? suggestedName, projectIds);
     onDone(projectIds[0]);
   }
 

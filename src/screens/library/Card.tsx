@@ -1,26 +1,40 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Film from 'lucide-react-native/icons/film';
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { ProjectCard } from '@/library/library';
+import type { Project } from '@/library/records';
 import { formatRate } from '@/time/rate';
 import { Button } from '@/ui/Button';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 import { TOUCH_TARGET, colors, radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { MEDIA_KINDS, counted, lengthOf } from '../import/mediaWords';
 import { Thumbnail } from '../import/Thumbnail';
 import { useLibrary } from '../LibraryContext';
 import { editedDate } from './editedDate';
 
 interface Props {
   card: ProjectCard;
-  onOpen(): void;
-  onMenu(): void;
+  onOpen(project: Project): void;
+  onMenu(project: Project): void;
 }
 
-export function Card({ card: { project, asset, unsaved }, onOpen, onMenu }: Props): ReactElement {
+function describe({ project, asset: { facts, timing }, versionCount }: ProjectCard): string {
+  const { startFrame, rate } = timing;
+  const extent = {
+    video: `${formatRate(rate)} fps`,
+    sequence: facts.frameCount === 1 ? lengthOf(facts) : `${startFrame}–${startFrame + facts.frameCount - 1}`,
+    pdf: lengthOf(facts),
+  }[facts.type];
+  const detail = versionCount > 1 ? counted(versionCount, 'version') : extent;
+  return `${MEDIA_KINDS[facts.type].name} · ${editedDate(project.updatedAt)} · ${detail}`;
+}
+
+export const Card = memo(function Card({ card, onOpen, onMenu }: Props): ReactElement {
+  const { project, asset, unsaved } = card;
+  const KindIcon = MEDIA_KINDS[asset.facts.type].icon;
   const library = useLibrary();
   const { id, projectId } = asset;
   const status = useStore(library.mediaStatus, (all) => all[id]);
@@ -35,7 +49,7 @@ export function Card({ card: { project, asset, unsaved }, onOpen, onMenu }: Prop
   const warning = unsaved ? 'Not saved' : missing ? 'Media missing. Open to relink it.' : null;
   return (
     <View testID="project-card" style={styles.card}>
-      <Touchable name={`Open ${project.name}`} onPress={onOpen} activeStyle={styles.active}>
+      <Touchable name={`Open ${project.name}`} onPress={() => onOpen(project)} activeStyle={styles.active}>
         <View>
           <Thumbnail jpeg={jpeg} />
           {!!warning && (
@@ -55,9 +69,9 @@ export function Card({ card: { project, asset, unsaved }, onOpen, onMenu }: Prop
             {project.name}
           </Text>
           <View style={styles.details}>
-            <Film size={13} color={colors.secondary} />
+            <KindIcon size={13} color={colors.secondary} />
             <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.shrinking}>
-              Video · {editedDate(project.updatedAt)} · {formatRate(asset.timing.rate)} fps
+              {describe(card)}
             </Text>
           </View>
           <Text variant="caption" tone="secondary">
@@ -65,10 +79,15 @@ export function Card({ card: { project, asset, unsaved }, onOpen, onMenu }: Prop
           </Text>
         </View>
       </Touchable>
-      <Button name={`Options for ${project.name}`} icon={Ellipsis} onPress={onMenu} style={styles.menu} />
+      <Button
+        name={`Options for ${project.name}`}
+        icon={Ellipsis}
+        onPress={() => onMenu(project)}
+        style={styles.menu}
+      />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.card },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
 import type { ProjectCard } from '@/library/library';
 import type { Project } from '@/library/records';
@@ -10,11 +10,17 @@ const GAP = 18;
 
 interface Props {
   cards: readonly ProjectCard[];
+  /** The playlist that the cards are of. */
+  playlistId: string | undefined;
   onMenu(project: Project): void;
 }
 
-export function CardGrid({ cards, onMenu }: Props): ReactElement {
+export function CardGrid({ cards, playlistId, onMenu }: Props): ReactElement {
   const navigation = useAppNavigation();
+  const onOpen = useCallback(
+    ({ id }: Project) => navigation.navigate('Review', { projectId: id, playlistId }),
+    [navigation, playlistId],
+  );
   const [width, setWidth] = useState(0);
   // On a phone held sideways, a full-size card would be taller than the list.
   const narrowest = Math.min(NARROWEST_CARD, useWindowDimensions().height / 2.4);
@@ -28,16 +34,16 @@ export function CardGrid({ cards, onMenu }: Props): ReactElement {
           key={columns}
           numColumns={columns}
           data={cards}
+          // In rows and in screens. Each card reads its thumbnail, so few are kept ready.
+          initialNumToRender={4}
+          maxToRenderPerBatch={4}
+          windowSize={5}
           keyExtractor={({ project }) => project.id}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           renderItem={({ item }) => (
             <View style={[styles.cell, { width: `${100 / columns}%` }]}>
-              <Card
-                card={item}
-                onOpen={() => navigation.navigate('Review', { projectId: item.project.id })}
-                onMenu={() => onMenu(item.project)}
-              />
+              <Card card={item} onOpen={onOpen} onMenu={onMenu} />
             </View>
           )}
         />

@@ -1,4 +1,5 @@
-import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Files from 'lucide-react-native/icons/files';
+import Folder from 'lucide-react-native/icons/folder';
 import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -20,13 +21,19 @@ export function ImportButton(): ReactElement {
           <View>
             <Row
               name="Files"
-              detail="One video or several"
-              icon={FolderOpen}
+              detail="Videos, pictures or PDFs, one or many"
+              icon={Files}
               onPress={() => importFrom('files', { onPicked: close })}
             />
             <Row
+              name="Folder"
+              detail="An image sequence, or a day’s shots"
+              icon={Folder}
+              onPress={() => importFrom('folder', { onPicked: close })}
+            />
+            <Row
               name="Photos"
-              detail="Videos on this device"
+              detail="Videos and stills on this device"
               icon={Images}
               onPress={() => importFrom('photos', { onPicked: close })}
             />

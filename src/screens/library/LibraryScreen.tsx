@@ -1,12 +1,15 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Files from 'lucide-react-native/icons/files';
 import Film from 'lucide-react-native/icons/film';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Folder from 'lucide-react-native/icons/folder';
 import Images from 'lucide-react-native/icons/images';
+import ListVideo from 'lucide-react-native/icons/list-video';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import type { ProjectCard } from '@/library/library';
+import { cardsIn } from '@/library/playlists';
 import type { Project } from '@/library/records';
 import { searchCards } from '@/library/search';
 import { picker } from '@/platform/picker/picker';
@@ -20,20 +23,24 @@ import { Page } from '../Page';
 import { useAppNavigation } from '../routes';
 import { CardGrid } from './CardGrid';
 import { ImportButton } from './ImportButton';
+import { PlaylistBar } from './PlaylistBar';
+import { PlaylistSheet, type PlaylistStep } from './PlaylistSheet';
 import { ProjectSheet } from './ProjectSheet';
 import { StorageNote } from './StorageNote';
+import { useCards } from './useCards';
 
 function EmptyLibrary(): ReactElement {
   const navigation = useAppNavigation();
-  const invitation = picker.watchDrops ? 'Choose a video, or drop one here.' : 'Choose a video.';
+  const invitation = picker.watchDrops ? 'Choose or drop' : 'Choose';
   return (
     <Page title="Library">
       <Notice
         icon={Film}
         title="Import media to start"
-        text={`${invitation} Your media and notes stay on this device.`}
+        text={`${invitation} videos, an image sequence or a PDF. Your media and notes stay on this device.`}
       >
-        <Button name="Files" text="Files" icon={FolderOpen} look="primary" onPress={() => importFrom('files')} />
+        <Button name="Files" text="Files" icon={Files} look="primary" onPress={() => importFrom('files')} />
+        <Button name="Folder" text="Folder" icon={Folder} look="filled" onPress={() => importFrom('folder')} />
         <Button name="Photos" text="Photos" icon={Images} look="filled" onPress={() => importFrom('photos')} />
         <Button
           name="Transfer"
@@ -51,7 +58,11 @@ function Projects({ cards }: { cards: readonly ProjectCard[] }): ReactElement {
   const narrow = useNarrow();
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState<Project | null>(null);
-  const found = searchCards(cards, query);
+  const [playlistId, setPlaylistId] = useState<string | null>(null);
+  const [playlistStep, setPlaylistStep] = useState<PlaylistStep | null>(null);
+  const playlist = useStore(useLibrary().playlists, (all) => all.find(({ id }) => id === playlistId));
+  const listed = playlist ? cardsIn(playlist, cards) : cards;
+  const found = searchCards(listed, query);
   const search = (
     <Field
       bare
@@ -76,8 +87,13 @@ function Projects({ cards }: { cards: readonly ProjectCard[] }): ReactElement {
       }
     >
       {narrow && search}
+      <PlaylistBar shown={playlist} onShow={setPlaylistId} onMenu={() => setPlaylistStep('menu')} />
       {found.length > 0 ? (
-        <CardGrid cards={found} onMenu={setChosen} />
+        <CardGrid key={playlist?.id} cards={found} playlistId={playlist?.id} onMenu={setChosen} />
+      ) : listed.length === 0 ? (
+        <Notice icon={ListVideo} title="This playlist is empty">
+          <Button name="Add shots" look="filled" onPress={() => setPlaylistStep('choose')} />
+        </Notice>
       ) : (
         <Notice icon={Search} title="No projects match" text="Search looks at project names and file names.">
           <Button name="Clear search" look="filled" onPress={() => setQuery('')} />
@@ -85,12 +101,15 @@ function Projects({ cards }: { cards: readonly ProjectCard[] }): ReactElement {
       )}
       <StorageNote />
       {chosen && <ProjectSheet project={chosen} onClose={() => setChosen(null)} />}
+      {playlist && playlistStep && (
+        <PlaylistSheet playlist={playlist} firstStep={playlistStep} onClose={() => setPlaylistStep(null)} />
+      )}
     </Page>
   );
 }
 
 export function LibraryScreen(): ReactElement {
-  const cards = useStore(useLibrary().cards);
+  const cards = useCards();
   return cards.length > 0 ? <Projects cards={cards} /> : <EmptyLibrary />;
 }
 

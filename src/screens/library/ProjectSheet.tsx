@@ -1,84 +1,83 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { checkName } from '@/library/forms';
+import { useStore } from 'zustand';
+import { toggled } from '@/library/playlists';
 import type { Project } from '@/library/records';
-import { Button } from '@/ui/Button';
-import { Field } from '@/ui/Field';
+import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
-import { Text } from '@/ui/Text';
 import { showError } from '@/ui/toast';
+import { counted } from '../import/mediaWords';
 import { useLibrary } from '../LibraryContext';
+import { NewPlaylistSheet } from './NewPlaylistSheet';
+import { RenameSheet } from './RenameSheet';
 
 /** A project's menu, which turns into the form or the question that was chosen. */
 export function ProjectSheet({ project, onClose }: { project: Project; onClose(): void }): ReactElement {
   const library = useLibrary();
-  const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
-  const [name, setName] = useState(project.name);
-  const [busy, setBusy] = useState(false);
+  const playlists = useStore(library.playlists);
+  const [step, setStep] = useState<'menu' | 'rename' | 'playlists' | 'newPlaylist' | 'delete'>('menu');
 
-  function finish(work: Promise<void>): void {
-    setBusy(true);
-    work.then(onClose, (error) => {
-      setBusy(false);
-      showError(error);
-    });
-  }
-
-  if (step === 'rename') {
-    const { value, errors } = checkName(name);
-    const save = (): void => void (value && finish(library.renameProject(project.id, value)));
-    return (
-      <Sheet
-        title="Rename project"
-        onClose={onClose}
-        actions={<Button name="Save" look="primary" disabled={!value || busy} onPress={save} />}
-      >
-        <Field
-          name="Project name"
-          autoFocus
-          selectTextOnFocus
-          value={name}
-          error={errors['']}
-          onChangeText={setName}
-          onSubmitEditing={save}
+  switch (step) {
+    case 'rename':
+      return (
+        <RenameSheet
+          thing="Project"
+          name={project.name}
+          onSave={(name) => library.renameProject(project.id, name)}
+          onClose={onClose}
         />
-      </Sheet>
-    );
-  }
-
-  if (step === 'delete') {
-    return (
-      <Sheet
-        title={`Delete “${project.name}”?`}
-        onClose={onClose}
-        actions={
-          <>
-            <Button name="Cancel" disabled={busy} onPress={onClose} />
-            <Button
-              name="Delete project"
-              look="danger"
-              disabled={busy}
-              onPress={() => finish(library.deleteProject(project.id))}
+      );
+    case 'delete':
+      return (
+        <ConfirmSheet
+          title={`Delete “${project.name}”?`}
+          text="All its versions, their notes and the library’s copies of their media will be removed for good. Your original files are not touched."
+          action="Delete project"
+          onConfirm={() => library.deleteProject(project.id)}
+          onClose={onClose}
+        />
+      );
+    case 'newPlaylist':
+      return <NewPlaylistSheet firstIds={[project.id]} onClose={onClose} />;
+    case 'playlists':
+      return (
+        <Sheet title={`Playlists with “${project.name}”`} onClose={onClose}>
+          <View>
+            {playlists.map(({ id, name, projectIds }) => (
+              <Row
+                key={id}
+                name={name}
+                detail={counted(projectIds.length, 'shot')}
+                on={projectIds.includes(project.id)}
+                onPress={() =>
+                  void library
+                    .changePlaylist(id, (playlist) => ({ projectIds: toggled(playlist.projectIds, project.id) }))
+                    .catch(showError)
+                }
+              />
+            ))}
+            <Row name="Start a new playlist" icon={Plus} onPress={() => setStep('newPlaylist')} />
+          </View>
+        </Sheet>
+      );
+    case 'menu':
+      return (
+        <Sheet title={project.name} onClose={onClose}>
+          <View>
+            <Row name="Rename" icon={Pencil} onPress={() => setStep('rename')} />
+            <Row
+              name="Add to playlist"
+              icon={ListPlus}
+              onPress={() => setStep(playlists.length > 0 ? 'playlists' : 'newPlaylist')}
             />
-          </>
-        }
-      >
-        <Text>
-          Its notes and the library’s copy of its media will be removed for good. Your original file is not touched.
-        </Text>
-      </Sheet>
-    );
+            <Row name="Delete" icon={Trash} danger onPress={() => setStep('delete')} />
+          </View>
+        </Sheet>
+      );
   }
-
-  return (
-    <Sheet title={project.name} onClose={onClose}>
-      <View>
-        <Row name="Rename" icon={Pencil} onPress={() => setStep('rename')} />
-        <Row name="Delete" icon={Trash} danger onPress={() => setStep('delete')} />
-      </View>
-    </Sheet>
-  );
 }
