@@ -10,6 +10,11 @@ const ES_MODULES = [
   'expo[^/]*',
 ];
 
+const compiledFor = (platform) => [
+  'babel-jest',
+  { presets: ['expo/internal/babel-preset'], caller: { name: 'metro', bundler: 'metro', platform } },
+];
+
 module.exports = {
   testEnvironment: 'node',
   roots: ['<rootDir>/src', '<rootDir>/launcher'],
@@ -18,10 +23,9 @@ module.exports = {
   moduleFileExtensions: ['web.ts', 'web.tsx', 'ts', 'tsx', 'js', 'mjs', 'cjs', 'json', 'node'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transform: {
-    '\\.(m?js|tsx?)$': [
-      'babel-jest',
-      { presets: ['expo/internal/babel-preset'], caller: { name: 'metro', bundler: 'metro', platform: 'web' } },
-    ],
+    // For the web, Babel would point this library's imports at react-native-web.
+    'react-native-tcp-socket/': compiledFor('android'),
+    '\\.(m?js|tsx?)$': compiledFor('web'),
   },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES.join('|')})/)`],
   testTimeout: 30_000,
