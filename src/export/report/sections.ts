@@ -1,6 +1,6 @@
 import { groupBy } from '@/notes/groupBy';
 import { annotatedFrames, inFrameOrder, repliesTo } from '@/notes/noteRules';
-import type { Note, Reply, Scope } from '@/notes/records';
+import type { Markup, Note, Reply, Scope } from '@/notes/records';
 import { lastAtMost, type FrameIndex } from '@/time/frames';
 import type { Report, Shot } from './report';
 import { placeOf } from './wording';
@@ -30,7 +30,7 @@ export interface Section {
 }
 
 /** One picture shows a whole arc, so an arc adds only its last frame, and only if it crosses no other entry. */
-function framesOf({ markup }: Shot, scope: Scope): FrameIndex[] {
+export function reportedFrames(markup: Markup, scope: Scope): FrameIndex[] {
   const frames = annotatedFrames({ ...markup, arcs: [] }, scope);
   const arcEnds = markup.arcs.flatMap(({ points }) => {
     if (points.length === 0) return [];
@@ -53,7 +53,7 @@ function sectionOf(shot: Shot, scope: Scope): Section {
   const notes = inFrameOrder(shot.markup.notes.filter(({ status }) => scope === 'all' || status === 'open'));
   const notesAt = groupBy(notes, ({ index }) => index);
   let pins: Note[] = [];
-  const entries = framesOf(shot, scope).map((index): Entry => {
+  const entries = reportedFrames(shot.markup, scope).map((index): Entry => {
     const own = notesAt.get(index) ?? [];
     const held = pins.filter(({ lastIndex }) => lastIndex >= index);
     pins = held.concat(own.filter(({ pinNumber }) => pinNumber !== null));
