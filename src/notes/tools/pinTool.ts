@@ -1,6 +1,6 @@
-import { toPicture } from '../frameRect';
 import { PIN_RADIUS } from '../pins';
-import { pinNear, pressPicture, pressPin } from './presses';
+import { pinNear } from './hits';
+import { panning, pressPin, spotAt, tapOrDrag } from './presses';
 import type { Tool } from './tool';
 
 /** Pauses on touch, but places the pin on release, so that the first finger of a pinch leaves none. */
@@ -8,7 +8,6 @@ export const pinTool: Tool = (host, at) => {
   host.pause();
   const pin = pinNear(host, at, PIN_RADIUS);
   if (pin) return pressPin(host, pin, at);
-  const spot = toPicture(at, host.frame());
-  const onPicture = [spot.x, spot.y].every((part) => part >= 0 && part <= 1);
-  return pressPicture(host, at, () => (onPicture ? host.addPin(spot) : host.stopWriting()));
+  const spot = spotAt(host, at);
+  return tapOrDrag(at, () => (spot ? host.addPin(spot) : host.stopWriting()), panning(host, at));
 };

@@ -1,18 +1,35 @@
 import { distance } from '../frameRect';
 import type { ScreenPoint } from '../geometry';
 
+/** What touches the screen. A `palm` is a touch too broad for a finger; `grab` is a mouse's middle button. */
+export type ContactKind = 'touch' | 'palm' | 'pen' | 'eraser' | 'mouse' | 'grab';
+
+/** A pointer's place, with whatever else the platform knows. */
+export interface Contact extends ScreenPoint {
+  /** 'touch' unless given. */
+  kind?: ContactKind;
+  /** A pen's, 0–1. */
+  pressure?: number;
+  /** In milliseconds. */
+  time?: number;
+  /** The places that it passed since its last event, oldest first. Pens report faster than screens refresh. */
+  passed?: readonly Contact[];
+}
+
 /** Raw input. An id names one finger, pen or mouse from its `down` to its `up` or `cancel`. */
 export interface PointerSink {
-  down(id: number, at: ScreenPoint): void;
-  move(id: number, at: ScreenPoint): void;
-  up(id: number, at: ScreenPoint): void;
+  down(id: number, at: Contact): void;
+  move(id: number, at: Contact): void;
+  up(id: number, at: Contact): void;
   cancel(id: number): void;
 }
 
 /** What one pointer does while it is down. Exactly one of `release` and `cancel` ends it. */
 export interface Press {
-  move(at: ScreenPoint): void;
-  release(at: ScreenPoint): void;
+  /** Whether cancelling would throw the user's work away. */
+  marks?: boolean;
+  move(at: Contact): void;
+  release(at: Contact): void;
   cancel(): void;
 }
 
@@ -26,8 +43,17 @@ export interface Pinch {
 /** In points. Fingers nearer than this give no usable ratio. */
 const NARROWEST_PINCH = 8;
 
-function grip([a, b = a]: Iterable<ScreenPoint>): { middle: ScreenPoint; spread: number } {
+export interface Grip {
+  middle: ScreenPoint;
+  spread: number;
+}
+
+export function grip([a, b = a]: Iterable<ScreenPoint>): Grip {
   return { middle: { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 }, spread: Math.max(distance(a, b), NARROWEST_PINCH) };
+}
+
+export function pinchBetween(before: Grip, after: Grip): Pinch {
+  return { from: before.middle, to: after.middle, factor: after.spread / before.spread };
 }
 
 /** A lone pointer presses. A second one cancels that press, and they pinch until the last has lifted. */
@@ -52,8 +78,7 @@ export function routePointers(to: { press(at: ScreenPoint): Press; pinch(pinch: 
       const before = grip(pointers.values());
       pointers.set(id, at);
       if (press) return press.move(at);
-      const after = grip(pointers.values());
-      to.pinch({ from: before.middle, to: after.middle, factor: after.spread / before.spread });
+      to.pinch(pinchBetween(before, grip(pointers.values())));
     },
     up(id, at) {
       if (pointers.delete(id)) takePress()?.release(at);

@@ -1,17 +1,24 @@
-import { clamp } from '@/time/frames';
-import { distance, toPicture, toScreen } from '../frameRect';
+import { withPoints } from '../arcs';
+import { distance, ontoPicture, toPicture, toScreen } from '../frameRect';
 import type { PicturePoint, ScreenPoint } from '../geometry';
+import { movePin } from '../noteRules';
 import type { PinnedNote } from '../pins';
+import type { Arc, ArcPoint, Edit, MarkupRecord } from '../records';
 import type { Press } from './pointers';
 import type { ToolHost } from './tool';
 
 /** In points: how far a tap may wander before it is a drag. */
-const TAP_SLOP = 6;
+export const TAP_SLOP = 6;
 
-function tapOrDrag(start: ScreenPoint, tap: () => void, drag: Press): Press {
+export function putting(record: MarkupRecord): Edit {
+  return { put: [record], remove: [] };
+}
+
+export function tapOrDrag(start: ScreenPoint, tap: () => void, drag: Press): Press {
   let dragging = false;
   const isDrag = (at: ScreenPoint): boolean => (dragging ||= distance(start, at) > TAP_SLOP);
   return {
+    marks: drag.marks,
     move(at) {
       if (isDrag(at)) drag.move(at);
     },
@@ -20,40 +27,57 @@ function tapOrDrag(start: ScreenPoint, tap: () => void, drag: Press): Press {
   };
 }
 
-/** The nearest pin within `reach` points; of two on one spot, the topmost. */
-export function pinNear(host: ToolHost, at: ScreenPoint, reach: number): PinnedNote | null {
-  let nearest: PinnedNote | null = null;
-  let least = reach;
-  for (const pin of host.pins()) {
-    const away = distance(at, toScreen(pin.pinAt, host.frame()));
-    if (away <= least) [nearest, least] = [pin, away];
-  }
-  return nearest;
-}
-
-/** A tap writes the pin's note; a drag moves the pin, as one edit, and never off the picture. */
-export function pressPin(host: ToolHost, pin: PinnedNote, start: ScreenPoint): Press {
-  const grabbed = toPicture(start, host.frame());
-  function placeFor(at: ScreenPoint): PicturePoint {
-    const { x, y } = toPicture(at, host.frame());
-    return { x: clamp(pin.pinAt.x + x - grabbed.x, 0, 1), y: clamp(pin.pinAt.y + y - grabbed.y, 0, 1) };
-  }
-  return tapOrDrag(start, () => host.write(pin.id), {
-    move: (at) => host.holdPin({ noteId: pin.id, at: placeFor(at) }),
+/** Shows the edit that the pointer's place gives, and stores it on release. Null is no edit. */
+export function editingDrag(host: ToolHost, editAt: (at: ScreenPoint) => Edit | null): Press {
+  return {
+    move: (at) => host.preview(editAt(at)),
     release(at) {
-      host.movePin(pin.id, placeFor(at));
-      host.holdPin(null);
+      const edit = editAt(at);
+      if (edit) host.apply(edit);
+      else host.preview(null);
     },
-    cancel: () => host.holdPin(null),
-  });
+    cancel: () => host.preview(null),
+  };
 }
 
-/** A drag pans the picture. */
-export function pressPicture(host: ToolHost, start: ScreenPoint, tap: () => void): Press {
+/** Carries a point by as much as the pointer moves, and never off the picture. */
+export function carry(
+  host: ToolHost,
+  point: PicturePoint,
+  start: ScreenPoint,
+  editFor: (to: PicturePoint) => Edit | null,
+): Press {
+  const from = toScreen(point, host.frame());
+  return editingDrag(host, ({ x, y }) =>
+    editFor(ontoPicture({ x: from.x + x - start.x, y: from.y + y - start.y }, host.frame())),
+  );
+}
+
+/** A tap writes the pin's note; a drag moves the pin. */
+export function pressPin(host: ToolHost, pin: PinnedNote, start: ScreenPoint): Press {
+  const drag = carry(host, pin.pinAt, start, (to) => {
+    // The note may have been edited or undone while its pin was held.
+    const note = host.marks().pins.find(({ id }) => id === pin.id);
+    return note ? movePin(note, to) : null;
+  });
+  return tapOrDrag(start, () => host.write(pin.id), drag);
+}
+
+export function carryArcPoint(host: ToolHost, arc: Arc, point: ArcPoint, start: ScreenPoint): Press {
+  return carry(host, point, start, (to) => putting(withPoints(arc, [{ ...to, index: point.index }])));
+}
+
+export function panning(host: Pick<ToolHost, 'pan'>, start: ScreenPoint): Press {
   let last = start;
   function pan(at: ScreenPoint): void {
-    host.pan(last, at);
+    host.pan({ x: last.x, y: last.y }, { x: at.x, y: at.y });
     last = at;
   }
-  return tapOrDrag(start, tap, { move: pan, release: pan, cancel: () => {} });
+  return { move: pan, release: pan, cancel: () => {} };
+}
+
+/** Null beside the picture. */
+export function spotAt(host: ToolHost, at: ScreenPoint): PicturePoint | null {
+  const spot = toPicture(at, host.frame());
+  return [spot.x, spot.y].every((part) => part >= 0 && part <= 1) ? spot : null;
 }

@@ -10,7 +10,10 @@ export const useKeys: UseKeys = (onPress, active) => {
       if (event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement) return;
       // Not every sheet is the caller's own: a dropped file opens one over any screen.
       if (document.querySelector('[aria-modal="true"]')) return;
-      if (!onPress({ chord: chordOf(event.key, event), repeat: event.repeat })) return;
+      const chord = chordOf(event.key, event);
+      // The browser's own Paste needs no permission, and the clipboard port hears it. Selected text is copied as usual.
+      if (chord === 'Mod+V' || (chord === 'Mod+C' && String(getSelection()) !== '')) return;
+      if (!onPress({ chord, repeat: event.repeat })) return;
       used.add(event.code);
       event.preventDefault();
       event.stopPropagation();

@@ -1,37 +1,30 @@
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
-import type { Painting, PaintLayerProps } from './port';
+import { mergedCanvas } from './mergedCanvas.web';
+import type { Painting, PaintLayerHandle, PaintLayerProps } from './port';
+import { rasterise } from './rasterise.web';
 import { placeCanvas, toDevicePixels } from './webCanvas';
 
-/** Skia paints in memory: WebGL is slow without a GPU, and would show a display frame later than the picture. */
-function draw(element: HTMLCanvasElement, { bounds, paint }: Painting): void {
-  const box = toDevicePixels(bounds);
-  const { width, height } = box;
-  const surface = Skia.Surface.Make(width, height)!;
-  try {
-    const canvas = surface.getCanvas();
-    canvas.clear(Skia.Color('transparent'));
-    canvas.translate(-box.x, -box.y);
-    canvas.scale(devicePixelRatio, devicePixelRatio);
-    paint(canvas);
-    const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
-    const pixels = new Uint8ClampedArray(canvas.readPixels(0, 0, info)!.buffer as ArrayBuffer);
-    placeCanvas(element, box, box);
-    element.getContext('2d')!.putImageData(new ImageData(pixels, width, height), 0, 0);
-  } finally {
-    surface.dispose();
-  }
-}
-
 /** Each painting has a small canvas of its own, so the cost follows what is painted and not the stage's size. */
-function drawAll(layer: HTMLElement, paintings: readonly Painting[]): void {
-  while (layer.children.length > paintings.length) layer.lastElementChild!.remove();
-  while (layer.children.length < paintings.length) layer.append(document.createElement('canvas'));
-  paintings.forEach((painting, i) => draw(layer.children[i] as HTMLCanvasElement, painting));
+function separateCanvases(layer: HTMLElement): PaintLayerHandle {
+  let shown: readonly Painting[] = [];
+  return {
+    show(paintings) {
+      while (layer.children.length > paintings.length) layer.lastElementChild!.remove();
+      while (layer.children.length < paintings.length) layer.append(document.createElement('canvas'));
+      paintings.forEach((painting, i) => {
+        if (painting === shown[i]) return;
+        const canvas = layer.children[i] as HTMLCanvasElement;
+        const box = toDevicePixels(painting.bounds);
+        placeCanvas(canvas, box, box);
+        canvas.getContext('2d')!.putImageData(rasterise(box, [painting]), 0, 0);
+      });
+      shown = paintings;
+    },
+  };
 }
 
-export function PaintLayer({ ref }: PaintLayerProps): ReactElement {
+export function PaintLayer({ ref, merged }: PaintLayerProps): ReactElement {
   const layer = useRef<HTMLDivElement>(null);
-  useImperativeHandle(ref, () => ({ show: (paintings) => drawAll(layer.current!, paintings) }), []);
+  useImperativeHandle(ref, () => (merged ? mergedCanvas : separateCanvases)(layer.current!), [merged]);
   return <div ref={layer} />;
 }

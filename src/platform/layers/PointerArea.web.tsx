@@ -1,5 +1,6 @@
 import { useEffect, useRef, type CSSProperties, type ReactElement } from 'react';
 import type { ScreenPoint } from '@/notes/geometry';
+import type { Contact, ContactKind } from '@/notes/tools/pointers';
 import { clamp } from '@/time/frames';
 import type { PointerAreaProps, WheelTurn } from './port';
 
@@ -7,10 +8,26 @@ const STYLE: CSSProperties = { position: 'absolute', inset: 0, touchAction: 'non
 const POINTS_PER_LINE = 33;
 /** How far a wheel scrolls to double the zoom. A trackpad's pinch arrives as a much finer wheel with Ctrl held. */
 const POINTS_PER_DOUBLING = { wheel: 300, pinch: 70 };
+/** In points. No fingertip is this broad. */
+const PALM_BREADTH = 90;
+/** Values of `PointerEvent.button`. */
+const BUTTON = { main: 0, middle: 1, eraser: 5 };
 
 function pointOf(event: { clientX: number; clientY: number }, area: Element): ScreenPoint {
   const { left, top } = area.getBoundingClientRect();
   return { x: event.clientX - left, y: event.clientY - top };
+}
+
+function kindOf({ pointerType, button, width, height }: PointerEvent): ContactKind {
+  if (pointerType === 'pen') return button === BUTTON.eraser ? 'eraser' : 'pen';
+  if (pointerType === 'touch') return Math.max(width, height) >= PALM_BREADTH ? 'palm' : 'touch';
+  return button === BUTTON.middle ? 'grab' : 'mouse';
+}
+
+function contactOf(event: PointerEvent, area: Element): Contact {
+  // A pen that cannot sense pressure may report none at all.
+  const pressure = (event.pointerType === 'pen' && event.pressure) || undefined;
+  return { ...pointOf(event, area), kind: kindOf(event), pressure, time: event.timeStamp };
 }
 
 function turnOf(event: WheelEvent, area: Element): WheelTurn {
@@ -38,13 +55,25 @@ export function PointerArea({ pointers, onWheel, keepsFocus, cursor, children }:
     <div
       ref={element}
       style={{ ...STYLE, cursor }}
-      onPointerDown={(event) => {
-        if (event.button !== 0) return;
-        event.currentTarget.setPointerCapture(event.pointerId);
-        pointers.down(event.pointerId, pointOf(event, event.currentTarget));
+      onPointerDown={({ nativeEvent: event, currentTarget: area }) => {
+        if (!Object.values(BUTTON).includes(event.button)) return;
+        area.setPointerCapture(event.pointerId);
+        pointers.down(event.pointerId, contactOf(event, area));
       }}
-      onPointerMove={(event) => pointers.move(event.pointerId, pointOf(event, event.currentTarget))}
-      onPointerUp={(event) => pointers.up(event.pointerId, pointOf(event, event.currentTarget))}
+      onPointerMove={({ nativeEvent: event, currentTarget: area }) => {
+        // Safari before 18.2 lacks the method.
+        const passed = event
+          .getCoalescedEvents?.()
+          .slice(0, -1)
+          .map((earlier) => contactOf(earlier, area));
+        pointers.move(event.pointerId, { ...contactOf(event, area), passed });
+      }}
+      onPointerUp={({ nativeEvent: event, currentTarget: area }) =>
+        pointers.up(event.pointerId, contactOf(event, area))
+      }
+      onPointerCancel={(event) => pointers.cancel(event.pointerId)}
+      // A resting palm is a long press, whose menu would interrupt the pen.
+      onContextMenu={(event) => event.preventDefault()}
       onLostPointerCapture={(event) => pointers.cancel(event.pointerId)}
       // A touch's mousedown comes after its pointerup, and would take the focus from a field that the tap gave it to.
       onMouseDown={(event) => keepsFocus && event.preventDefault()}

@@ -15,12 +15,14 @@ export interface Painting {
 }
 
 export interface PaintLayerHandle {
-  /** Replaces what the layer shows. The last painting lies on top. */
+  /** Replaces what the layer shows. The last painting lies on top. One that it already shows is not painted again. */
   show(paintings: readonly Painting[]): void;
 }
 
 export interface PaintLayerProps {
   ref: Ref<PaintLayerHandle>;
+  /** For many paintings that overlap and seldom change: they share their pixels, and recent sets are remembered. */
+  merged?: boolean;
 }
 
 /** `paint` draws the picture where the platform has nothing cheaper than Skia. */

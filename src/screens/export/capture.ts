@@ -1,26 +1,32 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { encodeFrame } from '@/export/framePng';
+import type { Scope } from '@/notes/records';
 import { pictures } from '@/platform/pictures/pictures';
 import type { Overlay } from '@/render/overlay';
 import type { FrameIndex } from '@/time/frames';
 import type { Command } from '../review/commands/command';
 import { markupOf, timelineOf, type Review } from '../review/review';
 import { overlaysOf } from '../review/tools/overlays';
-import { deliver, wholeContent } from './deliver';
+import { deliver, wholeContent, type Export } from './deliver';
+
+export interface CaptureOptions {
+  drawings: boolean;
+  scope: Scope;
+}
 
 /** Stops on the frame that is shown, and encodes it at its full size. */
 export async function shownFramePng(
   review: Review,
-  { drawings }: { drawings: boolean },
+  { drawings, scope }: CaptureOptions,
   signal?: AbortSignal,
 ): Promise<{ bytes: Uint8Array; index: FrameIndex }> {
-  const { player, clip, desk, project } = review;
+  const { player, clip, project } = review;
   const index = player.pause();
   const markup = markupOf(review);
   const picture = await clip.fullPicture(index, signal);
   let overlay: Overlay | null = null;
   try {
-    if (drawings) overlay = await overlaysOf(project, clip.facts)(markup, index, desk.getState().scope);
+    if (drawings) overlay = await overlaysOf(project, clip.facts)(markup, index, scope);
     return { bytes: await encodeFrame({ picture, size: clip.facts, overlay }, pictures), index };
   } finally {
     overlay?.release();
@@ -28,15 +34,16 @@ export async function shownFramePng(
   }
 }
 
-export async function savePng(review: Review, options: { drawings: boolean }, signal?: AbortSignal): Promise<void> {
+export async function pngExport(review: Review, options: CaptureOptions, signal?: AbortSignal): Promise<Export> {
   const { bytes, index } = await shownFramePng(review, options, signal);
   const ending = `${timelineOf(review).numberOf(index)}${options.drawings ? '' : '_clean'}.png`;
-  await deliver(review, { ending, mimeType: 'image/png', ...wholeContent(bytes) }, signal);
+  return { ending, mimeType: 'image/png', ...wholeContent(bytes) };
 }
 
 export const capturePng: Command = {
   name: 'Capture PNG',
   icon: Camera,
-  run: (review) => savePng(review, { drawings: true }),
+  run: async (review) =>
+    deliver(review, await pngExport(review, { drawings: true, scope: review.desk.getState().scope })),
   isEnabled: ({ player }) => player.state.getState().shown !== null,
 };

@@ -1,53 +1,60 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, space } from '@/ui/theme';
-import { CommandButton } from '../commands/CommandButton';
+import type { Command } from '../commands/command';
+import { CommandButton, useReviewValue } from '../commands/CommandButton';
 import { noteCommands } from '../commands/noteCommands';
-import { LabelDot } from '../notes/labels';
-import { useDesk } from '../review';
+import { inkColorOf } from '../tools/ink';
 import { toolCommands } from '../tools/toolCommands';
+import { InkDot } from '../tools/toolSheets';
 import { PlaybackControls } from '../transport/PlaybackControls';
 import { RAIL_WIDTH } from './useLayout';
 
-function ToolButtons(): ReactElement {
-  const label = useDesk((desk) => desk.label);
+const { select, pen, arrow, box, text, pin, arc, laser, paste, eraser } = toolCommands;
+const { undo, redo } = noteCommands;
+
+function buttons(...commands: Command[]): ReactElement[] {
+  return commands.map((command) => <CommandButton key={command.name} command={command} />);
+}
+
+function InkButton(): ReactElement {
   return (
-    <>
-      <CommandButton command={toolCommands.select} />
-      <CommandButton command={toolCommands.pin} />
-      <CommandButton command={toolCommands.label} shortcut="1–5">
-        <LabelDot label={label} />
-      </CommandButton>
-      <View style={styles.gap} />
-      <CommandButton command={noteCommands.undo} />
-      <CommandButton command={noteCommands.redo} />
-    </>
+    <CommandButton command={toolCommands.ink} shortcut="1–5">
+      <InkDot color={useReviewValue(inkColorOf)} />
+    </CommandButton>
   );
 }
 
+/** Where the rail is too short for the tools they scroll, and Undo stays in sight. */
 export function ToolRail(): ReactElement {
   return (
     <View role="toolbar" aria-label="Tools" style={styles.rail}>
       <ScrollView contentContainerStyle={styles.column} showsVerticalScrollIndicator={false}>
-        <ToolButtons />
+        {buttons(select, pen, arrow, box, text, pin, arc, laser, paste, eraser)}
+        <InkButton />
       </ScrollView>
+      <View style={styles.column}>{buttons(undo, redo)}</View>
     </View>
   );
 }
 
 export function ToolRow(): ReactElement {
   return (
-    <View role="toolbar" aria-label="Tools" style={styles.row}>
-      <ToolButtons />
-      <View style={styles.gap} />
-      <PlaybackControls compact />
+    <View role="toolbar" aria-label="Tools" style={styles.rows}>
+      <View style={styles.row}>{buttons(select, pen, arrow, box, text, pin, arc, eraser)}</View>
+      <View style={styles.row}>
+        {buttons(laser, paste)}
+        <InkButton />
+        {buttons(undo, redo)}
+        <PlaybackControls compact />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   rail: { width: RAIL_WIDTH, borderRightWidth: 1, borderRightColor: colors.line },
-  column: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: space.s },
-  row: { flexDirection: 'row', paddingHorizontal: space.xs, paddingBottom: 6 },
-  gap: { flex: 1 },
+  column: { alignItems: 'center', gap: 2, paddingVertical: space.s },
+  rows: { paddingHorizontal: space.xs, paddingBottom: space.xs },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
 });

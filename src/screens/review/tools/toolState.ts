@@ -1,14 +1,27 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { PicturePoint } from '@/notes/geometry';
+import type { Drawing } from '@/notes/records';
+import type { Selection } from '@/notes/tools/tool';
 
-export type ToolName = 'select' | 'pin';
+export type ToolName = 'select' | 'pen' | 'arrow' | 'box' | 'text' | 'pin' | 'arc' | 'laser' | 'eraser';
+
+/** As fractions of the picture's longer side. */
+export const WIDTHS = { Fine: 0.0025, Medium: 0.0045, Bold: 0.009, Marker: 0.018 };
 
 export interface ToolState {
   tool: ToolName;
-  /** The pin that is being dragged, and where it is for now. */
-  heldPin: { noteId: string; at: PicturePoint } | null;
+  width: number;
+  /** White or black, in place of the label's colour. */
+  neutralInk: string | null;
+  selection: Selection | null;
+  /** The text label whose words are being typed. It is stored once it has any. */
+  label: Drawing | null;
 }
 
+/** The next shot or version opens with the same tool in hand. */
+let inHand: Pick<ToolState, 'tool' | 'width'> = { tool: 'select', width: WIDTHS.Medium };
+
 export function createToolState(): StoreApi<ToolState> {
-  return createStore<ToolState>(() => ({ tool: 'select', heldPin: null }));
+  const state = createStore<ToolState>(() => ({ ...inHand, neutralInk: null, selection: null, label: null }));
+  state.subscribe(({ tool, width }) => (inHand = { tool, width }));
+  return state;
 }
