@@ -1,12 +1,7 @@
-import type { Page } from '@playwright/test';
-import { readFileSync } from 'node:fs';
-import { addPin, button, expect, goToFrame, importClip, readPng, stampsIn, test, truth } from './support/app';
+import Papa from 'papaparse';
+import { addPin, button, expect, field, goToFrame, importClip, readPng, stampsIn, test, truth } from './support/app';
+import { chooseExport, download, saveExport } from './support/exports';
 import { redPinIn } from './support/pins';
-
-async function download(page: Page, buttonName: string) {
-  const [file] = await Promise.all([page.waitForEvent('download'), button(page, buttonName).click()]);
-  return { name: file.suggestedFilename(), bytes: readFileSync(await file.path()) };
-}
 
 for (const clip of ['portrait.mov', 'anamorphic.mp4']) {
   test(`a capture of ${clip} is the frame shown, upright and at full size, with or without its pin`, async ({
@@ -75,4 +70,81 @@ test('Notes JSON says when there are no notes, and gives awkward text back uncha
     { type: 'pin', noteId: file.notes[0].id, frame: 1011 },
     { type: 'pin', noteId: file.notes[1].id, points: [{ x: expect.closeTo(0.5), y: expect.closeTo(0.5) }] },
   ]);
+});
+
+test('acceptance 8: the free tier leads to the Upgrade sheet and still exports a PNG; Pro lasts', async ({ page }) => {
+  const upgrade = page.getByRole('dialog', { name: 'Upgrade to Pro' });
+  const locks = page.getByRole('img', { name: 'Needs Pro' });
+  await importClip(page, 'h264-23976.mp4');
+  await goToFrame(page, 12);
+  await button(page, 'Export').click();
+  await expect(locks).toHaveCount(4);
+  for (const format of ['Notes PDF', 'HTML report', 'Markers', 'Loop GIF']) {
+    await button(page, format).click();
+    await expect(upgrade).toContainText('at no charge');
+    await expect(button(page, 'Save')).toBeHidden();
+    await page.keyboard.press('Escape');
+  }
+  expect(stampsIn(readPng((await download(page, 'Save')).bytes))).toEqual([12]);
+
+  await button(page, 'Export').click();
+  await button(page, 'Notes PDF').click();
+  await button(page, 'Unlock Pro').click();
+  await expect(button(page, 'Notes PDF')).toHaveAttribute('aria-pressed', 'true');
+  await expect(locks).toHaveCount(0);
+
+  await page.goto('/');
+  await page.getByLabel('Settings', { exact: true }).click();
+  await expect(page.getByText('Pro is unlocked')).toBeVisible();
+});
+
+test('markers follow the embedded timecode or the chosen start, and bad choices are explained', async ({ page }) => {
+  await importClip(page, 'timecode-drop.mov', { startFrame: 1001 });
+  await goToFrame(page, 1061);
+  await addPin(page, 0.5, 0.5, '=SUM(A1), "x"');
+
+  const csv = await saveExport(page, 'Markers', { target: 'Premiere Pro CSV', scope: 'open' });
+  expect(csv.name).toBe('timecode-drop_v1_open_markers.csv');
+  expect(Papa.parse(csv.bytes.toString()).data[1]).toEqual([
+    'Pin 1',
+    `'=SUM(A1), "x"`,
+    '01:00:00;00',
+    '01:00:00;01',
+    '00:00:00;01',
+  ]);
+
+  await chooseExport(page, 'Markers', { target: 'Avid', start: '00:01:00;00' });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('timeline start that exists at 29.97 fps');
+  await button(page, 'Start at zero').click();
+  await expect(field(page, 'Timeline start')).toHaveValue('00:00:00;00');
+  expect((await download(page, 'Save')).bytes.toString().split('\t')[1]).toBe('00:00:02;00');
+
+  await chooseExport(page, 'Loop GIF', { range: [1020, 1010] });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText(/1020.*1010|1010.*1020/);
+
+  await chooseExport(page, 'Notes PDF');
+  await page.evaluate(() => (navigator.storage.estimate = async () => ({ quota: 3e6, usage: 0 })));
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('3 MB is free');
+});
+
+test('a cancelled export downloads nothing, and the next one works', async ({ page }) => {
+  const downloads: string[] = [];
+  page.on('download', (file) => downloads.push(file.suggestedFilename()));
+  await importClip(page, 'h264-23976.mp4');
+  await chooseExport(page, 'Loop GIF');
+  // The space check waits, so that the export cannot end before Cancel is pressed.
+  await page.evaluate(() => {
+    const gate = new Promise((resolve) => addEventListener('open-gate', resolve));
+    const estimate = navigator.storage.estimate.bind(navigator.storage);
+    navigator.storage.estimate = () => gate.then(estimate);
+  });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('progressbar', { name: 'Exporting' })).toBeVisible();
+  await button(page, 'Cancel').click();
+  await page.evaluate(() => dispatchEvent(new Event('open-gate')));
+  await saveExport(page, 'Loop GIF', { range: [3, 5] });
+  expect(downloads).toEqual(['h264-23976_v1_3-5.gif']);
 });

@@ -1,6 +1,8 @@
 import { loadAsync } from 'expo-font';
 import { createStore } from 'zustand/vanilla';
 import type { Library } from '@/library/library';
+import { store } from '@/platform/store/store';
+import { watchPurchases } from '@/pro/purchases';
 import { fontFiles } from '@/ui/fontFiles';
 import { messageOf } from '@/ui/toast';
 import { startLibrary } from './startLibrary';
@@ -16,7 +18,9 @@ export async function start(): Promise<void> {
   enter({ phase: 'opening' });
   try {
     await loadAsync(fontFiles);
-    enter({ phase: 'ready', library: await startLibrary(() => enter({ phase: 'openElsewhere' })) });
+    const library = await startLibrary(() => enter({ phase: 'openElsewhere' }));
+    watchPurchases(store, library);
+    enter({ phase: 'ready', library });
   } catch (error) {
     enter({ phase: 'failed', reason: messageOf(error) });
   }

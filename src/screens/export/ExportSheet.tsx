@@ -1,121 +1,101 @@
-import FileBraces from 'lucide-react-native/icons/file-braces';
-import Image from 'lucide-react-native/icons/image';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import Wifi from 'lucide-react-native/icons/wifi';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { whyNoNotes } from '@/export/notesJson';
-import { isInScope } from '@/notes/pins';
-import type { Scope } from '@/notes/records';
+import { useStore } from 'zustand';
+import { isLocked, type ExportFormat } from '@/pro/gate';
 import { Button } from '@/ui/Button';
-import { Chip, ChipRow } from '@/ui/Chip';
-import { Row } from '@/ui/Row';
+import { ProgressBar } from '@/ui/ProgressBar';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { showError } from '@/ui/toast';
-import { useMarkup, useReview, useShownIndex, useTimeline } from '../review/review';
-import { saveNotesJson, savePng } from './saveExports';
-
-interface Choice<T> {
-  value: T;
-  onChange(value: T): void;
-}
-
-function PngOptions({ value, onChange }: Choice<boolean>): ReactElement {
-  const { width, height } = useReview().clip.facts;
-  const number = useTimeline().numberOf(useShownIndex() ?? 0);
-  return (
-    <View>
-      <ChipRow>
-        <Chip name="With drawings" on={value} onPress={() => onChange(true)} />
-        <Chip name="Without drawings" on={!value} onPress={() => onChange(false)} />
-      </ChipRow>
-      <Text tone="secondary">
-        Frame {number}, {width} × {height} pixels.
-      </Text>
-    </View>
-  );
-}
-
-function NotesOptions({ value, onChange }: Choice<Scope>): ReactElement {
-  const { notes } = useMarkup();
-  const count = notes.filter((note) => isInScope(note, value)).length;
-  return (
-    <View>
-      <ChipRow>
-        <Chip name="All notes" on={value === 'all'} onPress={() => onChange('all')} />
-        <Chip name="Open only" on={value === 'open'} onPress={() => onChange('open')} />
-      </ChipRow>
-      <Text tone="secondary">
-        {whyNoNotes(notes, value) ?? (count === 1 ? '1 note.' : `${count} notes, in frame order.`)}
-      </Text>
-    </View>
-  );
-}
+import { space, useNarrow } from '@/ui/theme';
+import { showMessage } from '@/ui/toast';
+import { useReview, useShownIndex } from '../review/review';
+import { offerFile } from '../transfer/offers';
+import { upgradeSheet } from '../upgrade/upgradeSheet';
+import { useEntitlement } from '../upgrade/useEntitlement';
+import { deliver, storeExport } from './deliver';
+import { FormatPicker } from './FormatPicker';
+import { makeExport } from './makeExport';
+import { Options } from './Options';
+import { outlookOf } from './outlook';
+import { firstRequest, type ExportRequest } from './request';
+import { useExporting } from './useExporting';
 
 export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
   const review = useReview();
-  const [format, setFormat] = useState<'png' | 'json'>('png');
-  const [drawings, setDrawings] = useState(true);
-  const [scope, setScope] = useState<Scope>('all');
-  const [saving, setSaving] = useState(false);
-  const work = useRef<AbortController>(null);
+  const narrow = useNarrow();
+  const entitlement = useEntitlement();
+  const [request, setRequest] = useState(() => firstRequest(review.desk.getState().scope));
+  const [lastFree, setLastFree] = useState<ExportFormat>('png');
+  const { progress, failure, run, cancel } = useExporting();
+  // The outlook reads both.
+  useStore(review.project.state);
+  useShownIndex();
 
-  useEffect(() => {
-    review.player.pause();
-    // Closing the sheet cancels its export.
-    return () => work.current?.abort();
-  }, [review]);
+  useEffect(() => void review.player.pause(), [review]);
 
-  async function save(): Promise<void> {
-    const { signal } = (work.current = new AbortController());
-    setSaving(true);
-    try {
-      await (format === 'png' ? savePng(review, { drawings }, signal) : saveNotesJson(review, scope, signal));
-      if (!signal.aborted) onClose();
-    } catch (error) {
-      if (!signal.aborted) showError(error);
-    } finally {
-      setSaving(false);
-    }
+  function change(changes: Partial<ExportRequest>): void {
+    cancel();
+    if (!isLocked(request.format, entitlement)) setLastFree(request.format);
+    setRequest({ ...request, ...changes });
   }
 
-  return (
-    <Sheet
-      title="Export"
-      onClose={onClose}
-      actions={
-        <Button
-          name="Save"
-          text={saving ? 'Saving…' : 'Save'}
-          look="primary"
-          style={styles.save}
-          disabled={saving}
-          onPress={() => void save()}
-        />
+  function start(destination: 'share' | 'wifi'): void {
+    run(async (task) => {
+      const made = await makeExport(review, request, task);
+      if (destination === 'share') await deliver(review, made, task.signal);
+      else {
+        const file = await storeExport(review, made, task.signal);
+        offerFile(file);
+        showMessage(`${file.name} is on offer in Transfer.`);
       }
-    >
-      <View>
-        <Row
-          name="PNG"
-          icon={Image}
-          detail="This frame at its full size"
-          on={format === 'png'}
-          onPress={() => setFormat('png')}
-        />
-        <Row
-          name="Notes JSON"
-          icon={FileBraces}
-          detail="Notes and pins, with frame numbers and timecode"
-          on={format === 'json'}
-          onPress={() => setFormat('json')}
-        />
+      if (!task.signal.aborted) onClose();
+    });
+  }
+
+  if (isLocked(request.format, entitlement)) return <Sheet {...upgradeSheet(() => change({ format: lastFree }))} />;
+
+  const actions =
+    progress === null ? (
+      <>
+        <View style={narrow ? styles.statusAbove : styles.status}>
+          <Text key={failure} role={failure ? 'alert' : undefined} tone={failure ? 'danger' : 'secondary'}>
+            {failure ?? outlookOf(review, request).text}
+          </Text>
+        </View>
+        <Button name="Offer over Wi-Fi" text="Offer over Wi-Fi" icon={Wifi} onPress={() => start('wifi')} />
+        <Button name="Save" look="primary" style={styles.save} onPress={() => start('share')} />
+      </>
+    ) : (
+      <>
+        <View style={styles.status}>
+          <Text tone="secondary">Exporting… {Math.round(progress * 100)} %</Text>
+          <ProgressBar name="Exporting" fraction={progress} />
+        </View>
+        <Button key="cancel" name="Cancel" look="filled" style={styles.save} onPress={cancel} />
+      </>
+    );
+
+  const busy = progress !== null;
+  return (
+    <Sheet title="Export" width={760} onClose={onClose} actions={actions}>
+      <View style={[narrow ? styles.stacked : styles.columns, busy && styles.waiting]}>
+        <FormatPicker value={request.format} onChange={(format) => change({ format })} />
+        <View style={narrow ? styles.options : styles.optionsBeside}>
+          <Options request={request} onChange={change} />
+        </View>
       </View>
-      {format === 'png' ? (
-        <PngOptions value={drawings} onChange={setDrawings} />
-      ) : (
-        <NotesOptions value={scope} onChange={setScope} />
-      )}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ save: { minWidth: 112 } });
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: space.xl, minHeight: 376 },
+  stacked: { gap: space.l },
+  waiting: { opacity: 0.5, pointerEvents: 'none' },
+  options: { gap: space.m },
+  optionsBeside: { flex: 1, gap: space.m, paddingTop: 6 },
+  status: { flex: 1, justifyContent: 'center', gap: 6, paddingHorizontal: space.xs },
+  statusAbove: { width: '100%', paddingHorizontal: space.xs },
+  save: { minWidth: 112 },
+});

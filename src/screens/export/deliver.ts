@@ -1,10 +1,10 @@
 import { exportFileName } from '@/export/fileName';
+import { throwIfAborted } from '@/media/waiting';
 import { files } from '@/platform/files/files';
 import type { FileWriter, LocalFile } from '@/platform/files/port';
 import { writeWhole } from '@/platform/files/writeWhole';
 import { share } from '@/platform/share/share';
 import { assetOf, type Review } from '../review/review';
-import { recordExport } from './recentExports';
 
 export interface Export {
   /** What the file's name begins with; the project's and the version's names, unless given. */
@@ -30,11 +30,10 @@ export async function storeExport(review: Review, made: Export, signal?: AbortSi
   await library.ensureSpace(made.estimatedBytes);
   await writeWhole(files.createWriter(path), async (writer) => {
     await made.write(writer);
-    if (signal?.aborted) throw Object.assign(new Error('The export was cancelled.'), { name: 'AbortError' });
+    throwIfAborted(signal);
   });
   const file = await files.open(path);
   if (!file) throw new Error('The export could not be stored. Try again.');
-  recordExport({ name, path, mimeType: made.mimeType });
   return file;
 }
 
