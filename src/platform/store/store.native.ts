@@ -91,7 +91,7 @@ export const store: StorePort = {
           return null;
         case ErrorCode.Pending:
         case ErrorCode.DeferredPayment:
-          return { state: 'pending', date: new Date().toISOString(), finish: async () => {} };
+          return { state: 'pending' as const, date: new Date().toISOString(), finish: async () => {} };
         case ErrorCode.AlreadyOwned:
           return store.find();
         default:

@@ -1,6 +1,6 @@
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { isLocked, type ExportFormat } from '@/pro/gate';
 import { Button } from '@/ui/Button';
@@ -24,6 +24,7 @@ import { useExporting } from './useExporting';
 export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
   const review = useReview();
   const narrow = useNarrow();
+  const compact = useWindowDimensions().height < 560 || narrow;
   const entitlement = useEntitlement();
   const [request, setRequest] = useState(() => firstRequest(review.desk.getState().scope));
   const [lastFree, setLastFree] = useState<ExportFormat>('png');
@@ -79,9 +80,9 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
   const busy = progress !== null;
   return (
     <Sheet title="Export" width={760} onClose={onClose} actions={actions}>
-      <View style={[narrow ? styles.stacked : styles.columns, busy && styles.waiting]}>
-        <FormatPicker value={request.format} onChange={(format) => change({ format })} />
-        <View style={narrow ? styles.options : styles.optionsBeside}>
+      <View style={[compact ? styles.stacked : styles.columns, busy && styles.waiting]}>
+        <FormatPicker tiles={compact} value={request.format} onChange={(format) => change({ format })} />
+        <View style={compact ? styles.options : styles.optionsBeside}>
           <Options request={request} onChange={change} />
         </View>
       </View>

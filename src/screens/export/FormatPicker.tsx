@@ -10,26 +10,28 @@ import { useEntitlement } from '../upgrade/useEntitlement';
 import { FORMATS } from './formats';
 
 interface Props {
+  /** Tiles above the options, in place of a list beside them. */
+  tiles: boolean;
   value: ExportFormat;
   onChange(format: ExportFormat): void;
 }
 
-/** A list beside the options; on a phone, tiles above them. */
-export function FormatPicker({ value, onChange }: Props): ReactElement {
-  const narrow = useNarrow();
+export function FormatPicker({ tiles, value, onChange }: Props): ReactElement {
+  // Three to a row, or all six on a sideways phone.
+  const flexBasis = useNarrow() ? '30%' : '14%';
   const entitlement = useEntitlement();
   return (
-    <View style={narrow ? styles.tiles : styles.list}>
+    <View style={tiles ? styles.tiles : styles.list}>
       {(Object.keys(FORMATS) as ExportFormat[]).map((format) => {
         const { name, icon: IconView, detail } = FORMATS[format];
         const choice = { name, on: format === value, onPress: () => onChange(format) };
         const lock = isLocked(format, entitlement) && (
-          <View role="img" aria-label="Needs Pro" style={narrow && styles.corner}>
+          <View role="img" aria-label="Needs Pro" style={tiles && styles.corner}>
             <Lock size={14} color={colors.secondary} />
           </View>
         );
-        return narrow ? (
-          <Touchable key={format} {...choice} style={[styles.tile, choice.on && styles.chosen]}>
+        return tiles ? (
+          <Touchable key={format} {...choice} style={[styles.tile, { flexBasis }, choice.on && styles.chosen]}>
             <IconView {...ICON} color={colors.text} />
             <Text variant="caption" numberOfLines={1}>
               {name}
@@ -50,7 +52,6 @@ const styles = StyleSheet.create({
   list: { width: 272, gap: 2 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   tile: {
-    flexBasis: '30%',
     flexGrow: 1,
     alignItems: 'center',
     gap: space.xs,

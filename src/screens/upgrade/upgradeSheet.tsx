@@ -10,9 +10,7 @@ import { PurchaseButtons } from './PurchaseButtons';
 function ProFeatures(): ReactElement {
   return (
     <>
-      <Text tone="secondary">
-        Send notes to people who do not have the app. Pro is no subscription: it stays yours.
-      </Text>
+      <Text tone="secondary">Send notes to people who do not have the app. Pro stays yours, with no subscription.</Text>
       <View role="list" style={styles.list}>
         {PRO_FORMATS.map((format) => {
           const { name, icon: IconView, detail } = FORMATS[format];
