@@ -14,7 +14,7 @@ const LONGEST_DELAY_MS = 100;
  * clock waits for it, so a slow device plays slowly and never names a frame that it does not show.
  */
 export function startClockRun(setup: RunSetup): () => void {
-  const { clip, timeline, soundScale } = setup;
+  const { clip, ensemble, timeline, soundScale } = setup;
   const pace = Math.abs(setup.speed);
   const course = new Course(timeline, setup.range, setup.loop, setup.from, setup.speed > 0 ? 1 : -1);
   const frameSeconds = 1 / fpsOf(timeline.timing.rate);
@@ -24,6 +24,8 @@ export function startClockRun(setup: RunSetup): () => void {
   const placeOf = (seconds: number): number => (stride > 1 ? Math.floor(seconds / spacing) * spacing : seconds);
   // With display frames to spare, a delay is made up a frame at a time. Without, only dropping one can.
   const mayDrop = pace / spacing > DISPLAY_HZ / 2;
+  // One decoder cannot keep up with several pictures at a time, nor a phone's with one.
+  const fromPreviews = setup.cues !== null || clip.systemPlayer !== null;
   let travelled = 0;
   let stalled = false;
   let lastTick: number | null = null;
@@ -35,18 +37,18 @@ export function startClockRun(setup: RunSetup): () => void {
       stride > 1
         ? course.framesFrom(placeOf(travelled), spacing, FRAMES_AHEAD)
         : course.framesFrom(travelled, spacing / 2, 2 * FRAMES_AHEAD);
-    if (direction > 0 && pace <= 1) {
-      const imminent = coming.slice(0, STAND_INS);
-      clip.prefetch({ full: coming, preview: imminent.filter((index) => clip.peek(index)?.quality !== 'full') });
-    } else {
-      clip.prefetch({ full: coming.filter((index) => !clip.hasPreview(index)), preview: coming });
+    for (const [source, frames] of ensemble.framesFor(coming)) {
+      const wanted = frames.filter((index) => !ensemble.staged({ clip: source, index }));
+      if (direction > 0 && pace <= 1 && !fromPreviews) {
+        const imminent = wanted.slice(0, STAND_INS);
+        source.prefetch({ full: wanted, preview: imminent.filter((index) => source.peek(index)?.quality !== 'full') });
+      } else {
+        source.prefetch({ full: wanted.filter((index) => !source.hasPreview(index)), preview: wanted });
+      }
     }
   }
 
-  const isReady = (seconds: number): boolean => {
-    const { index } = course.placeAt(placeOf(seconds));
-    return clip.peek(index) !== null || clip.failureOf(index) !== null;
-  };
+  const isReady = (seconds: number): boolean => ensemble.peekPlaying(course.placeAt(placeOf(seconds)).index) !== null;
 
   const stopTicking = onEachDisplayFrame((now) => {
     const elapsedMs = Math.min(now - (lastTick ?? now), LONGEST_DELAY_MS);
@@ -63,8 +65,8 @@ export function startClockRun(setup: RunSetup): () => void {
 
     const { seconds, direction, ended } = course.placeAt(travelled);
     const { index } = course.placeAt(ended ? travelled : placeOf(travelled));
-    const frame = clip.peek(index);
-    if (frame || clip.failureOf(index)) setup.show(frame ?? index, direction * pace);
+    const shown = ensemble.peekPlaying(index);
+    if (shown) setup.show(shown, direction * pace);
     if (ended) return setup.onEnd();
     fetchAhead(direction);
     if (setup.muted || stalled) clip.sound?.stop();

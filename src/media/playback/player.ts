@@ -1,13 +1,23 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { FrameIndex } from '@/time/frames';
 import { fpsOf } from '@/time/rate';
 import type { Timeline } from '@/time/timeline';
-import type { Clip, Frame } from '../clip';
+import type { Clip } from '../clip';
 import { startClockRun } from './clockRun';
+import { Ensemble, partsOf, release } from './ensemble';
 import type { Player, PlayerOptions, PlayerState, Shown } from './playerState';
 import type { RunSetup } from './run';
 import { Seeker } from './seeker';
 import { startSystemRun } from './systemRun';
+
+function looksTheSame(before: Shown | null, after: Shown): boolean {
+  const traits = (shown: Shown | null): unknown[] => [
+    ...partsOf(shown).flatMap(({ index, picture, problem }) => [index, picture, problem]),
+    ...(shown?.companions ?? []).flatMap(({ role, clip }) => [role, clip]),
+  ];
+  return shallow(traits(before), traits(after));
+}
 
 export function createPlayer(clip: Clip, timeline: Timeline, start: FrameIndex): Player {
   const state = createStore<PlayerState>(() => ({
@@ -16,28 +26,20 @@ export function createPlayer(clip: Clip, timeline: Timeline, start: FrameIndex):
     speed: 0,
     systemPlaying: false,
   }));
-  let options: PlayerOptions = { timeline, range: null, loop: 'off', muted: false };
+  let options: PlayerOptions = { timeline, range: null, loop: 'off', muted: false, cues: null, needsPixels: false };
   let stopRun: (() => void) | null = null;
-  const seeker = new Seeker(clip, (frame) => show(frame, { systemPlaying: false }));
+  const ensemble = new Ensemble(clip, (index) => options.cues?.(index) ?? [], () => state.getState().shown);
+  const seeker = new Seeker(ensemble, (shown) => show(shown, { systemPlaying: false }));
 
-  /** The picture and its index reach the listeners in one change. */
-  function show(frame: Frame | FrameIndex, changes: Partial<PlayerState>): void {
+  /** The pictures and their index reach the listeners in one change. */
+  function show(shown: Shown, changes: Partial<PlayerState>): void {
     const before = state.getState();
-    const shown: Shown =
-      typeof frame === 'number'
-        ? {
-            index: frame,
-            picture: null,
-            quality: 'full',
-            problem: changes.systemPlaying ? null : clip.failureOf(frame),
-          }
-        : { ...frame, problem: null };
-    const same = before.shown?.index === shown.index && before.shown.picture === shown.picture;
+    const same = looksTheSame(before.shown, shown);
     if (same && (changes.speed ?? before.speed) === before.speed && changes.systemPlaying === before.systemPlaying)
       return;
-    shown.picture?.retain();
+    for (const { picture } of partsOf(shown)) picture?.retain();
     state.setState({ ...changes, shown });
-    before.shown?.picture?.release();
+    release(partsOf(before.shown));
   }
 
   function soundScale(): number {
@@ -56,7 +58,7 @@ export function createPlayer(clip: Clip, timeline: Timeline, start: FrameIndex):
     const direction = target < state.getState().target ? -1 : 1;
     state.setState({ target, speed: 0 });
     seeker.go(target, direction);
-    clip.prepare({ playhead: target });
+    for (const [source, [playhead]] of ensemble.framesFor([target])) source.prepare({ playhead: playhead ?? 0 });
   }
 
   function scrub(index: FrameIndex): void {
@@ -83,12 +85,12 @@ export function createPlayer(clip: Clip, timeline: Timeline, start: FrameIndex):
     const setup = (systemPlaying: boolean): RunSetup => ({
       ...options,
       clip,
+      ensemble,
       range: options.range ?? { first: 0, last: options.timeline.lastIndex },
       from: state.getState().target,
       speed,
       soundScale: soundScale(),
-      show: (frame, current) =>
-        show(frame, { target: typeof frame === 'number' ? frame : frame.index, speed: current, systemPlaying }),
+      show: (shown, current) => show(shown, { target: shown.index, speed: current, systemPlaying }),
       onEnd: () => seek(speed > 0 ? (options.range?.last ?? options.timeline.lastIndex) : (options.range?.first ?? 0)),
     });
     const playFromTiers = (): void => {
@@ -96,7 +98,7 @@ export function createPlayer(clip: Clip, timeline: Timeline, start: FrameIndex):
       stopRun = startClockRun(setup(false));
     };
     state.setState({ speed });
-    if (clip.systemPlayer && speed > 0 && options.loop !== 'pingPong') {
+    if (clip.systemPlayer && speed > 0 && options.loop !== 'pingPong' && !options.cues && !options.needsPixels) {
       stopRun = startSystemRun(clip.systemPlayer, setup(true), playFromTiers);
     } else playFromTiers();
   }
@@ -115,21 +117,27 @@ export function createPlayer(clip: Clip, timeline: Timeline, start: FrameIndex):
     configure(changes) {
       const before = options;
       options = { ...before, ...changes };
-      const { speed } = state.getState();
+      const { speed, target } = state.getState();
       const sameRange = before.range?.first === options.range?.first && before.range?.last === options.range?.last;
       const same =
         sameRange &&
         before.timeline === options.timeline &&
         before.loop === options.loop &&
-        before.muted === options.muted;
+        before.muted === options.muted &&
+        before.cues === options.cues &&
+        before.needsPixels === options.needsPixels;
       if (speed !== 0 && !same) play(speed);
+      else if (before.cues !== options.cues) {
+        seeker.cancel();
+        seek(target);
+      }
     },
     close() {
       stopPlaying();
       seeker.cancel();
       const { shown } = state.getState();
       state.setState({ shown: null, speed: 0 });
-      shown?.picture?.release();
+      release(partsOf(shown));
     },
   };
 }

@@ -2,16 +2,31 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Picture } from '@/platform/pictures/port';
 import type { FrameIndex, FrameRange } from '@/time/frames';
 import type { Timeline } from '@/time/timeline';
-import type { Quality } from '../clip';
+import type { Clip, Quality } from '../clip';
 
-/** What is on the stage. The player holds the picture until just after its listeners have seen the next. */
-export interface Shown {
+/** One picture on the stage. */
+export interface Part {
   index: FrameIndex;
   /** Null while the system player's view shows the picture, and when there is a problem. */
   picture: Picture | null;
   quality: Quality;
   /** Why this frame has no picture, for the user. */
   problem: string | null;
+}
+
+/** A frame to show with another. An index outside its clip gives no picture, and the problem "No frame". */
+export interface Cue {
+  /** The compared version, or an onion-skin neighbour so many places after the frame (before it, if negative). */
+  role: 'b' | number;
+  clip: Clip;
+  index: FrameIndex;
+}
+
+export type Companion = Cue & Part;
+
+/** What is on the stage. The player holds the pictures until just after its listeners have seen the next. */
+export interface Shown extends Part {
+  companions: readonly Companion[];
 }
 
 export type LoopMode = 'off' | 'loop' | 'pingPong';
@@ -33,6 +48,10 @@ export interface PlayerOptions {
   range: FrameRange | null;
   loop: LoopMode;
   muted: boolean;
+  /** The frames that reach the stage in one change with each frame; null for none. */
+  cues: ((index: FrameIndex) => readonly Cue[]) | null;
+  /** Whether the stage alters or divides the picture, which it cannot do with the system player's view. */
+  needsPixels: boolean;
 }
 
 export interface Player {

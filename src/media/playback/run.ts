@@ -1,17 +1,19 @@
 import type { FrameIndex, FrameRange } from '@/time/frames';
-import type { Clip, Frame } from '../clip';
-import type { PlayerOptions } from './playerState';
+import type { Clip } from '../clip';
+import type { Ensemble } from './ensemble';
+import type { PlayerOptions, Shown } from './playerState';
 
 /** One stretch of playback, with fixed options. */
 export interface RunSetup extends PlayerOptions {
   clip: Clip;
+  ensemble: Ensemble;
   range: FrameRange;
   from: FrameIndex;
   speed: number;
   /** The file's seconds in one second of playing time: other than 1 when the user has overridden the rate. */
   soundScale: number;
-  /** Shows the frame, or the index with no picture. `speed` turns negative on ping-pong's way back. */
-  show(frame: Frame | FrameIndex, speed: number): void;
+  /** The pictures are lent. `speed` turns negative on ping-pong's way back. */
+  show(shown: Shown, speed: number): void;
   onEnd(): void;
 }
 

@@ -1,6 +1,7 @@
 import type { FrameIndex } from '@/time/frames';
-import type { Clip, Frame } from '../clip';
 import { delay } from '../waiting';
+import { isFull, partsOf, release, type Ensemble } from './ensemble';
+import type { Shown } from './playerState';
 
 /** How long the playhead must rest on a preview before the decoder is asked for the full picture. */
 const REST_MS = 150;
@@ -15,22 +16,21 @@ export class Seeker {
   private waiting: (() => void) | null = null;
 
   constructor(
-    private readonly clip: Clip,
-    /** Gets the frame, lent, or the index of one that cannot be decoded. */
-    private readonly show: (frame: Frame | FrameIndex) => void,
+    private readonly ensemble: Ensemble,
+    /** Its pictures are lent. */
+    private readonly show: (shown: Shown) => void,
   ) {}
 
   go(index: FrameIndex, direction: 1 | -1): void {
     // A preview arrives within a display frame or two. Dropping it for each new request would starve a fast scrub.
-    if (this.loadingPreview && !this.clip.peek(index)) {
+    if (this.loadingPreview && !this.ensemble.peek(index)) {
       this.waiting = () => this.go(index, direction);
       return;
     }
     this.cancel();
     const { signal } = this.control;
-    this.fetch(index, direction, signal).catch(() => {
-      // A preview that is already showing stays: it is the right frame.
-      if (!signal.aborted) this.show(this.clip.peek(index) ?? index);
+    this.fetch(index, direction, signal).catch((error: unknown) => {
+      if (!signal.aborted) throw error;
     });
   }
 
@@ -42,48 +42,49 @@ export class Seeker {
   }
 
   private async fetch(index: FrameIndex, direction: 1 | -1, signal: AbortSignal): Promise<void> {
-    const { clip } = this;
-    const held = clip.peek(index);
+    const { ensemble } = this;
+    const held = ensemble.peek(index);
     if (held) this.show(held);
-    else clip.prefetch({ full: [], preview: [] });
-    const quality = held?.quality ?? (await this.showSoonest(index, signal));
+    else for (const clip of ensemble.framesFor([index]).keys()) clip.prefetch({ full: [], preview: [] });
+    const shown = held ?? (await this.showSoonest(index, signal));
     if (signal.aborted) return;
     if (this.waiting) return this.waiting();
 
     const around = (ahead: number): FrameIndex[] => this.neighbours(index, direction, ahead);
-    if (quality === 'preview') {
-      clip.prefetch({ full: [], preview: around(PREVIEWS_AHEAD) });
+    if (!isFull(shown)) {
+      this.prefetch([], around(PREVIEWS_AHEAD));
       await delay(REST_MS);
-      this.present({ index, picture: await clip.fullPicture(index, signal), quality: 'full' }, signal);
+      this.present(await ensemble.load(index, 'full', signal), signal);
       if (signal.aborted) return;
     }
-    clip.prefetch({ full: around(FULL_AHEAD), preview: around(PREVIEWS_AHEAD) });
+    this.prefetch(around(FULL_AHEAD), around(PREVIEWS_AHEAD));
   }
 
-  private async showSoonest(index: FrameIndex, signal: AbortSignal): Promise<Frame['quality']> {
-    this.loadingPreview = this.clip.hasPreview(index);
-    try {
-      const frame = await this.clip.frame(index, signal);
-      this.present(frame, signal);
-      return frame.quality;
-    } catch (error) {
-      if (!signal.aborted && this.waiting) return 'preview';
-      throw error;
-    } finally {
-      if (!signal.aborted) this.loadingPreview = false;
+  private async showSoonest(index: FrameIndex, signal: AbortSignal): Promise<Shown> {
+    this.loadingPreview = this.ensemble.isQuick(index);
+    const shown = await this.ensemble.load(index, 'soonest', signal);
+    if (!signal.aborted) this.loadingPreview = false;
+    this.present(shown, signal);
+    return shown;
+  }
+
+  private present(shown: Shown, signal: AbortSignal): void {
+    if (!signal.aborted) this.show(shown);
+    release(partsOf(shown));
+  }
+
+  private prefetch(full: FrameIndex[], previews: FrameIndex[]): void {
+    const fullFrames = this.ensemble.framesFor(full);
+    for (const [clip, preview] of this.ensemble.framesFor(previews)) {
+      clip.prefetch({ full: fullFrames.get(clip) ?? [], preview });
     }
-  }
-
-  private present(frame: Frame, signal: AbortSignal): void {
-    if (!signal.aborted) this.show(frame);
-    frame.picture.release();
   }
 
   private neighbours(index: FrameIndex, direction: number, ahead: number): FrameIndex[] {
     const steps = (count: number, sign: number): number[] =>
       Array.from({ length: count }, (_, i) => index + sign * (i + 1));
     return [...steps(ahead, direction), ...steps(BEHIND, -direction)].filter(
-      (other) => other >= 0 && other < this.clip.facts.frameCount,
+      (other) => other >= 0 && other < this.ensemble.clip.facts.frameCount,
     );
   }
 }

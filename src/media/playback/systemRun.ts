@@ -19,7 +19,8 @@ export function startSystemRun(system: SystemPlayer, setup: RunSetup, onFailed: 
   const stopTicking = onEachDisplayFrame(() => {
     if (!moving) return;
     const index = system.index();
-    setup.show(clamp(index, range.first, range.last), speed);
+    const inRange = clamp(index, range.first, range.last);
+    setup.show({ index: inRange, picture: null, quality: 'full', problem: null, companions: [] }, speed);
     if (index < range.last) return;
     if (setup.loop === 'loop') playFrom(range.first);
     else setup.onEnd();

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { CommandButton } from '../commands/CommandButton';
+import { compareCommands } from './compareCommands';
 
-export function CompareButton(_props: { compact: boolean }): ReactElement | null {
-  return null;
+export function CompareButton({ compact }: { compact: boolean }): ReactElement {
+  return <CommandButton command={compareCommands.compare} text={compact ? undefined : 'Compare'} />;
 }

@@ -13,24 +13,11 @@ import { assetOf, changeAsset, markupOf, timelineOf, type Review } from '../revi
 import { followStage } from '../stage/followStage';
 import { createStageControl } from '../stage/stageControl';
 import { createToolState } from '../tools/toolState';
+import { watch } from './watch';
 
 const PLAYHEAD_REST_MS = 400;
 
 type Stop = () => void;
-
-/** Runs `act` now, and again whenever one of the values that `read` lists has changed. */
-function watch(review: Review, read: () => unknown[], act: () => void): Stop {
-  let seen = read();
-  act();
-  const check = (): void => {
-    const values = read();
-    if (values.every((value, position) => value === seen[position])) return;
-    seen = values;
-    act();
-  };
-  const stops = [review.project.state.subscribe(check), review.desk.subscribe(check)];
-  return () => stops.forEach((stop) => stop());
-}
 
 function playRange({ inIndex, outIndex }: Asset, lastIndex: FrameIndex): FrameRange | null {
   const range = { first: inIndex ?? 0, last: outIndex ?? lastIndex };
@@ -43,7 +30,7 @@ function configurePlayer(review: Review): Stop {
     const { loop, muted } = review.desk.getState();
     return [timing, inIndex, outIndex, loop, muted];
   };
-  return watch(review, read, () => {
+  return watch([review.project.state, review.desk], read, () => {
     const timeline = timelineOf(review);
     const { loop, muted } = review.desk.getState();
     review.player.configure({ timeline, range: playRange(assetOf(review), timeline.lastIndex), loop, muted });
@@ -53,7 +40,7 @@ function configurePlayer(review: Review): Stop {
 function prepareAnnotated(review: Review): Stop {
   const annotated = (): FrameIndex[] => annotatedFrames(markupOf(review), 'all');
   return watch(
-    review,
+    [review.project.state],
     () => [annotated().join()],
     () => review.clip.prepare({ annotated: annotated() }),
   );

@@ -1,69 +1,74 @@
-import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Size } from '@/notes/geometry';
+import { useFullScreen } from '@/platform/fullScreen/fullScreen';
+import { HoverArea } from '@/platform/layers/HoverArea';
 import { PictureLayer } from '@/platform/layers/PictureLayer';
-import type { PictureLayerHandle } from '@/platform/layers/port';
-import { Text } from '@/ui/Text';
-import { colors, space } from '@/ui/theme';
-import { useReview } from '../review';
+import type { PictureLayerHandle } from '@/platform/layers/picturePort';
+import { colors } from '@/ui/theme';
+import { WipeDivider } from '../compare/WipeDivider';
+import { useDesk, useReview } from '../review';
 import { ToolArea } from '../tools/ToolArea';
 import { keepPictureDrawn } from './drawStage';
-import { frameRect, type Layout } from './viewport';
+import { GuideLines } from './GuideLines';
+import { PaneNotices } from './PaneNotices';
+import { panesOf } from './panes';
+import { PixelReadout } from './PixelReadout';
+import { moveProbe } from './probe';
+import { ViewOptions } from './ViewOptions';
 
-function PictureView({ layout }: { layout: Layout }): ReactElement {
+function PictureView({ size }: { size: Size }): ReactElement {
   const review = useReview();
-  const viewport = useStore(review.stage.state, (state) => state.viewport);
+  const state = useStore(review.stage.state);
   const layer = useRef<PictureLayerHandle>(null);
   useLayoutEffect(() => keepPictureDrawn(review, layer.current!), [review]);
-  const frame = frameRect(viewport, layout);
-  return <PictureLayer ref={layer} systemPlayer={review.clip.systemPlayer} size={layout.stage} frame={frame} />;
+  const frame = state.compare ? null : panesOf(state)[0].frame;
+  return <PictureLayer ref={layer} systemPlayer={review.clip.systemPlayer} size={size} frame={frame} />;
 }
 
-/** Covers the picture's place, where the system player's view would otherwise show some other frame. */
-function NoPicture(): ReactElement | null {
-  const { state } = useReview().player;
-  const waiting = useStore(state, ({ shown }) => !shown);
-  const problem = useStore(state, ({ shown }) => shown?.problem);
-  if (!waiting && !problem) return null;
+function Layers({ size }: { size: Size }): ReactElement {
+  const review = useReview();
+  const guided = useStore(review.stage.state, ({ view }) => view.guided);
+  const readout = useStore(review.stage.state, ({ view }) => view.readout);
   return (
-    <View style={[StyleSheet.absoluteFill, styles.notice]}>
-      {waiting ? (
-        <ActivityIndicator aria-label="Loading the picture" color={colors.secondary} />
-      ) : (
-        <Text role="alert" tone="secondary" style={styles.problem}>
-          {problem}
-        </Text>
-      )}
-    </View>
+    <>
+      <HoverArea onPoint={(at) => moveProbe(review, at)}>
+        <ToolArea>
+          <PictureView size={size} />
+          {guided && <GuideLines />}
+          <PaneNotices />
+        </ToolArea>
+      </HoverArea>
+      <WipeDivider width={size.width} />
+      {readout && <PixelReadout size={size} />}
+    </>
   );
 }
 
 export function Stage(): ReactElement {
-  const review = useReview();
-  const { stage, clip } = review;
+  const { stage, clip, desk } = useReview();
   const [size, setSize] = useState<Size | null>(null);
   const pixelRatio = useWindowDimensions().scale;
   const layout = useStore(stage.state, (state) => state.layout);
+  const fullScreen = useDesk((state) => state.fullScreen);
+  useFullScreen(
+    fullScreen,
+    useCallback(() => desk.setState({ fullScreen: false }), [desk]),
+  );
 
   useLayoutEffect(() => {
     if (size?.width && size.height) stage.state.setState({ layout: { stage: size, picture: clip.facts, pixelRatio } });
   }, [stage, clip, size, pixelRatio]);
 
   return (
-    <View testID="stage" style={styles.stage} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-      {layout && (
-        <ToolArea>
-          <PictureView layout={layout} />
-          <NoPicture />
-        </ToolArea>
-      )}
-    </View>
+    <>
+      {!fullScreen && <ViewOptions />}
+      <View testID="stage" style={styles.stage} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+        {layout && <Layers size={layout.stage} />}
+      </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.stage },
-  notice: { alignItems: 'center', justifyContent: 'center', padding: space.l, backgroundColor: colors.stage },
-  problem: { maxWidth: 420, textAlign: 'center' },
-});
+const styles = StyleSheet.create({ stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.stage } });

@@ -1,8 +1,11 @@
 import type { FrameRect, Rect } from '@/notes/frameRect';
+import type { ScreenPoint } from '@/notes/geometry';
 import type { Pinch } from '@/notes/tools/pointers';
+import { ghostStyle } from '@/render/look';
 import type { FrameIndex } from '@/time/frames';
 import type { Review } from '../review';
-import { frameRect, pinched } from './viewport';
+import { paneAt, panesOf } from './panes';
+import { pinched } from './viewport';
 
 /** Where the version under review lies on the stage, in points. */
 export interface Pane {
@@ -13,12 +16,15 @@ export interface Pane {
 
 /** Null while the stage has no size, or shows another version alone. */
 export function markupPane({ stage }: Review): Pane | null {
-  const { viewport, layout } = stage.state.getState();
-  return layout && { frame: frameRect(viewport, layout), area: { ...layout.stage, x: 0, y: 0 } };
+  const pane = panesOf(stage.state.getState()).find(({ side }) => side === 'a');
+  return pane ? { frame: pane.frame, area: pane.area } : null;
 }
 
-export function pinchStage({ stage }: Review, change: Pinch): void {
-  stage.changeViewport((viewport, layout) => pinched(viewport, layout, change));
+export function pinchStage({ stage }: Review, { from, to, factor }: Pinch): void {
+  const pane = paneAt(stage.state.getState(), from);
+  if (!pane) return;
+  const inPane = ({ x, y }: ScreenPoint): ScreenPoint => ({ x: x - pane.area.x, y: y - pane.area.y });
+  stage.changeViewport((viewport, layout) => pinched(viewport, layout, { from: inPane(from), to: inPane(to), factor }));
 }
 
 export interface Ghost {
@@ -29,6 +35,7 @@ export interface Ghost {
 }
 
 /** The frames that onion skin shows around the shown one. */
-export function ghostsOf(_review: Review): Ghost[] {
-  return [];
+export function ghostsOf({ player }: Review): Ghost[] {
+  const companions = player.state.getState().shown?.companions ?? [];
+  return companions.flatMap(({ role, index }) => (role === 'b' ? [] : [{ index, ...ghostStyle(role) }]));
 }

@@ -1,4 +1,4 @@
-import { toPicture, type Rect } from '@/notes/frameRect';
+import { toPicture, type FrameRect } from '@/notes/frameRect';
 import type { PicturePoint, Size } from '@/notes/geometry';
 import type { Pinch } from '@/notes/tools/pointers';
 import { clamp } from '@/time/frames';
@@ -19,6 +19,7 @@ export interface Layout {
   picture: Size;
   /** Device pixels to a point. */
   pixelRatio: number;
+  mirrored?: boolean;
 }
 
 /** In points to a pixel. */
@@ -30,14 +31,15 @@ function zoomOf(viewport: Viewport, { stage, picture }: Layout): Zoom {
 }
 
 /** Where the whole picture lies on the stage. */
-export function frameRect(viewport: Viewport, layout: Layout): Rect {
+export function frameRect(viewport: Viewport, layout: Layout): FrameRect {
   const { scale, centre } = zoomOf(viewport, layout);
   const [width, height] = [layout.picture.width * scale, layout.picture.height * scale];
   return {
-    x: layout.stage.width / 2 - centre.x * width,
+    x: layout.stage.width / 2 - (layout.mirrored ? 1 - centre.x : centre.x) * width,
     y: layout.stage.height / 2 - centre.y * height,
     width,
     height,
+    mirrored: layout.mirrored,
   };
 }
 
@@ -58,7 +60,7 @@ export function pinched(viewport: Viewport, layout: Layout, { from, to, factor }
   const wanted = zoomOf(viewport, layout).scale * factor;
   const scale = clamp(wanted, Math.min(fit / 2, 1 / pixelRatio), Math.max(fit, LARGEST_SCALE));
   const held = toPicture(from, frameRect(viewport, layout));
-  const x = held.x + (stage.width / 2 - to.x) / (picture.width * scale);
+  const x = held.x + ((layout.mirrored ? -1 : 1) * (stage.width / 2 - to.x)) / (picture.width * scale);
   const y = held.y + (stage.height / 2 - to.y) / (picture.height * scale);
   return { scale, centre: { x: clamp(x, 0, 1), y: clamp(y, 0, 1) } };
 }

@@ -1,0 +1,16 @@
+import type { CSSProperties, PointerEvent, ReactElement } from 'react';
+import type { HoverAreaProps } from './picturePort';
+
+const STYLE: CSSProperties = { position: 'absolute', inset: 0 };
+
+export function HoverArea({ onPoint, children }: HoverAreaProps): ReactElement {
+  function report({ currentTarget, clientX, clientY }: PointerEvent): void {
+    const { left, top } = currentTarget.getBoundingClientRect();
+    onPoint({ x: clientX - left, y: clientY - top });
+  }
+  return (
+    <div style={STYLE} onPointerDownCapture={report} onPointerMoveCapture={(event) => event.buttons || report(event)}>
+      {children}
+    </div>
+  );
+}
