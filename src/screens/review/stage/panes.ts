@@ -2,7 +2,7 @@ import type { FrameRect, Rect } from '@/notes/frameRect';
 import type { ScreenPoint } from '@/notes/geometry';
 import { fitted, partOf, WHOLE } from '@/notes/placing';
 import type { StageState } from './stageControl';
-import { frameRect, type Layout } from './viewport';
+import { frameRect, matching, type Layout } from './viewport';
 
 export type Side = 'a' | 'b';
 
@@ -13,7 +13,7 @@ export interface StagePane {
   area: Rect;
   /** The part of `area` that a wipe leaves to it. */
   visible: Rect;
-  /** Where A's whole picture lies, or would lie, in this pane. */
+  /** Where its whole picture lies. A wipe's B has A's frame, and its own place in that. */
   frame: FrameRect;
 }
 
@@ -32,15 +32,20 @@ export function paneLayout({ layout, view, compare }: StageState): Layout | null
   return { ...layout, stage, mirrored: view.mirror };
 }
 
+function overlaid({ compare }: StageState): boolean {
+  return compare?.mode === 'wipe' || compare?.mode === 'diff';
+}
+
 /** A's first. None while the stage has no size. */
 export function panesOf(state: StageState): StagePane[] {
   const layout = paneLayout(state);
   if (!layout) return [];
-  const { compare, flipped, viewport } = state;
+  const { compare, flipped, viewport, clipB } = state;
   const { width, height } = layout.stage;
-  const frame = frameRect(viewport, layout);
+  const layoutB = clipB && !overlaid(state) ? { ...layout, picture: clipB.facts } : layout;
+  const frames = { a: frameRect(viewport, layout), b: frameRect(matching(viewport, layout, layoutB), layoutB) };
   const pane = (side: Side, x = 0, y = 0): StagePane => {
-    const area = { x, y, width, height };
+    const [area, frame] = [{ x, y, width, height }, frames[side]];
     return { side, area, visible: area, frame: { ...frame, x: frame.x + x, y: frame.y + y } };
   };
   switch (compare?.mode) {
@@ -67,9 +72,10 @@ export function paneAt(state: StageState, { x, y }: ScreenPoint): StagePane | un
   return second && x >= second.visible.x && y >= second.visible.y ? second : first;
 }
 
-/** B keeps its own shape, as large as fits in A's frame. The result is in fractions of that frame. */
-export function placeOfB({ layout, clipB }: StageState): Rect {
-  return layout && clipB ? fitted(clipB.facts, layout.picture) : WHOLE;
+/** Laid over A, B keeps its own shape, as large as fits. The result is in fractions of its pane's frame. */
+export function placeOfB(state: StageState): Rect {
+  const { layout, clipB } = state;
+  return layout && clipB && overlaid(state) ? fitted(clipB.facts, layout.picture) : WHOLE;
 }
 
 /** Where the pane's own picture lies. */

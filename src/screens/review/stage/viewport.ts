@@ -43,6 +43,12 @@ export function frameRect(viewport: Viewport, layout: Layout): FrameRect {
   };
 }
 
+/** The viewport that shows a picture of another size with the same spot in the middle, as far in from its own fit. */
+export function matching(viewport: Viewport, layout: Layout, other: Layout): Viewport {
+  if (viewport === 'fit') return viewport;
+  return { ...viewport, scale: (viewport.scale * zoomOf('fit', other).scale) / zoomOf('fit', layout).scale };
+}
+
 /** Device pixels to one pixel of the picture. */
 export function magnification(viewport: Viewport, layout: Layout): number {
   return zoomOf(viewport, layout).scale * layout.pixelRatio;
