@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import { addPin, button, expect, field, goToFrame, importClip, readPng, stampsIn, test, truth } from './support/app';
 import { chooseExport, download, saveExport } from './support/exports';
 import { redPinIn } from './support/pins';
+import { choose } from './support/versions';
 
 for (const clip of ['portrait.mov', 'anamorphic.mp4']) {
   test(`a capture of ${clip} is the frame shown, upright and at full size, with or without its pin`, async ({
@@ -147,4 +148,35 @@ test('a cancelled export downloads nothing, and the next one works', async ({ pa
   await page.evaluate(() => dispatchEvent(new Event('open-gate')));
   await saveExport(page, 'Loop GIF', { range: [3, 5] });
   expect(downloads).toEqual(['h264-23976_v1_3-5.gif']);
+});
+
+test('one CSV covers a playlist, each shot by its own clock, and can be offered over Wi-Fi', async ({ page }) => {
+  await page.goto('/');
+  await choose(page, 'Files', 'timecode-non-drop.mov', 'variable-rate.mp4');
+  await field(page, 'Playlist name').fill('Monday: a/b');
+  await button(page, 'Create playlist').click();
+  await button(page, 'Next shot').click();
+  await expect(button(page, 'Shots')).toHaveText('2/2');
+  await goToFrame(page, 60);
+  await addPin(page, 0.5, 0.5, 'Varies');
+  const byTime = await page.getByTestId('timecode').innerText();
+  await button(page, 'Previous shot').click();
+  await expect(button(page, 'Shots')).toHaveText('1/2');
+  await goToFrame(page, 60);
+  await addPin(page, 0.5, 0.5, 'Steady');
+
+  const { name, bytes } = await saveExport(page, 'Markers', { target: 'Premiere Pro CSV', playlist: true });
+  expect(name).toBe('Monday a b_markers.csv');
+  expect(Papa.parse(bytes.toString(), { header: true, skipEmptyLines: true }).data).toMatchObject([
+    { Description: 'Steady', In: '00:01:00:00', Shot: 'timecode-non-drop v1' },
+    { Description: 'Varies', In: byTime, Shot: 'variable-rate v1' },
+  ]);
+
+  await chooseExport(page, 'HTML report', { playlist: true });
+  await expect(page.getByText('2 notes in 2 shots.')).toBeVisible();
+  await button(page, 'Offer over Wi-Fi').click();
+  await expect(page.getByRole('alert')).toContainText('on offer');
+  await button(page, 'Back').click();
+  await page.getByLabel('Transfer', { exact: true }).click();
+  await expect(button(page, 'Withdraw Monday a b_report.html')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { gifRange } from '@/export/gif/gifPlan';
 import { writeNotesJson } from '@/export/notesJson';
 import type { Task } from '@/platform/files/port';
 import { assetOf, markupOf, timelineOf, type Review } from '../review/review';
-import { shownFramePng } from './capture';
+import { pngExport } from './capture';
 import { wholeContent, type Export } from './deliver';
 import { markerExport } from './markerExport';
 import { outlookOf } from './outlook';
@@ -11,16 +11,11 @@ import { coveredPlaylist, type ExportRequest } from './request';
 import { cardsOf, countNotes, shotsOf } from './shots';
 
 /** Generous guesses for the space check, in bytes. */
-const BYTES = { record: 3e3, reportNote: 300e3, gifFrame: 150e3 };
-
-async function pngExport(review: Review, request: ExportRequest, signal?: AbortSignal): Promise<Export> {
-  const { bytes, index } = await shownFramePng(review, request, signal);
-  const ending = `${timelineOf(review).numberOf(index)}${request.drawings ? '' : '_clean'}.png`;
-  return { ending, mimeType: 'image/png', ...wholeContent(bytes) };
-}
+const BYTES = { record: 3e3, image: 2e6, reportNote: 300e3, gifFrame: 150e3 };
 
 function jsonExport(review: Review, { scope }: ExportRequest, task: Task): Export {
   const markup = markupOf(review);
+  const images = markup.drawings.filter(({ imageName }) => imageName !== null).length;
   const source = {
     asset: assetOf(review),
     timeline: timelineOf(review),
@@ -31,7 +26,7 @@ function jsonExport(review: Review, { scope }: ExportRequest, task: Task): Expor
   return {
     ending: 'notes.json',
     mimeType: 'application/json',
-    estimatedBytes: (markup.notes.length + markup.drawings.length) * BYTES.record,
+    estimatedBytes: (markup.notes.length + markup.drawings.length) * BYTES.record + images * BYTES.image,
     write: (writer) => writeNotesJson(source, scope, writer, task),
   };
 }

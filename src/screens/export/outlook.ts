@@ -1,7 +1,7 @@
 import { GIF_LIMITS, gifRange } from '@/export/gif/gifPlan';
 import { whyNoNotes, whyNoNotesJson } from '@/export/notesJson';
+import { reportedFrames } from '@/export/report/sections';
 import { counted, placeOf, unitOf } from '@/export/report/wording';
-import { annotatedFrames } from '@/notes/noteRules';
 import { isInScope } from '@/notes/pins';
 import { formatRate } from '@/time/rate';
 import { parseTimecode } from '@/time/timecode';
@@ -76,7 +76,7 @@ export function outlookOf(review: Review, request: ExportRequest): Outlook {
     const problem = format === 'json' ? whyNoNotesJson(markup, scope) : whyNoMarkers(review, request);
     return problem ? refuses(problem) : holds(`${notes}.`);
   }
-  const frames = annotatedFrames(markup, scope).length;
+  const frames = reportedFrames(markup, scope).length;
   return frames
     ? holds(`${notes} on ${counted(frames, unitOf(assetOf(review)).toLowerCase())}.`)
     : refuses(whyNoNotes(markup.notes, scope)!);
