@@ -3,14 +3,14 @@ import type { Library } from '@/library/library';
 import { openLibrary } from '@/library/openLibrary';
 import { openRecordStore } from '@/library/storage/recordStore';
 import { PreviewStore } from '@/media/previews/previewStore';
-import { openVideoClip } from '@/media/video/openVideoClip';
-import { probeVideo } from '@/media/video/probeVideo';
+import { openMedia, probeMedia } from '@/media/readers';
 import { audio } from '@/platform/audio/audio';
 import { database } from '@/platform/database/database';
 import { files } from '@/platform/files/files';
 import { host } from '@/platform/host/host';
 import { picker } from '@/platform/picker/picker';
 import { pictures } from '@/platform/pictures/pictures';
+import { stills } from '@/platform/stills/stills';
 import { video } from '@/platform/video/video';
 import { showError } from '@/ui/toast';
 
@@ -21,6 +21,7 @@ export async function startLibrary(onWait: () => void): Promise<Library> {
   // A second attempt must not wait for the first one's claim.
   await (claim ??= host.claimLibrary(onWait));
   const previews = new PreviewStore(files);
+  const ports = { previews, files, video, stills, pictures, audio };
   const store = await openRecordStore(database);
   try {
     const library = await openLibrary({
@@ -28,9 +29,8 @@ export async function startLibrary(onWait: () => void): Promise<Library> {
       files,
       picker,
       previews,
-      probe: (pick, task) => probeVideo(pick.files[0], video, task?.signal),
-      openClip: async (request) =>
-        openVideoClip({ ...request, file: await request.openFile(0), previews, files, video, pictures, audio }),
+      probe: (pick, task) => probeMedia(pick, ports, task?.signal),
+      openClip: (request) => openMedia(request, ports),
       newId: randomUUID,
       now: () => new Date().toISOString(),
       onError: showError,

@@ -1,4 +1,5 @@
 import type { Size } from '@/notes/geometry';
+import type { FrameRange } from '@/time/frames';
 import type { Rate } from '@/time/rate';
 
 /** What import learns from the media itself. `width` and `height` are the upright picture's, in square pixels. */
@@ -15,6 +16,8 @@ export interface MediaFacts extends Size {
   embeddedTimecode: { count: number; dropFrame: boolean } | null;
   /** The number in a sequence's first file name. */
   firstNumber?: number;
+  /** The frames for which a sequence has no file, in order. */
+  gaps?: readonly FrameRange[];
   /** Recognises the same media on another device, whatever its name. */
   fingerprint: string;
 }
@@ -26,6 +29,9 @@ export interface ProbedMedia {
   /** A JPEG for the Library. */
   thumbnail: Uint8Array;
 }
+
+/** Sequences and PDFs need no frame table: their facts say it all. */
+export const NO_TABLE = new Uint8Array();
 
 /** Its message is for the user, and begins "Cannot decode this file". */
 export class UndecodableError extends Error {

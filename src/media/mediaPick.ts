@@ -1,4 +1,5 @@
 import type { LocalFile } from '@/platform/files/port';
+import type { Rate } from '@/time/rate';
 import type { MediaFacts } from './facts';
 
 /** The files of one clip, sequence or PDF. */
@@ -8,6 +9,8 @@ export interface MediaPick {
   name: string;
   /** A clip or a PDF has one. A sequence's are in frame order; the library stores and serves them by position. */
   files: readonly LocalFile[];
+  /** The frame number in each file's name, where a sequence's names have them. */
+  numbers?: readonly number[];
 }
 
 /** A stored version, as the library hands it over for opening. */
@@ -18,7 +21,7 @@ export interface ClipRequest {
   /** By its position in the pick. It stays readable until the clip is closed. */
   openFile(position: number): Promise<LocalFile>;
   /** Sound that was attached to a sequence. It starts `offsetFrames` after the first frame, which may be negative. */
-  attachedAudio: { file: LocalFile; offsetFrames: number } | null;
+  attachedAudio: { file: LocalFile; offsetFrames: number; rate?: Rate } | null;
   /** The version's stored folder, for what is derived from its media. */
   folder: string;
   assetId: string;

@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
+import type { SoundTrack } from './soundTrack';
 
 export interface Waveform {
   /** Peak levels, 0–255. Peak i starts i / `peaksPerSecond` seconds into the sound. */
@@ -13,6 +14,8 @@ export interface ClipSound {
   readonly waveform: StoreApi<Waveform>;
   /** Turns true when some of the sound cannot be decoded or played. */
   readonly failed: StoreApi<boolean>;
+  /** Any stretch at any rate, for transcription. */
+  readonly read: SoundTrack['read'];
   /** Loads the stored waveform, or takes and stores it in the background. Later calls do nothing. */
   prepareWaveform(): void;
   /**

@@ -53,6 +53,7 @@ export async function openClipSound(options: ClipSoundOptions): Promise<ClipSoun
   return {
     waveform,
     failed,
+    read: (stretch, pace) => track.read(stretch, pace),
     prepareWaveform() {
       if (signal.aborted) return;
       waveformTaken ??= takeWaveform({ waveform, track, files, path: waveformPath, signal }).catch((error: unknown) =>

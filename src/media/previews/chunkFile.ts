@@ -5,6 +5,9 @@ export const CHUNK_FRAMES = 48;
 /** The file begins with little-endian 32-bit offsets: where each JPEG starts, then where the last one ends. */
 const HEADER_BYTES = 4 * (CHUNK_FRAMES + 1);
 
+/** Stands in a chunk for a frame that has no picture. */
+export const NO_PREVIEW = new Uint8Array();
+
 export function chunkOf(index: number): number {
   return Math.floor(index / CHUNK_FRAMES);
 }

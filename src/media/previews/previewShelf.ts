@@ -20,6 +20,8 @@ export class PreviewShelf {
   /** Runs when a chunk is added or lost. */
   onChange: (() => void) | null = null;
   private readonly readers = new Map<number, ChunkReader>();
+  /** Frames that were found to have no picture in their chunk. */
+  private readonly blanks = new Set<FrameIndex>();
   private removed = false;
 
   constructor(
@@ -41,7 +43,7 @@ export class PreviewShelf {
   }
 
   has(index: FrameIndex): boolean {
-    return this.chunks.has(chunkOf(index));
+    return this.chunks.has(chunkOf(index)) && !this.blanks.has(index);
   }
 
   async read(index: FrameIndex): Promise<Uint8Array> {
@@ -54,7 +56,10 @@ export class PreviewShelf {
       if (this.readers.size >= OPEN_CHUNK_LIMIT) this.readers.clear();
       this.readers.set(chunk, reader);
     }
-    return reader(index);
+    const jpeg = await reader(index);
+    if (jpeg.length > 0) return jpeg;
+    this.blanks.add(index);
+    throw new Error('The frame has no preview.');
   }
 
   async add(chunk: number, bytes: Uint8Array): Promise<void> {
@@ -77,6 +82,7 @@ export class PreviewShelf {
 
   /** Forgets the chunk of a preview that could not be read, so that it is made again. */
   discard(index: FrameIndex): void {
+    if (this.blanks.has(index)) return;
     // If the file stays, the new chunk overwrites it.
     this.evict(chunkOf(index)).catch(() => undefined);
   }

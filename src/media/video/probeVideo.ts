@@ -1,11 +1,10 @@
 import type { LocalFile } from '@/platform/files/port';
 import type { FrameSource, VideoPort } from '@/platform/video/port';
 import { UndecodableError, type ProbedMedia } from '../facts';
+import { THUMBNAIL_SIDE } from '../frameSize';
 import { throwIfAborted } from '../waiting';
 import { readVideo } from './readVideo';
 import { encodeTable } from './storedTable';
-
-const THUMBNAIL_SIDE = 768;
 
 /** Decodes a picture too, since only that shows whether this device has the codec. */
 export async function probeVideo(

@@ -7,13 +7,13 @@ import { readEdits } from '../container/edits';
 import { readEmbeddedTimecode } from '../container/embeddedTimecode';
 import type { MediaFacts } from '../facts';
 import { fingerprintOf } from '../fingerprint';
+import { SIDE_LIMIT } from '../frameSize';
 import { delay, throwIfAborted } from '../waiting';
 import { buildFrameTable, detectRate, type PacketTimes } from './buildFrameTable';
 import { codecName } from './codecNames';
 
 /** More than a day at 60 fps. */
 const FRAME_LIMIT = 6_000_000;
-const SIDE_LIMIT = 16_384;
 const LONGEST_TURN_MS = 30;
 
 export interface VideoContents {

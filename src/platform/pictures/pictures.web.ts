@@ -1,4 +1,5 @@
 import { AlphaType, ColorType, Skia, type SkImage } from '@shopify/react-native-skia';
+import { canvasBytes } from './canvasBytes';
 import { countedPicture } from './countedPicture';
 import type { Picture, PicturesPort } from './port';
 
@@ -47,7 +48,6 @@ export const pictures: PicturesPort = {
     context.imageSmoothingQuality = 'medium';
     context.drawImage(bitmap, 0, 0, width, height);
     if (!('retain' in source)) bitmap.close();
-    const blob = await canvas.convertToBlob({ ...encoding, type: `image/${encoding.format}` });
-    return new Uint8Array(await blob.arrayBuffer());
+    return canvasBytes(canvas, encoding);
   },
 };

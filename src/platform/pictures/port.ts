@@ -19,6 +19,8 @@ export interface Picture extends Size {
 /** `quality` is 0–1. */
 export type Encoding = { format: 'png' } | { format: 'jpeg'; quality: number };
 
+export const PREVIEW_ENCODING: Encoding = { format: 'jpeg', quality: 0.8 };
+
 export interface PicturesPort {
   /** Decodes JPEG, PNG or WebP bytes. Rejects when they hold no picture. */
   decode(bytes: Uint8Array): Promise<Picture>;

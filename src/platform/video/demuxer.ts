@@ -1,4 +1,4 @@
-import { CustomSource, Input, MATROSKA, MP4, MPEG_TS, QTFF, WEBM } from 'mediabunny';
+import { ADTS, CustomSource, FLAC, Input, MATROSKA, MP3, MP4, MPEG_TS, OGG, QTFF, WAVE, WEBM } from 'mediabunny';
 import type { LocalFile } from '../files/port';
 
 /** Playlist formats are left out, because they name other files and addresses. The caller disposes the input. */
@@ -11,7 +11,7 @@ export function demux(file: Pick<LocalFile, 'size' | 'read'>, readAhead: 'near' 
     // A read ahead that fails is made again, and reported, when its bytes are needed.
     handleUnhandledError: () => undefined,
   });
-  return new Input({ source, formats: [MP4, QTFF, MATROSKA, WEBM, MPEG_TS] });
+  return new Input({ source, formats: [MP4, QTFF, MATROSKA, WEBM, MPEG_TS, WAVE, OGG, FLAC, MP3, ADTS] });
 }
 
 const PHOTO_JPEG_IDS: readonly unknown[] = ['jpeg', 'mjpa', 'V_MJPEG'];

@@ -1,10 +1,11 @@
-import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat, type ImageRef, type SaveOptions } from 'expo-image-manipulator';
+import { SaveFormat, type SaveOptions } from 'expo-image-manipulator';
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
 import { Platform } from 'react-native';
 import type { Size } from '@/notes/geometry';
 import type { FrameIndex } from '@/time/frames';
 import type { FrameTable } from '@/time/frameTable';
+import { sameSize } from '../pictures/fitting';
+import { savedBytes, withSystemImage } from '../pictures/systemImage.native';
 import { playerReady } from './playerReady.native';
 
 const FULL: SaveOptions = { format: SaveFormat.PNG };
@@ -12,21 +13,12 @@ const PREVIEW: SaveOptions = { format: SaveFormat.JPEG, compress: 0.8 };
 /** In frames. The system and the frame table round a picture's start differently. */
 const START_SLACK = 0.125;
 
-/** Skia cannot take a native image, so each goes through a temporary file. */
-async function encode(still: VideoThumbnail, options: SaveOptions, size?: Size): Promise<Uint8Array> {
-  const context = ImageManipulator.manipulate(still);
-  let image: ImageRef | undefined;
-  let file: File | undefined;
-  try {
-    if (size && (size.width !== still.width || size.height !== still.height)) context.resize(size);
-    image = await context.renderAsync();
-    file = new File((await image.saveAsync(options)).uri);
-    return await file.bytes();
-  } finally {
-    image?.release();
-    context.release();
-    file?.delete();
-  }
+function encode(still: VideoThumbnail, options: SaveOptions, size?: Size): Promise<Uint8Array> {
+  return withSystemImage(
+    still,
+    (image) => savedBytes(image, options),
+    size && !sameSize(size, still) ? size : undefined,
+  );
 }
 
 /** Exact, upright stills from the system's decoder, through a player that has no view and never plays. */

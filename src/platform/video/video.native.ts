@@ -1,4 +1,4 @@
-import type { Size } from '@/notes/geometry';
+import { shrunkTo } from '../pictures/fitting';
 import { pictures } from '../pictures/pictures';
 import type { VideoPort } from './port';
 import { Stills } from './stills.native';
@@ -6,11 +6,6 @@ import { ExpoSystemPlayer } from './systemPlayer.native';
 
 /** Stills asked for at once. A batch cannot be cancelled, and all of it is in memory together. */
 const BATCH = 8;
-
-function fitWithin({ width, height }: Size, longestSide: number): Size {
-  const scale = Math.min(1, longestSide / Math.max(width, height));
-  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
-}
 
 /**
  * Runs jobs one at a time. An aborted job rejects at once, but the system cannot be stopped, so the next still waits:
@@ -43,7 +38,7 @@ export const video: VideoPort = {
       systemPlayer,
       picture: async (index, signal) => pictures.decode(await foreground.run(signal, () => stills.full(index, signal))),
       async previews({ range, longestSide, turn }, signal) {
-        const previewSize = fitWithin(size, longestSide);
+        const previewSize = shrunkTo(size, longestSide);
         const jpegs: Uint8Array[] = [];
         for (let first = range.first; first <= range.last; first += BATCH) {
           await turn();

@@ -1,0 +1,16 @@
+import type { AudioPort } from '@/platform/audio/port';
+import type { FilesPort } from '@/platform/files/port';
+import type { PicturesPort } from '@/platform/pictures/port';
+import type { StillsPort } from '@/platform/stills/port';
+import type { VideoPort } from '@/platform/video/port';
+import type { PreviewStore } from './previews/previewStore';
+
+/** All that reading media needs from outside. */
+export interface MediaPorts {
+  previews: PreviewStore;
+  files: FilesPort;
+  video: VideoPort;
+  stills: StillsPort;
+  pictures: PicturesPort;
+  audio: AudioPort;
+}

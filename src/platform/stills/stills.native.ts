@@ -1,0 +1,62 @@
+import { FilterMode, MipmapMode } from '@shopify/react-native-skia';
+import { SaveFormat } from 'expo-image-manipulator';
+import type { Size } from '@/notes/geometry';
+import type { LocalFile } from '../files/port';
+import { countedPicture } from '../pictures/countedPicture';
+import { fittedIn, sameSize, scaledBy } from '../pictures/fitting';
+import { paintImage } from '../pictures/paintImage';
+import { pictures } from '../pictures/pictures';
+import { PREVIEW_ENCODING, type Picture } from '../pictures/port';
+import { savedBytes, withSystemImage } from '../pictures/systemImage.native';
+import type { StillsPort } from './port';
+import { UNREADABLE, stillFormat } from './stillFormat';
+
+/** A PNG that the system has decoded, turned upright and, given a frame, resized to fit it. */
+function throughSystem(file: LocalFile, frame?: Size): Promise<Uint8Array> {
+  return withSystemImage(file.location as string, (whole) =>
+    withSystemImage(
+      whole,
+      (image) => savedBytes(image, { format: SaveFormat.PNG }),
+      frame && scaledBy(fittedIn(frame, whole), 1),
+    ),
+  );
+}
+
+/** Skia honours EXIF itself, but lacks HEIC and TIFF, and would shrink a large picture on the JavaScript thread. */
+async function decode(file: LocalFile, shrinkTo?: Size): Promise<Picture> {
+  const format = await stillFormat(file);
+  try {
+    return await pictures.decode(
+      await (format === 'heic' || shrinkTo ? throughSystem(file, shrinkTo) : file.read(0, file.size)),
+    );
+  } catch (cause) {
+    throw new Error(UNREADABLE, { cause });
+  }
+}
+
+/** Takes over the picture. */
+function fit(picture: Picture, frame: Size): Picture {
+  if (sameSize(picture, frame)) return picture;
+  try {
+    const whole = { x: 0, y: 0, width: picture.width, height: picture.height };
+    const image = paintImage(frame, (canvas) =>
+      canvas.drawImageRectOptions(picture.image(), whole, fittedIn(frame, whole), FilterMode.Linear, MipmapMode.Linear),
+    );
+    return countedPicture({ ...frame, image: () => image }, () => image.dispose());
+  } finally {
+    picture.release();
+  }
+}
+
+export const stills: StillsPort = {
+  async measure(file) {
+    const { width, height, release } = await decode(file);
+    release();
+    return { width, height };
+  },
+  picture: async (file, frame) => fit(await decode(file), frame),
+  async jpeg(file, frame) {
+    const picture = fit(await decode(file, frame), frame);
+    return pictures.encode(picture, frame, PREVIEW_ENCODING).finally(picture.release);
+  },
+};
