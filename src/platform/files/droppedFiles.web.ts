@@ -1,21 +1,52 @@
-async function filesIn(entry: FileSystemEntry): Promise<File[]> {
-  if (entry.isFile)
-    return [await new Promise<File>((resolve, reject) => (entry as FileSystemFileEntry).file(resolve, reject))];
-  const reader = (entry as FileSystemDirectoryEntry).createReader();
-  const found: File[][] = [];
+export interface DroppedFolder {
+  /** Empty for the files that were dropped by themselves. */
+  name: string;
+  files: File[];
+}
+
+async function entriesIn(folder: FileSystemEntry): Promise<FileSystemEntry[]> {
+  const reader = (folder as FileSystemDirectoryEntry).createReader();
+  const entries: FileSystemEntry[] = [];
   // A reader gives a hundred entries at a time, and then none.
   for (;;) {
-    const entries = await new Promise<FileSystemEntry[]>((resolve, reject) => reader.readEntries(resolve, reject));
-    if (entries.length === 0) return found.flat();
-    found.push((await Promise.all(entries.map(filesIn))).flat());
+    const more = await new Promise<FileSystemEntry[]>((resolve, reject) => reader.readEntries(resolve, reject));
+    if (more.length === 0) return entries;
+    entries.push(...more);
   }
 }
 
-/** The dropped files, and those in dropped folders at any depth. Call it within the drop's event. */
-export async function droppedFiles({ items }: DataTransfer): Promise<File[]> {
-  const found = Array.from(items, (item) => {
-    const entry = item.webkitGetAsEntry();
-    return entry?.isDirectory ? filesIn(entry) : (item.getAsFile() ?? []);
-  });
-  return (await Promise.all(found)).flat();
+const fileOf = (entry: FileSystemEntry): Promise<File> =>
+  new Promise((resolve, reject) => (entry as FileSystemFileEntry).file(resolve, reject));
+
+/**
+ * The dropped files, and each dropped folder at any depth, hidden ones aside. Call it within the drop's event.
+ * `onCount` is told how many entries have been found, and may throw to stop the search.
+ */
+export async function droppedFolders(
+  { items }: DataTransfer,
+  onCount?: (count: number) => void,
+): Promise<DroppedFolder[]> {
+  const loose: DroppedFolder = { name: '', files: [] };
+  const waiting: FileSystemEntry[] = [];
+  for (const item of Array.from(items)) {
+    const [entry, file] = [item.webkitGetAsEntry(), item.getAsFile()];
+    if (entry?.isDirectory) waiting.push(entry);
+    else if (file) loose.files.push(file);
+  }
+
+  const folders = [loose];
+  let count = 0;
+  for (const folder of waiting) {
+    const entries = await entriesIn(folder);
+    count += entries.length;
+    onCount?.(count);
+    waiting.push(...entries.filter(({ isDirectory, name }) => isDirectory && !name.startsWith('.')));
+    folders.push({ name: folder.name, files: await Promise.all(entries.filter(({ isFile }) => isFile).map(fileOf)) });
+  }
+  return folders;
+}
+
+/** As `droppedFolders`, in one list. */
+export async function droppedFiles(transfer: DataTransfer): Promise<File[]> {
+  return (await droppedFolders(transfer)).flatMap(({ files }) => files);
 }

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { File, Paths, sandbox } from '../files/testing/expoFileSystem';
+import { Directory, File, Paths, sandbox } from '../files/testing/expoFileSystem';
 import { picker } from './picker.native';
 import { PhotosDeniedError } from './port';
 
@@ -38,4 +38,36 @@ test('cancelling gives no files, and a refusal is told apart from other errors',
   expect([await picker.pickFiles(), await picker.pickPhotos()]).toEqual([[], []]);
   await expect(picker.pickPhotos()).rejects.toBeInstanceOf(PhotosDeniedError);
   await expect(picker.pickPhotos()).rejects.toThrow('Not downloaded');
+});
+
+test('stills from Photos are numbered in the order of the pick', async () => {
+  const types = ['image/heic', 'video/mp4', 'image/jpg'];
+  const assets = types.map((type, i) => ({ type, uri: new File(sandbox, `copy${i}`).uri, fileName: `F${9 - i}.mp4` }));
+  for (const { uri } of assets) await new File(uri).write(Uint8Array.of(7));
+  launchImageLibrary.mockResolvedValue({ assets });
+  expect((await picker.pickPhotos()).map(({ name }) => name)).toEqual(['Photo 1.heic', 'F8.mp4', 'Photo 2.jpg']);
+});
+
+test('a folder’s files are read where they lie, and discarding never touches them', async () => {
+  const paths = ['day/a.mov', 'day/sh010/1.png', 'day/sh010/._1.png', 'day/.trash/2.png'];
+  const originals = paths.map((path) => new File(sandbox, path));
+  for (const file of originals) {
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    await file.write(Uint8Array.of(7));
+  }
+  Directory.pickDirectoryAsync = jest
+    .fn()
+    .mockResolvedValueOnce(new Directory(sandbox, 'day'))
+    .mockRejectedValueOnce({ code: 'ERR_FILE_PICKING_CANCELLED' })
+    .mockRejectedValueOnce({ code: 'ERR_PICKER_CANCELLED' });
+
+  const folders = await picker.pickFolder();
+  expect(folders.map(({ name, files }) => [name, ...files.map((file) => file.name)])).toEqual([
+    ['day', 'a.mov'],
+    ['sh010', '1.png'],
+  ]);
+  for (const { files } of folders) files.forEach(picker.discard);
+  picker.sweep();
+  expect(originals.every(({ exists }) => exists)).toBe(true);
+  expect([await picker.pickFolder(), await picker.pickFolder()]).toEqual([[], []]);
 });

@@ -49,7 +49,8 @@ export const picker: PickerPort = {
   },
 
   discard(file) {
-    if (!isUsersOwn(file)) deleteIfPresent(new File(file.location as string));
+    if (file.discard) file.discard();
+    else if (!isUsersOwn(file)) deleteIfPresent(new File(file.location as string));
   },
   // The second folder holds what Android's picker was still copying when the app was ended.
   sweep: () => [picked, new Directory(Paths.cache, 'DocumentPicker')].forEach(deleteIfPresent),

@@ -1,5 +1,5 @@
 import { blobFile } from '../files/blobFile.web';
-import { droppedFolders, foldersOf } from './folders.web';
+import { foldersIn, foldersOf } from './folders.web';
 import type { PickerPort } from './port';
 
 function pick(options: { accept?: string; webkitdirectory?: boolean }): Promise<File[]> {
@@ -20,7 +20,7 @@ export const picker: PickerPort = {
   pickFiles: async () => (await pick({})).map(blobFile),
   pickFolder: async () => foldersOf(await pick({ webkitdirectory: true })),
   pickPhotos: async () => (await pick({ accept: 'video/*,image/*' })).map(blobFile),
-  discard: () => {},
+  discard: (file) => file.discard?.(),
   sweep: () => {},
 
   watchDrops({ onHover, onDrop }) {
@@ -40,7 +40,7 @@ export const picker: PickerPort = {
     on('dragleave', ({ relatedTarget }) => onHover(relatedTarget !== null));
     on('drop', ({ dataTransfer }) => {
       onHover(false);
-      onDrop(droppedFolders(dataTransfer!));
+      onDrop(foldersIn(dataTransfer!));
     });
     return () => watching.abort();
   },

@@ -31,7 +31,7 @@ export interface PickerPort {
   pickPhotos(): Promise<LocalFile[]>;
   /** Reports files dragged over the window, where there is one. Returns a function that stops it. */
   watchDrops?(listener: DropListener): () => void;
-  /** Removes the copy that picking made, if it made one. The user's own file is never touched. */
+  /** Removes the copy that picking or a transfer made, if there is one. The user's own file is never touched. */
   discard(file: LocalFile): void;
   /** Removes all such copies. */
   sweep(): void;

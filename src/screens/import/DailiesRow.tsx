@@ -1,3 +1,4 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
@@ -51,6 +52,7 @@ export function DailiesRow({
             <Chip
               name={`${pick.name} as a new version of ${offer}`}
               text={asVersion ? `New version of ${offer}` : 'A project of its own'}
+              icon={ArrowLeftRight}
               on={asVersion}
               disabled={disabled}
               style={styles.chip}

@@ -61,7 +61,7 @@ export function PlaylistBar({ shown, onShow, onMenu }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginVertical: -space.s },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginVertical: -space.xs },
   chips: { gap: 6 },
   chip: { maxWidth: 220 },
 });

@@ -15,9 +15,10 @@ import { TitleBar } from './layout/TitleBar';
 import { Workspace } from './layout/Workspace';
 import { ReviewContext } from './review';
 import { BareTitleBar } from './session/BareTitleBar';
+import { reviewsClosed, type Opened } from './session/openReview';
 import { RelinkView } from './session/RelinkView';
 import { SittingContext, createSitting } from './session/sitting';
-import { reviewsClosed, useOpening } from './session/useOpening';
+import { useOpening } from './session/useOpening';
 
 function Loading(): ReactElement {
   return (
@@ -36,8 +37,18 @@ function clipKey(cards: readonly ProjectCard[], projectId: string): string {
   return [projectId, asset?.id, asset?.audio?.storedName, asset?.audio?.offsetFrames].join();
 }
 
-function OpenedProject({ projectId, reopen }: { projectId: string; reopen(): void }): ReactElement {
-  const opening = useOpening(projectId);
+function OpenedProject({ projectId }: { projectId: string }): ReactElement {
+  const clip = useStore(useLibrary().cards, (cards) => clipKey(cards, projectId));
+  const [attempt, setAttempt] = useState(0);
+  const shown = useOpening(projectId, `${clip} ${attempt}`);
+  return shown ? (
+    <Outcome key={shown.key} opening={shown.opened} reopen={() => setAttempt(attempt + 1)} />
+  ) : (
+    <Loading />
+  );
+}
+
+function Outcome({ opening, reopen }: { opening: Opened; reopen(): void }): ReactElement {
   switch (opening.phase) {
     case 'ready':
       return (
@@ -47,8 +58,6 @@ function OpenedProject({ projectId, reopen }: { projectId: string; reopen(): voi
       );
     case 'missing':
       return <RelinkView project={opening.project} assetId={opening.assetId} onRelinked={reopen} />;
-    case 'loading':
-      return <Loading />;
     case 'failed':
       return (
         <>
@@ -64,18 +73,21 @@ function OpenedProject({ projectId, reopen }: { projectId: string; reopen(): voi
 export function ReviewScreen(): ReactElement {
   const { projectId, playlistId, playThrough } = useRoute<RouteProp<StackRoutes, 'Review'>>().params;
   const navigation = useAppNavigation();
-  const key = useStore(useLibrary().cards, (cards) => clipKey(cards, projectId));
-  const [attempt, setAttempt] = useState(0);
   const [interlude, setInterlude] = useState<{ work(): Promise<void> } | null>(null);
   const [sitting] = useState(() =>
-    createSitting({
-      playlistId,
-      playThrough: !!playThrough,
-      show: (shot) => navigation.setParams(shot),
-      whileClosed: (work) => setInterlude({ work }),
-    }),
+    createSitting(
+      {
+        projectId,
+        playlistId,
+        playThrough: !!playThrough,
+      },
+      {
+        show: (shot) => navigation.setParams(shot),
+        whileClosed: (work) => setInterlude({ work }),
+      },
+    ),
   );
-  useEffect(() => sitting.state.setState({ playlistId }), [sitting, playlistId]);
+  useEffect(() => sitting.state.setState({ projectId, playlistId }), [sitting, projectId, playlistId]);
   // A reload must not start playing again.
   useEffect(() => void (playThrough && navigation.setParams({ playThrough: undefined })), [navigation, playThrough]);
   useEffect(() => {
@@ -90,11 +102,7 @@ export function ReviewScreen(): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <SafeAreaView style={styles.screen}>
         <SittingContext value={sitting}>
-          {interlude ? (
-            <Loading />
-          ) : (
-            <OpenedProject key={`${key} ${attempt}`} projectId={projectId} reopen={() => setAttempt(attempt + 1)} />
-          )}
+          {interlude ? <Loading /> : <OpenedProject projectId={projectId} />}
         </SittingContext>
       </SafeAreaView>
     </KeyboardAvoidingView>

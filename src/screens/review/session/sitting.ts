@@ -5,6 +5,8 @@ import type { Review } from '../review';
 import { followPlayThrough } from '../versions/shots';
 
 interface SittingState {
+  /** The shot that was asked for last. The one on screen may still be the one before. */
+  projectId: string;
   /** The playlist that Review was opened from. */
   playlistId: string | undefined;
   /** When a shot ends, the next one plays. */
@@ -23,15 +25,11 @@ export interface Sitting {
   whileClosed(work: () => Promise<void>): void;
 }
 
-export function createSitting({
-  playlistId,
-  playThrough,
-  ...actions
-}: Omit<Sitting, 'state'> & Pick<SittingState, 'playlistId' | 'playThrough'>): Sitting {
-  return {
-    ...actions,
-    state: createStore<SittingState>(() => ({ playlistId, playThrough, rolling: playThrough, desk: {} })),
-  };
+export function createSitting(
+  start: Pick<SittingState, 'projectId' | 'playlistId' | 'playThrough'>,
+  actions: Omit<Sitting, 'state'>,
+): Sitting {
+  return { ...actions, state: createStore<SittingState>(() => ({ ...start, rolling: start.playThrough, desk: {} })) };
 }
 
 export const SittingContext = createContext<Sitting | null>(null);
@@ -40,9 +38,8 @@ export function useSitting(): Sitting {
   return use(SittingContext)!;
 }
 
-/** Arranges the Review like the one before it, and plays on if it should. Returns the function that parts them. */
+/** Keeps the Review's arrangement for the next, and plays on if it should. Returns the function that parts them. */
 export function joinSitting(review: Review, sitting: Sitting): () => void {
-  review.desk.setState(sitting.state.getState().desk);
   const stopKeeping = review.desk.subscribe(({ label, fullScreen, notesOpen, nameDeclined, pace, loop, muted }) =>
     sitting.state.setState({ desk: { label, fullScreen, notesOpen, nameDeclined, pace, loop, muted } }),
   );

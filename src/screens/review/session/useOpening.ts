@@ -1,60 +1,72 @@
-import { useEffect, useState } from 'react';
-import { MissingMediaError, type OpenProject } from '@/library/openProject';
-import { showError } from '@/ui/toast';
+import { useEffect, useRef, useState } from 'react';
 import { useLibrary } from '../../LibraryContext';
 import type { Review } from '../review';
+import { cueShot } from '../versions/shots';
+import { openReview, type Opened, type Opening } from './openReview';
 import { joinSitting, useSitting } from './sitting';
-import { startReview } from './startReview';
 
-export type Opening =
-  | { phase: 'loading' }
-  | { phase: 'ready'; review: Review }
-  | { phase: 'missing'; project: OpenProject; assetId: string }
-  | { phase: 'failed'; error: unknown; project?: OpenProject };
+/** The Review before stays on screen for at most this long, so that a change of shot or version is a cut. */
+const PATIENCE_MS = 700;
 
-let closing: Promise<unknown> = Promise.resolve();
+interface Shown {
+  key: string;
+  opening: Opening;
+  opened: Opened;
+}
 
-/** Resolves once every Review that was left has let go of its project and its media. */
-export const reviewsClosed = (): Promise<unknown> => closing;
+function firstPicture({ player }: Review): Promise<void> {
+  return new Promise((resolve) => {
+    const check = (): void => {
+      if (player.state.getState().shown === null) return;
+      stop();
+      resolve();
+    };
+    const stop = player.state.subscribe(check);
+    check();
+  });
+}
 
-/** Opens a project's current version for as long as the caller is mounted. */
-export function useOpening(projectId: string): Opening {
+/** Opens a project's current version, and again whenever `key` changes. Null while there is nothing to show. */
+export function useOpening(projectId: string, key: string): Pick<Shown, 'key' | 'opened'> | null {
   const library = useLibrary();
   const sitting = useSitting();
-  const [opening, setOpening] = useState<Opening>({ phase: 'loading' });
+  const [shown, setShown] = useState<Shown | null>(null);
+  const onScreen = useRef<Shown | null>(null);
 
   useEffect(() => {
-    let left = false;
-    const closers: (() => void | Promise<void>)[] = [];
-    const open = async (): Promise<Opening> => {
-      const project = await library.openProject(projectId);
-      closers.unshift(() => project.close());
-      const assetId = project.state.getState().project.currentAssetId;
-      try {
-        const clip = await project.openClip(assetId);
-        closers.unshift(() => clip.close());
-        if (left) return { phase: 'loading' };
-        const { review, stop } = startReview(library, project, assetId, clip);
-        closers.unshift(stop);
-        closers.unshift(joinSitting(review, sitting));
-        return { phase: 'ready', review };
-      } catch (error) {
-        if (error instanceof MissingMediaError) return { phase: 'missing', project, assetId };
-        return { phase: 'failed', error, project };
+    const before = onScreen.current?.opened;
+    if (before?.phase === 'ready') before.review.player.pause();
+    const opening = openReview(library, projectId);
+    let wanted = true;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const patience = new Promise<void>((resolve) => {
+      timer = setTimeout(() => resolve(setShown(null)), PATIENCE_MS);
+    });
+    void opening.result.then(async (opened) => {
+      if (wanted && opened.phase === 'ready') {
+        cueShot(opened.review, sitting);
+        if (before) await Promise.race([firstPicture(opened.review), patience]);
       }
-    };
-    const opened = open()
-      .catch((error: unknown): Opening => ({ phase: 'failed', error }))
-      .then((result) => !left && setOpening(result));
+      clearTimeout(timer);
+      if (wanted) setShown({ key, opening, opened });
+    });
     return () => {
-      left = true;
-      // One that fails must not keep the rest open.
-      const closed = opened.then(() =>
-        closers.reduce<Promise<void>>((done, close) => done.then(close).catch(showError), Promise.resolve()),
-      );
-      closing = closing.then(() => closed);
+      wanted = false;
+      clearTimeout(timer);
+      if (onScreen.current?.opening !== opening) opening.close();
     };
-  }, [library, projectId, sitting]);
+  }, [library, sitting, projectId, key]);
 
-  return opening;
+  useEffect(() => {
+    if (!shown) return;
+    onScreen.current = shown;
+    const part = shown.opened.phase === 'ready' ? joinSitting(shown.opened.review, sitting) : undefined;
+    return () => {
+      onScreen.current = null;
+      part?.();
+      shown.opening.close();
+    };
+  }, [shown, sitting]);
+
+  return shown;
 }

@@ -11,10 +11,13 @@ export interface ShotPlace {
   projectId: string;
 }
 
-const places = new WeakMap<Review, ShotPlace>();
+const sittings = new WeakMap<Review, Sitting>();
 
-/** For commands, which are handed the Review alone. */
-export const placeOf = (review: Review): ShotPlace => places.get(review)!;
+/** For commands, which are handed the Review alone. Quick presses of a key count from the shot that is on its way. */
+export function placeOf(review: Review): ShotPlace {
+  const sitting = sittings.get(review)!;
+  return { library: review.library, sitting, projectId: sitting.state.getState().projectId };
+}
 
 export function playlistOf({ library, sitting, projectId }: ShotPlace): Playlist | null {
   return playlistHolding(library.playlists.getState(), projectId, sitting.state.getState().playlistId);
@@ -29,7 +32,7 @@ export function shotsBeyond(place: ShotPlace, direction: 1 | -1): string[] {
 
 export function showShot(place: ShotPlace, projectId: string | undefined, { rolling = false } = {}): void {
   if (projectId === undefined || projectId === place.projectId) return;
-  place.sitting.state.setState({ rolling });
+  place.sitting.state.setState({ projectId, rolling });
   place.sitting.show({ projectId, playlistId: playlistOf(place)!.id });
 }
 
@@ -60,25 +63,29 @@ function roll(review: Review): void {
   review.player.play(review.desk.getState().pace);
 }
 
+/** Readies a Review before it shows: arranged like the one before, and at its start if it is to play. */
+export function cueShot(review: Review, sitting: Sitting): void {
+  const { desk, rolling } = sitting.state.getState();
+  sittings.set(review, sitting);
+  review.desk.setState(desk);
+  if (rolling) review.player.seek(playRange(review).first);
+}
+
 /** Plays each shot into the next while play-through is on. Returns the function that stops following. */
 export function followPlayThrough(review: Review, sitting: Sitting): () => void {
-  const { library, player, desk } = review;
-  const place = { library, sitting, projectId: assetOf(review).projectId };
-  places.set(review, place);
-
+  const { player, desk } = review;
   const stopPlayer = player.state.subscribe(({ speed, target }, before) => {
     if (speed !== 0 || before.speed <= 0 || !sitting.state.getState().playThrough) return;
     const { last } = playRange(review);
     // Nobody is taken away from a note or a sheet.
     const { typing, sheet } = desk.getState();
-    if (target === last && before.shown?.index === last && !typing && sheet === null) playNext(place);
+    if (target === last && before.shown?.index === last && !typing && sheet === null) playNext(placeOf(review));
   });
   const stopSitting = sitting.state.subscribe(({ playThrough }, before) => {
     if (playThrough && !before.playThrough) roll(review);
   });
   if (sitting.state.getState().rolling) {
     sitting.state.setState({ rolling: false });
-    player.seek(playRange(review).first);
     roll(review);
   }
   return () => {

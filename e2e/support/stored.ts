@@ -1,0 +1,29 @@
+import type { Page } from '@playwright/test';
+import { expect } from './app';
+
+/** Every file in OPFS, and every record in IndexedDB as text. */
+export const stored = (page: Page) =>
+  page.evaluate(async () => {
+    const files: string[] = [];
+    async function walk(folder: FileSystemDirectoryHandle, path: string) {
+      for await (const [name, entry] of folder.entries()) {
+        if (entry.kind === 'file') files.push(path + name);
+        else await walk(entry as FileSystemDirectoryHandle, `${path}${name}/`);
+      }
+    }
+    await walk(await navigator.storage.getDirectory(), '');
+    const result = <T>(request: IDBRequest<T>) =>
+      new Promise<T>((done) => (request.onsuccess = () => done(request.result)));
+    const { name } = (await indexedDB.databases()).find((db) => db.name!.includes('records'))!;
+    const db = await result(indexedDB.open(name!));
+    const rows = await result(db.transaction('rows').objectStore('rows').getAll());
+    db.close();
+    return { files, records: rows.map((row) => row.json as string) };
+  });
+
+export const mediaCopied = (page: Page, count = 1) =>
+  expect(async () =>
+    expect((await stored(page)).files.filter((path) => /media\.\w+$/.test(path))).toHaveLength(count),
+  ).toPass();
+export const recordStored = (page: Page, text: string) =>
+  expect(async () => expect((await stored(page)).records.join()).toContain(text)).toPass();
