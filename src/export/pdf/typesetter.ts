@@ -45,13 +45,14 @@ export class Typesetter {
   private readonly widths = new Map<string, number>();
 
   constructor(
-    private readonly fonts: Fonts,
+    /** Null leaves all text to the system's engine. */
+    private readonly fonts: Fonts | null,
     private readonly lettering: Pick<LetteringPort, 'measure'>,
   ) {}
 
   /** From left to right. Where directions mix, the system's engine gets the whole line, since it has to reorder it. */
   runsOf({ text, rightToLeft }: Line, style: TextStyle): Run[] {
-    const { glyphs } = this.fonts[style.font];
+    const glyphs = this.fonts?.[style.font].glyphs ?? {};
     const runs: Omit<Run, 'width'>[] = [];
     if (rightToLeft || hasRightToLeft(text)) runs.push({ kind: 'system', text });
     else {
@@ -110,6 +111,6 @@ export class Typesetter {
 
   private runWidth({ kind, text }: Omit<Run, 'width'>, style: TextStyle): number {
     if (kind === 'system') return this.lettering.measure(printable(text), letterStyle(style));
-    return style.size * (kind === 'font' ? advanceOf(this.fonts[style.font], text) : CONTROL_WIDTH * text.length);
+    return style.size * (kind === 'font' ? advanceOf(this.fonts![style.font], text) : CONTROL_WIDTH * text.length);
   }
 }
