@@ -56,16 +56,3 @@ export async function writeNotesJson(
   text += '\n}\n';
   await flush();
 }
-
-/** @deprecated Holds notes and pins alone; use `writeNotesJson`. */
-export function notesJson(
-  old: { assetName: string; mediaFingerprint: string; timeline: NotesSource['timeline']; notes: readonly Note[] },
-  scope: Scope,
-): Uint8Array {
-  const markup = { projectId: '', assetId: '', notes: old.notes, replies: [], drawings: [], arcs: [] };
-  const asset = { fileName: old.assetName, facts: { type: 'video', fingerprint: old.mediaFingerprint } };
-  const labelNames = ['Red', 'Yellow', 'Green', 'Blue', 'Purple'];
-  const { header, lists } = notesFile({ ...old, asset, markup, labelNames, readImage: async () => null }, scope);
-  const [notes, annotations] = [lists.notes, lists.annotations].map((entries) => entries.map((entry) => entry()));
-  return new TextEncoder().encode(JSON.stringify({ ...header, notes, annotations }));
-}

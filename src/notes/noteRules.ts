@@ -155,9 +155,10 @@ export function setNoteRange(markup: Markup, note: Note, { first, last }: FrameR
   return { put: [moved, ...drawings, ...deleteNotes(markup, [note.id]).put], remove: [] };
 }
 
-/** The notes that were written on this device before the reviewer had a name. */
-export function unsignedNotes(markup: Markup): Note[] {
-  return markup.notes.filter((note) => note.reviewer === '' && note.origin === null);
+/** The notes and replies that were written on this device before the reviewer had a name. */
+export function unsignedNotes({ notes, replies }: Markup): (Note | Reply)[] {
+  const isUnsigned = ({ reviewer, origin }: Note | Reply): boolean => reviewer === '' && origin === null;
+  return [...notes.filter(isUnsigned), ...replies.filter(isUnsigned)];
 }
 
 export function signNotes(markup: Markup, reviewer: string): Edit {

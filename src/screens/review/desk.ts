@@ -17,6 +17,13 @@ export interface Desk {
   notesOpen: boolean;
   /** The Notes panel lists resolved notes alone. */
   resolvedOnly: boolean;
+  /** What the Notes panel searches for; null while its search is closed. */
+  search: string | null;
+  /** The Notes panel lists only these, or all when there are none. */
+  labelFilter: readonly Label[];
+  reviewerFilter: readonly string[];
+  /** Null unless several notes are being chosen. */
+  chosenNoteIds: readonly string[] | null;
   /** The note whose menu the 'note' sheet shows. */
   menuNoteId: string | null;
   /** Asks the Note field to take the focus; the field clears it. */
@@ -31,7 +38,11 @@ export interface Desk {
   muted: boolean;
 }
 
+export const NO_FILTERS = { search: null, labelFilter: [], reviewerFilter: [] } satisfies Partial<Desk>;
+
 export const FRESH_DESK: Desk = {
+  ...NO_FILTERS,
+  chosenNoteIds: null,
   label: 0,
   writingNoteId: null,
   scope: 'all',

@@ -1,8 +1,9 @@
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { coversFrame, relabelNote } from '@/notes/noteRules';
+import { frameOfMarkChange } from '@/notes/changedFrame';
+import { LABEL_COLOR_NAMES } from '@/notes/labelNames';
+import { coversFrame, noteById, relabelNote } from '@/notes/noteRules';
 import { LABELS, type Label } from '@/notes/records';
-import { LABEL_NAMES } from '../notes/labels';
 import { finishWriting, writingNoteOf } from '../notes/writing';
 import { markupOf, type Review } from '../review';
 import type { Command } from './command';
@@ -17,19 +18,23 @@ export function chooseLabel(review: Review, label: Label): void {
 /** Goes to the frame that changed, so that nothing is undone out of sight. */
 function travel(review: Review, way: 'undo' | 'redo'): void {
   finishWriting(review);
-  const before = markupOf(review).notes;
+  const before = markupOf(review);
   const edit = review.project[way]();
   if (!edit) return;
-  const changed = [...edit.put, ...before.filter(({ id }) => edit.remove.includes(id))];
-  const note = changed.find((record) => record.kind === 'note');
-  if (note && !coversFrame(note, review.player.state.getState().target)) review.player.seek(note.index);
+  const after = markupOf(review);
+  const { target } = review.player.state.getState();
+  const notes = [...edit.put.map(({ id }) => noteById(after, id)), ...edit.remove.map((id) => noteById(before, id))];
+  const changed = notes.filter((note) => note !== undefined);
+  if (changed.some((note) => coversFrame(note, target))) return;
+  const index = changed[0]?.index ?? frameOfMarkChange(before, after, target);
+  if (index !== null) review.player.seek(index);
 }
 
 export const noteCommands = {
   write: {
     name: 'Write a note',
     keys: ['C', 'M'],
-    run: ({ desk }) => desk.setState({ wantsNoteField: true, notesOpen: true, fullScreen: false }),
+    run: ({ desk }) => desk.setState({ wantsNoteField: true, notesOpen: true, fullScreen: false, chosenNoteIds: null }),
   },
   undo: {
     name: 'Undo',
@@ -48,7 +53,7 @@ export const noteCommands = {
 } satisfies Record<string, Command>;
 
 export const labelCommands: readonly Command[] = LABELS.map((label) => ({
-  name: `${LABEL_NAMES[label]} label`,
+  name: `${LABEL_COLOR_NAMES[label]} label`,
   keys: [String(label + 1)],
   run: (review) => chooseLabel(review, label),
 }));

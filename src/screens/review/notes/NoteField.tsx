@@ -7,9 +7,11 @@ import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Text } from '@/ui/Text';
 import { colors, space } from '@/ui/theme';
+import { TalkButton } from '../captions/TalkButton';
 import { useReviewValue } from '../commands/CommandButton';
 import { useDesk, useReview, useTimeline } from '../review';
-import { describeNote } from './NoteSummary';
+import { useNoteName, useUnit } from './places';
+import { RangeShortcuts } from './RangeShortcuts';
 import { useTyping } from './useTyping';
 import { finishWriting, write, writingNoteOf } from './writing';
 
@@ -23,18 +25,20 @@ const COMPOSING = 229;
 /** Covers the empty field in place of a placeholder, so that a step re-renders these words alone. */
 function Invitation(): ReactElement {
   const timeline = useTimeline();
+  const unit = useUnit();
   const index = useStore(useReview().player.state, ({ shown, speed }) => (speed === 0 ? shown?.index : undefined));
   return (
     <Text aria-hidden tone="secondary" numberOfLines={1} style={styles.invitation}>
-      {index === undefined ? 'Note on this frame…' : `Note on frame ${timeline.numberOf(index)}…`}
+      {index === undefined ? `Note on this ${unit}…` : `Note on ${unit} ${timeline.numberOf(index)}…`}
     </Text>
   );
 }
 
 export function NoteField(): ReactElement {
   const review = useReview();
-  const timeline = useTimeline();
+  const nameOf = useNoteName();
   const note = useReviewValue(writingNoteOf);
+  const sheetOpen = useDesk(({ sheet }) => sheet === 'note');
   const typing = useTyping();
   const input = useRef<ComponentRef<typeof TextInput>>(null);
 
@@ -64,10 +68,11 @@ export function NoteField(): ReactElement {
     <View style={styles.composer}>
       {note && (
         <Text variant="caption" tone={length === NOTE_TEXT_LIMIT ? 'danger' : 'secondary'}>
-          Writing {describeNote(note, timeline.numberOf(note.index))}
+          Writing {nameOf(note)}
           {length >= COUNT_FROM && ` · ${length} of ${NOTE_TEXT_LIMIT} characters`}
         </Text>
       )}
+      {note && !sheetOpen && <RangeShortcuts note={note} />}
       <View style={styles.line}>
         <View style={styles.field}>
           <Field
@@ -91,6 +96,7 @@ export function NoteField(): ReactElement {
           {text === '' && <Invitation />}
         </View>
         {note && <Button name="Done" icon={Check} shortcut="Enter" look="filled" onPress={finish} />}
+        <TalkButton />
       </View>
     </View>
   );

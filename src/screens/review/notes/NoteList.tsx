@@ -1,12 +1,15 @@
-import { useMemo, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { inFrameOrder } from '@/notes/noteRules';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { Note } from '@/notes/records';
+import { Button } from '@/ui/Button';
+import { LongList } from '@/ui/LongList';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import { useDesk, useMarkup } from '../review';
+import { NO_FILTERS } from '../desk';
+import { useReview } from '../review';
 import { NoteRow } from './NoteRow';
 import { useCurrentInSight } from './useCurrentInSight';
+import type { Listing } from './useListed';
 
 const EMPTY_TEXT = {
   all: 'No notes yet. Write one below, or choose Pin and tap the picture.',
@@ -14,37 +17,34 @@ const EMPTY_TEXT = {
   resolved: 'No resolved notes.',
 };
 
-const renderRow = ({ item }: { item: Note }): ReactElement => <NoteRow note={item} />;
+const renderRow = (note: Note): ReactElement => <NoteRow note={note} />;
 
-/** Not a FlashList: screen readers and the Tab key would meet its recycled rows out of frame order. */
-export function NoteList(): ReactElement {
-  const { notes } = useMarkup();
-  const filter = useDesk(({ scope, resolvedOnly }) => (resolvedOnly ? 'resolved' : scope));
-  const listed = useMemo(
-    () => inFrameOrder(notes.filter(({ status }) => filter === 'all' || status === filter)),
-    [notes, filter],
-  );
+/** A heading, lines of about 40 characters, and the reviewer's name. */
+const estimate = ({ text, reviewer }: Note): number =>
+  48 + 20 * (1 + Math.floor(text.length / 40)) + (reviewer ? 21 : 0);
 
-  const following = useCurrentInSight(listed);
-
+function NothingListed({ filter }: Listing): ReactElement {
+  const { desk } = useReview();
+  const narrowed = filter.search.trim() !== '' || filter.labels.length + filter.reviewers.length > 0;
   return (
-    <FlatList
-      {...following}
-      data={listed}
-      // A browser reports no layout for a row that has only moved, so such a row is made anew.
-      keyExtractor={({ id }, position) => `${position} ${id}`}
-      renderItem={renderRow}
-      initialNumToRender={20}
-      keyboardShouldPersistTaps="handled"
-      ListEmptyComponent={
-        <Text tone="secondary" style={styles.empty}>
-          {EMPTY_TEXT[notes.length === 0 ? 'all' : filter]}
-        </Text>
-      }
-    />
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
+      <Text tone="secondary" style={styles.words}>
+        {narrowed ? 'No notes match.' : EMPTY_TEXT[filter.status]}
+      </Text>
+      {narrowed && <Button name="Clear search and filters" look="filled" onPress={() => desk.setState(NO_FILTERS)} />}
+    </ScrollView>
   );
 }
 
+export function NoteList(listing: Listing): ReactElement {
+  const { listed, filter } = listing;
+  const list = useCurrentInSight(listed);
+  if (listed.length === 0) return <NothingListed {...listing} />;
+  // Another filter makes another list, which starts at its top.
+  return <LongList key={JSON.stringify(filter)} ref={list} items={listed} estimate={estimate} renderRow={renderRow} />;
+}
+
 const styles = StyleSheet.create({
-  empty: { padding: space.xl, textAlign: 'center' },
+  empty: { alignItems: 'center', gap: space.m, padding: space.xl },
+  words: { textAlign: 'center' },
 });

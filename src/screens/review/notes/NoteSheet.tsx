@@ -1,57 +1,111 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { deleteNotes, relabelNote, restoreNote } from '@/notes/noteRules';
-import type { Note } from '@/notes/records';
-import { Row } from '@/ui/Row';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { newReply, noteById, relabelNote, reorderNote, siblingsOf } from '@/notes/noteRules';
+import { LABELS } from '@/notes/records';
+import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { showError, showMessage } from '@/ui/toast';
-import { LabelChoices } from './labels';
-import { describeNote } from './NoteSummary';
-import { markupOf, useDesk, useMarkup, useReview, useTimeline, type Review } from '../review';
+import { useDesk, useMarkup, useReview } from '../review';
+import type { SheetProps } from '../sheets/sheetProps';
+import { deleteNote } from './deleteNote';
+import { LabelDot, useLabelNames } from './labels';
+import { capitalised, useNoteName } from './places';
+import { RangeFields } from './RangeFields';
+import { Replies, byline } from './Replies';
 
-function deleteNote(review: Review, note: Note): void {
-  const before = markupOf(review);
-  review.project.apply(deleteNotes(before, [note.id]));
-  // The toast outlives this screen, so it opens the project for itself.
-  const restore = async (): Promise<void> => {
-    const project = await review.library.openProject(note.projectId);
-    project.apply(restoreNote(markupOf({ project, assetId: note.assetId }), before, note));
-    project.close();
-  };
-  showMessage('Note deleted.', { name: 'Undo delete', run: () => void restore().catch(showError) });
-}
-
-export function NoteSheet({ onClose }: { onClose(): void }): ReactElement | null {
+export function NoteSheet({ onClose }: SheetProps): ReactElement | null {
   const review = useReview();
-  const timeline = useTimeline();
+  const { project, player, desk } = review;
+  const markup = useMarkup();
+  const nameOf = useNoteName();
+  const labelNames = useLabelNames();
+  const [draft, setDraft] = useState('');
   const noteId = useDesk(({ menuNoteId }) => menuNoteId);
-  const note = useMarkup().notes.find(({ id }) => id === noteId);
+  const note = noteById(markup, noteId);
   if (!note) return null;
 
-  const closeAnd = (act: () => void): void => {
+  const send = (): void => {
+    if (draft.trim()) project.apply({ put: [newReply(note, project.author, draft.trim())], remove: [] });
+    setDraft('');
+  };
+  // Like a note, a reply is never a draft that could be lost.
+  const closeAnd = (act?: () => void): void => {
+    send();
     onClose();
-    act();
+    act?.();
   };
   const edit = (): void => {
-    review.player.seek(note.index);
-    review.desk.setState({ writingNoteId: note.id, wantsNoteField: true });
+    player.seek(note.index);
+    desk.setState({ writingNoteId: note.id, wantsNoteField: true });
   };
-  const title = describeNote(note, timeline.numberOf(note.index)).replace(/^./, (first) => first.toUpperCase());
+  const siblings = siblingsOf(markup, note);
+  const position = siblings.indexOf(note);
+  const move = (by: -1 | 1): void => project.apply(reorderNote(markup, note, by));
 
   return (
-    <Sheet title={title} width={380} onClose={onClose}>
-      {note.reviewer !== '' && <Text tone="secondary">By {note.reviewer}</Text>}
+    <Sheet
+      title={capitalised(nameOf(note))}
+      width={440}
+      onClose={() => closeAnd()}
+      actions={
+        <>
+          <Button
+            name="Delete note"
+            text="Delete note"
+            icon={Trash}
+            look="danger"
+            onPress={() => closeAnd(() => deleteNote(review, note))}
+          />
+          <Button name="Edit text" text="Edit text" icon={Pencil} look="filled" onPress={() => closeAnd(edit)} />
+        </>
+      }
+    >
       <View>
-        <Row name="Edit text" icon={Pencil} onPress={() => closeAnd(edit)} />
-        <Row name="Delete note" icon={Trash} danger onPress={() => closeAnd(() => deleteNote(review, note))} />
+        {note.text !== '' && <Text selectable>{note.text}</Text>}
+        <Text variant="caption" tone="secondary">
+          {byline(note)}
+        </Text>
       </View>
-      <LabelChoices
-        chosen={note.label}
-        onChoose={(label) => closeAnd(() => review.project.apply(relabelNote(note, label)))}
-      />
+      <Replies note={note} draft={draft} onDraft={setDraft} onSend={send} />
+      <RangeFields key={`${note.index} ${note.lastIndex}`} note={note} />
+      <View style={styles.line}>
+        <Text variant="label" numberOfLines={2} style={styles.fill}>
+          {labelNames[note.label]}
+        </Text>
+        {LABELS.map((label) => (
+          <Button
+            key={label}
+            name={labelNames[label]}
+            on={label === note.label}
+            onPress={() => closeAnd(() => project.apply(relabelNote(note, label)))}
+          >
+            <LabelDot label={label} />
+          </Button>
+        ))}
+      </View>
+      {siblings.length > 1 && (
+        <View style={styles.line}>
+          <Text variant="label" style={styles.fill}>
+            Listed {position + 1} of {siblings.length} here
+          </Text>
+          <Button name="Move up" icon={ArrowUp} disabled={position === 0} onPress={() => move(-1)} />
+          <Button
+            name="Move down"
+            icon={ArrowDown}
+            disabled={position === siblings.length - 1}
+            onPress={() => move(1)}
+          />
+        </View>
+      )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+});

@@ -1,41 +1,45 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Note } from '@/notes/records';
 import type { FrameNumber } from '@/time/frames';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
-import { LABEL_NAMES, LabelDot } from './labels';
+import { LabelDot, useLabelNames } from './labels';
+import { rangeText, type Unit } from './places';
 
 interface Props {
   note: Note;
   frameNumber: FrameNumber;
+  unit?: Unit;
   timecode?: string;
   /** Points kept free for buttons at the end of the first line. */
   reserved?: number;
+  /** Follows the text. */
+  children?: ReactNode;
 }
 
-/** Tells notes apart in the names of their buttons: "pin 2 on frame 1010". */
-export function describeNote(note: Note, frameNumber: FrameNumber): string {
-  return `${note.pinNumber === null ? `note ${note.order + 1}` : `pin ${note.pinNumber}`} on frame ${frameNumber}`;
-}
-
-export function NoteSummary({ note, frameNumber, timecode, reserved = 0 }: Props): ReactElement {
+export function NoteSummary({ note, frameNumber, unit, timecode, reserved = 0, children }: Props): ReactElement {
+  const labelName = useLabelNames()[note.label];
   return (
     <View style={styles.summary}>
       <LabelDot label={note.label} pinNumber={note.pinNumber} />
       <View style={styles.words}>
         <View style={[styles.heading, { marginRight: reserved }]}>
-          <Text variant="number">{frameNumber}</Text>
+          <Text variant="number">
+            {unit === 'page' && 'Page '}
+            {rangeText(note, frameNumber)}
+          </Text>
           {timecode !== undefined && (
             <Text variant="number" tone="secondary">
               {timecode}
             </Text>
           )}
           <Text variant="caption" tone="secondary" numberOfLines={1} style={styles.label}>
-            {LABEL_NAMES[note.label]}
+            {labelName}
           </Text>
         </View>
         <Text tone={note.text && note.status === 'open' ? 'text' : 'secondary'}>{note.text || 'No text'}</Text>
+        {children}
       </View>
     </View>
   );

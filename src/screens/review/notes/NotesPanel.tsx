@@ -1,64 +1,46 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipRow } from '@/ui/Chip';
-import { Text } from '@/ui/Text';
-import { useDesk, useMarkup, useReview } from '../review';
+import { useDesk } from '../review';
+import { ChoiceBar } from './ChoiceBar';
 import { NamePrompt } from './NamePrompt';
 import { NoteField } from './NoteField';
 import { NoteList } from './NoteList';
+import { PanelHeader } from './PanelHeader';
+import { useListed } from './useListed';
 
-/** A second tap on the chosen chip lists all notes again. */
-function Filters(): ReactElement {
-  const { desk } = useReview();
-  const { notes } = useMarkup();
-  const openOnly = useDesk(({ scope }) => scope === 'open');
-  const resolvedOnly = useDesk((state) => state.resolvedOnly);
-  const openCount = notes.filter(({ status }) => status === 'open').length;
+function Listed(props: { choosing: boolean; onSearchFocus(focused: boolean): void }): ReactElement {
+  const listing = useListed();
   return (
-    <ChipRow>
-      <Chip
-        name="Open"
-        text={`Open ${openCount}`}
-        on={openOnly}
-        onPress={() => desk.setState({ scope: openOnly ? 'all' : 'open', resolvedOnly: false })}
-      />
-      <Chip
-        name="Resolved"
-        text={`Resolved ${notes.length - openCount}`}
-        on={resolvedOnly}
-        onPress={() => desk.setState({ scope: 'all', resolvedOnly: !resolvedOnly })}
-      />
-    </ChipRow>
+    <>
+      <PanelHeader listing={listing} onSearchFocus={props.onSearchFocus} />
+      <NoteList {...listing} />
+      {props.choosing && <ChoiceBar listed={listing.listed} />}
+    </>
   );
 }
 
+/** With `fieldsOnly`, a phone's keyboard leaves room for one thing: the search and its results, or else the fields. */
 export function NotesPanel({ fieldsOnly }: { fieldsOnly: boolean }): ReactElement {
+  const [searchFocused, setSearchFocused] = useState(false);
+  const choosing = useDesk(({ chosenNoteIds }) => chosenNoteIds !== null);
   return (
     <>
-      <View style={[styles.list, fieldsOnly && styles.hidden]}>
-        <View style={styles.header}>
-          <Text variant="heading" role="heading">
-            Notes
-          </Text>
-          <Filters />
-        </View>
-        <NoteList />
+      <View style={[styles.list, !fieldsOnly ? styles.fill : searchFocused ? styles.results : styles.hidden]}>
+        <Listed choosing={choosing} onSearchFocus={setSearchFocused} />
       </View>
-      <NamePrompt />
-      <NoteField />
+      {!choosing && !(fieldsOnly && searchFocused) && (
+        <>
+          <NamePrompt />
+          <NoteField />
+        </>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1, overflow: 'hidden' },
+  list: { overflow: 'hidden' },
+  fill: { flex: 1 },
+  results: { height: 240, flexGrow: 1, flexShrink: 1 },
   hidden: { display: 'none' },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingVertical: 2,
-    paddingHorizontal: 14,
-  },
 });

@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { LABEL_COLORS, LABELS, type Label } from '@/notes/records';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+import { useLibrary } from '../../LibraryContext';
 
 const DOT_SIZE = 22;
 
-export const LABEL_NAMES: readonly string[] = ['Red', 'Yellow', 'Green', 'Blue', 'Purple'];
+export function useLabelNames(): readonly string[] {
+  return useStore(useLibrary().settings, ({ labelNames }) => labelNames);
+}
 
 export function LabelDot({ label, pinNumber = null }: { label: Label; pinNumber?: number | null }): ReactElement {
   return (
@@ -21,16 +25,11 @@ export function LabelDot({ label, pinNumber = null }: { label: Label; pinNumber?
 }
 
 export function LabelChoices({ chosen, onChoose }: { chosen: Label; onChoose(label: Label): void }): ReactElement {
+  const names = useLabelNames();
   return (
     <View>
       {LABELS.map((label) => (
-        <Row
-          key={label}
-          name={LABEL_NAMES[label]}
-          on={label === chosen}
-          onPress={() => onChoose(label)}
-          style={styles.row}
-        >
+        <Row key={label} name={names[label]} on={label === chosen} onPress={() => onChoose(label)} style={styles.row}>
           <View style={styles.swatch}>
             <LabelDot label={label} />
           </View>

@@ -1,3 +1,4 @@
+import { FilterSheet } from './FilterSheet';
 import { NoteSheet } from './NoteSheet';
 
-export const noteSheets = { note: NoteSheet };
+export const noteSheets = { note: NoteSheet, noteFilters: FilterSheet };

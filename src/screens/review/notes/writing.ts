@@ -1,13 +1,10 @@
-import { coversFrame, deleteNotes, isBlank, newNote, rewriteNote, type NoteDraft } from '@/notes/noteRules';
+import { coversFrame, deleteNotes, isBlank, newNote, noteById, rewriteNote, type NoteDraft } from '@/notes/noteRules';
 import type { Note } from '@/notes/records';
+import { NO_FILTERS } from '../desk';
 import { markupOf, type Review } from '../review';
 
-function noteById(review: Review, noteId: string | null): Note | undefined {
-  return noteId === null ? undefined : markupOf(review).notes.find(({ id }) => id === noteId);
-}
-
 export function writingNoteOf(review: Review): Note | undefined {
-  return noteById(review, review.desk.getState().writingNoteId);
+  return noteById(markupOf(review), review.desk.getState().writingNoteId);
 }
 
 /** Counts the spells of writing. Each undoes as one, apart from an earlier spell on the same note. */
@@ -21,7 +18,8 @@ export function startNote(review: Review, content: Pick<NoteDraft, 'text' | 'pin
   finishWriting(review);
   const draft = { ...content, index: player.pause(), label: desk.getState().label };
   const note = newNote(markupOf(review), project.author, draft);
-  desk.setState({ writingNoteId: note.id });
+  // No filter may hide the note that is being made.
+  desk.setState({ ...NO_FILTERS, writingNoteId: note.id });
   project.apply({ put: [note], remove: [] }, { mergeKey: mergeKey() });
 }
 
@@ -42,14 +40,14 @@ export function followWriting(review: Review): () => void {
   let textAtStart = '';
   const stopDesk = desk.subscribe(({ writingNoteId }, previous) => {
     if (writingNoteId === previous.writingNoteId) return;
-    const left = noteById(review, previous.writingNoteId);
+    const left = noteById(markupOf(review), previous.writingNoteId);
     if (left && isBlank(markupOf(review), left))
       project.apply(deleteNotes(markupOf(review), [left.id]), { mergeKey: mergeKey() });
     spell += 1;
     textAtStart = writingNoteOf(review)?.text ?? '';
     if (writingNoteId === null) return;
     const resolvedOnly = desk.getState().resolvedOnly && writingNoteOf(review)?.status === 'resolved';
-    desk.setState({ wantsNoteField: true, notesOpen: true, fullScreen: false, resolvedOnly });
+    desk.setState({ wantsNoteField: true, notesOpen: true, fullScreen: false, chosenNoteIds: null, resolvedOnly });
   });
   // A half-written note waits while the reviewer looks around. An untouched one must not collect another frame's words.
   const stopPlayer = player.state.subscribe(({ target }) => {

@@ -1,0 +1,69 @@
+import type { Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+import { button, expect } from './support/app';
+
+/** With the fields that schema 1 requires, and no others. */
+export const fileNote = (id: string, frame: number, text: string, fields = {}) => ({
+  id,
+  projectId: 'elsewhere',
+  assetId: 'elsewhere',
+  frame,
+  pinNumber: null,
+  label: 0,
+  text,
+  status: 'open',
+  reviewer: 'Director',
+  createdAt: '2027-01-01T09:00:00Z',
+  resolvedAt: null,
+  source: 'manual',
+  ...fields,
+});
+
+export const notesFile = (notes: object[], fields = {}) => ({
+  schema: 1,
+  assetName: 'h264-23976.mp4',
+  fps: 23.976,
+  startFrame: 0,
+  notes,
+  annotations: [],
+  ...fields,
+});
+
+/** Picks these files, given by name, through Merge notes. */
+export async function pickToMerge(page: Page, files: Record<string, object | string>) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Merge notes').click()]);
+  await chooser.setFiles(
+    Object.entries(files).map(([name, content]) => ({
+      name,
+      mimeType: 'application/json',
+      buffer: Buffer.from(typeof content === 'string' ? content : JSON.stringify(content)),
+    })),
+  );
+}
+
+export async function confirmMerge(page: Page) {
+  await button(page, 'Confirm merge').click();
+  await expect(button(page, 'Confirm merge')).toBeHidden();
+}
+
+export async function merge(page: Page, file: object) {
+  await pickToMerge(page, { 'notes.json': file });
+  await confirmMerge(page);
+}
+
+export async function exportNotes(page: Page) {
+  await button(page, 'Export').click();
+  await button(page, 'Notes JSON').click();
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Save').click()]);
+  await expect(button(page, 'Save')).toBeHidden();
+  return JSON.parse(readFileSync(await download.path(), 'utf8'));
+}
+
+/** Spread over the frames in no order, with texts of several lengths. */
+export function manyNotes(count: number, frames: number, prefix = 'Note') {
+  return Array.from({ length: count }, (_, n) =>
+    fileNote(`${prefix}${n}`, (n * 37) % frames, `${prefix} ${n}. ${'The spacing jumps here. '.repeat(n % 5)}`, {
+      label: n % 5,
+    }),
+  );
+}
