@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore } from 'zustand/vanilla';
 import { Button } from './Button';
 import { Text } from './Text';
 import { colors, radius, space, useNarrow } from './theme';
@@ -18,10 +19,17 @@ export interface SheetProps {
   children: ReactNode;
 }
 
+/** How many sheets are open. Keys are not for the screen beneath them. */
+export const openSheets = createStore<number>(() => 0);
+
 /** A dialog: centred on a tablet, rising from the bottom on a phone. It is open for as long as it is mounted. */
 export function Sheet({ title, onClose, actions, width = 480, children }: SheetProps): ReactElement {
   const narrow = useNarrow();
   const insets = useSafeAreaInsets();
+  useEffect(() => {
+    openSheets.setState((count) => count + 1);
+    return () => openSheets.setState((count) => count - 1);
+  }, []);
   return (
     <Modal
       transparent

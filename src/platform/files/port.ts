@@ -35,7 +35,7 @@ export interface FileWriter {
 
 /** The app's private storage. Paths are relative and use "/"; folders are made as needed. */
 export interface FilesPort {
-  /** Null when there is no such file. */
+  /** Null when there is no such file, as for a folder. */
   open(path: string): Promise<LocalFile | null>;
   /** The file appears whole or not at all. */
   write(path: string, bytes: Uint8Array): Promise<void>;

@@ -26,7 +26,9 @@ export class Directory extends Entry {
     if (!(idempotent && this.exists)) fs.mkdirSync(this.uri, { recursive: !!intermediates });
   }
   list() {
-    return fs.readdirSync(this.uri).map((name) => new Entry(this, name));
+    return fs
+      .readdirSync(this.uri, { withFileTypes: true })
+      .map((entry) => new (entry.isDirectory() ? Directory : File)(this, entry.name));
   }
 }
 

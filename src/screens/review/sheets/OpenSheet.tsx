@@ -8,6 +8,7 @@ import { noteSheets } from '../notes/noteSheets';
 import { pageSheets } from '../pages/pageSheets';
 import { changeAsset, useAsset, useDesk, useReview } from '../review';
 import { stageSheets } from '../stage/stageSheets';
+import { toolCommands } from '../tools/toolCommands';
 import { toolSheets } from '../tools/toolSheets';
 import { versionSheets } from '../versions/versionSheets';
 import { CommandRows } from './CommandRows';
@@ -20,7 +21,7 @@ function MoreSheet({ onClose }: SheetProps): ReactElement {
   const { timing, fullScreen, keys } = screenCommands;
   return (
     <Sheet title={useAsset().fileName} width={380} onClose={onClose}>
-      <CommandRows commands={[timing, fullScreen, keys]} onClose={onClose} />
+      <CommandRows commands={[toolCommands.copy, toolCommands.copyClean, timing, fullScreen, keys]} onClose={onClose} />
     </Sheet>
   );
 }

@@ -1,0 +1,8 @@
+export const ARCHIVE_FORMAT = 'frame-review-archive';
+export const ARCHIVE_VERSION = 1;
+export const MANIFEST_PATH = 'frame-review.json';
+
+export const recordsPath = (projectId: string): string => `records/${projectId}.json`;
+
+/** A version's media, by its path in the project's folder. The rest of that folder is small, and always goes along. */
+export const isMedia = (path: string): boolean => /^[^/]+\/(media\.\w+$|pictures(\/|$))/.test(path);
