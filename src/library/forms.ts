@@ -82,8 +82,7 @@ function prefersDropFrame({ embeddedTimecode }: MediaFacts): boolean {
 
 function suggestStartFrame({ type, firstNumber }: MediaFacts, earlier?: Asset): number {
   if (type === 'pdf') return 1;
-  // A camera's date stamp is no frame number.
-  if (firstNumber !== undefined && firstNumber <= START_FRAME_LIMIT) return firstNumber;
+  if (firstNumber !== undefined && firstNumber >= 0 && firstNumber <= START_FRAME_LIMIT) return firstNumber;
   if (earlier && earlier.facts.type !== 'pdf') return earlier.timing.startFrame;
   return type === 'sequence' ? 1 : 0;
 }

@@ -1,8 +1,9 @@
 import type { MediaPick } from '@/media/mediaPick';
+import { byName } from '@/media/sequence/fileNames';
 import { sortFiles } from '@/media/sortFiles';
 import type { LocalFile } from '@/platform/files/port';
 import type { PickedFolder } from '@/platform/picker/port';
-import { compareNames, namedAfterFolder } from './shotNames';
+import { namedAfterFolder } from './shotNames';
 
 export interface ImportItem {
   pick: MediaPick;
@@ -25,14 +26,13 @@ export interface Gathered {
 export function gatherMedia(folders: readonly PickedFolder[]): Gathered {
   const sorted = folders.map(({ name, files }) => ({ name, ...sortFiles(files) }));
   const withMedia = sorted.filter(({ picks }) => picks.length > 0);
-  const items = withMedia
-    .flatMap(({ name, picks, audio }) =>
-      picks.map((pick) => ({
-        pick: namedAfterFolder(pick, name),
-        audio: pick.type === 'sequence' && audio.length === 1 ? audio[0] : undefined,
-      })),
-    )
-    .sort((a, b) => compareNames(a.pick.name, b.pick.name));
+  const found = withMedia.flatMap(({ name, picks, audio }) =>
+    picks.map((bare) => {
+      const pick = namedAfterFolder(bare, name);
+      return { name: pick.name, pick, audio: pick.type === 'sequence' && audio.length === 1 ? audio[0] : undefined };
+    }),
+  );
+  const items = byName(found).map(({ pick, audio }) => ({ pick, audio }));
   const refusals = sorted.flatMap((folder) => folder.refusals);
   const sound = sorted.flatMap(({ audio }) => audio);
   if (sound.length > 0 && !items.some(({ pick }) => pick.type === 'sequence'))

@@ -3,11 +3,12 @@ import type { Clip } from '@/media/clip';
 import type { MediaFacts, ProbedMedia } from '@/media/facts';
 import { giveWay } from '@/media/foreground';
 import type { ClipRequest, MediaPick } from '@/media/mediaPick';
+import { extensionOf } from '@/media/sequence/fileNames';
 import { sortFiles } from '@/media/sortFiles';
 import type { LocalFile } from '@/platform/files/port';
 import type { AudioChoice, Library, MediaStatus, NewVersion } from './library';
 import { MissingMediaError } from './openProject';
-import { assetFolder, audioPath, copyingPath, extensionOf, tablePath, thumbnailPath } from './paths';
+import { assetFolder, audioPath, copyingPath, tablePath, thumbnailPath } from './paths';
 import type { Asset, AttachedAudio } from './records';
 import type { LibraryServices } from './services';
 import { ensureSpace } from './space';
@@ -70,7 +71,7 @@ export class MediaShelf {
     if (!choice) return null;
     const { file, offsetFrames } = choice;
     if (!file) return asset.audio && { ...asset.audio, offsetFrames };
-    const storedName = `audio-${this.services.newId()}${extensionOf(file.name)}`;
+    const storedName = `audio-${this.services.newId()}.${extensionOf(file)}`;
     await this.ensureSpace(file.size);
     await this.services.files.copyIn(file, audioPath(asset, storedName), {});
     return { fileName: file.name, storedName, offsetFrames };
@@ -232,7 +233,7 @@ export class MediaShelf {
     const { fileName, storedName, offsetFrames } = asset.audio;
     const file = await this.services.files.open(audioPath(asset, storedName));
     if (!file) this.services.onError(new Error(`“${fileName}” is not in the library. Attach it again.`));
-    return file && { file, offsetFrames };
+    return file && { file, offsetFrames, rate: asset.timing.rate };
   }
 
   private letGo(source: Source): void {

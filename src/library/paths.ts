@@ -18,11 +18,8 @@ export const thumbnailPath = (asset: AssetKey): string => `${assetFolder(asset)}
 export const copyingPath = (assetId: string): string => `${COPYING_FOLDER}/${assetId}`;
 export const audioPath = (asset: AssetKey, storedName: string): string => `${assetFolder(asset)}/${storedName}`;
 
-/** Decoders tell a format by its extension, so a stored file keeps it. With its dot, or empty. */
-export const extensionOf = (fileName: string): string => /\.[a-z\d]{1,5}$/i.exec(fileName)?.[0].toLowerCase() ?? '';
-
 export const picturePath = (asset: AssetKey, position: number, extension: string): string =>
-  `${assetFolder(asset)}/pictures/${position}${extension}`;
+  `${assetFolder(asset)}/pictures/${position}.${extension}`;
 
 /** The file that a copy writes last: the clip, the PDF, or the list of a sequence's pictures. */
 export function mediaPath(asset: Asset): string {

@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
+import { byName } from '@/media/sequence/fileNames';
 import { changesOf, type Changes } from '@/notes/edit';
 import type { Author } from '@/notes/records';
 import { clamp } from '@/time/frames';
 import type { Library, ProjectCard } from './library';
 import type { Playlist } from './records';
-import { compareNames } from './shotNames';
 import { takeTurns } from './storage/inTurn';
 
 type Playlists = Pick<
@@ -96,10 +96,8 @@ export function toggled<T>(list: readonly T[], item: T): T[] {
 }
 
 export function inNameOrder(projectIds: readonly string[], cards: readonly ProjectCard[]): string[] {
-  return cards
-    .filter(({ project }) => projectIds.includes(project.id))
-    .sort((a, b) => compareNames(a.project.name, b.project.name))
-    .map(({ project }) => project.id);
+  const projects = cards.map(({ project }) => project).filter(({ id }) => projectIds.includes(id));
+  return byName(projects).map(({ id }) => id);
 }
 
 /** The folder's name, else today's date, with a number if a playlist has that name. */

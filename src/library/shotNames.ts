@@ -37,9 +37,6 @@ export const shotKey = (shot: string): string =>
     .replace(/[\s._-]+/g, ' ')
     .trim();
 
-/** "sh9" comes before "sh10". */
-export const compareNames = new Intl.Collator('en', { numeric: true }).compare;
-
 /** Pictures that are only numbered take their folder's name. */
 export function namedAfterFolder(pick: MediaPick, folder: string): MediaPick {
   return stemOf(pick.name) === '' && folder !== '' ? { ...pick, name: `${folder}.${pick.name}` } : pick;

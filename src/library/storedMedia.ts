@@ -1,6 +1,7 @@
 import type { ClipRequest, MediaPick } from '@/media/mediaPick';
+import { extensionOf } from '@/media/sequence/fileNames';
 import type { FilesPort, Task } from '@/platform/files/port';
-import { extensionOf, mediaPath, picturePath } from './paths';
+import { mediaPath, picturePath } from './paths';
 import type { Asset } from './records';
 
 /** Small files spend most of their time waiting on the file system, so a few are copied side by side. */
@@ -17,7 +18,7 @@ export const bytesOf = ({ files }: MediaPick): number => files.reduce((sum, { si
 
 async function copyPictures(files: FilesPort, asset: Asset, pick: MediaPick, task: Task): Promise<void> {
   const { signal, onProgress, turn } = task;
-  const list: PictureList = { version: 1, extensions: pick.files.map(({ name }) => extensionOf(name)) };
+  const list: PictureList = { version: 1, extensions: pick.files.map(extensionOf) };
   const failures: unknown[] = [];
   let next = 0;
   let copied = 0;

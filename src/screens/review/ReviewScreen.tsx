@@ -34,7 +34,8 @@ function Loading(): ReactElement {
 /** Changes whenever the project needs another clip: for another version, or other sound. */
 function clipKey(cards: readonly ProjectCard[], projectId: string): string {
   const asset = cards.find(({ project }) => project.id === projectId)?.asset;
-  return [projectId, asset?.id, asset?.audio?.storedName, asset?.audio?.offsetFrames].join();
+  // Attached sound is laid along the frames at the version's rate.
+  return JSON.stringify([projectId, asset?.id, asset?.audio && [asset.audio, asset.timing.rate]]);
 }
 
 function OpenedProject({ projectId }: { projectId: string }): ReactElement {
