@@ -42,6 +42,12 @@ test('filters and the mirror change the picture, and the readout tells its own l
   await expectPatches(page, [0, 255, 0, 0, 255].map(gray));
   await slide(page, 'Threshold', 0.15);
   await expectPatches(page, [255, 255, 255, 0, 255].map(gray));
+  await button(page, 'Hide options').focus();
+  await page.keyboard.press('Shift+Tab');
+  const threshold = page.getByRole('slider', { name: 'Threshold' });
+  const before = Number(await threshold.getAttribute('aria-valuenow'));
+  await page.keyboard.press('ArrowRight');
+  await expect(threshold).toHaveAttribute('aria-valuenow', String(before + 1));
   await button(page, 'Silhouette').click();
   await button(page, 'Grayscale').click();
 
@@ -59,7 +65,9 @@ test('filters and the mirror change the picture, and the readout tells its own l
   const box = (await page.getByTestId('stage-picture').boundingBox())!;
   await page.mouse.move(box.x + 0.9 * box.width, box.y + 0.92 * box.height);
   const [r, g, b] = plain[0];
-  await expect(page.getByTestId('pixel-readout')).toHaveText(new RegExp(`^x 6[345]\\s+y 33\\d\\s+R +${r} +G +${g} +B +${b}$`));
+  await expect(page.getByTestId('pixel-readout')).toHaveText(
+    new RegExp(`^x 6[345]\\s+y 33\\d\\s+R +${r} +G +${g} +B +${b}$`),
+  );
   await button(page, 'Pixel readout').click();
 
   await button(page, 'Exposure and channels').click();
@@ -111,7 +119,9 @@ test('guides follow Settings, a mask darkens the rest, and full screen is the br
   await button(page, 'Title safe').click();
   await expect.poll(levels).toEqual([false, false]);
   await button(page, '1:1 mask').click();
-  await expect.poll(async () => (await patches(page)).map((patch) => Math.max(...patch) > 100)).toEqual([false, true, true, false, false]);
+  await expect
+    .poll(async () => (await patches(page)).map((patch) => Math.max(...patch) > 100))
+    .toEqual([false, true, true, false, false]);
 
   const isFullScreen = () => page.evaluate(() => document.fullscreenElement !== null);
   await page.keyboard.press('Shift+F');
@@ -138,7 +148,11 @@ test.describe('on a phone on its side', () => {
     const { x, y } = (await readout.boundingBox())!;
     const { width } = (await page.getByTestId('stage-picture').boundingBox())!;
     const session = await page.context().newCDPSession(page);
-    for (const [type, across] of [['touchStart', 0], ['touchMove', -width / 8], ['touchMove', -width / 4]] as const) {
+    for (const [type, across] of [
+      ['touchStart', 0],
+      ['touchMove', -width / 8],
+      ['touchMove', -width / 4],
+    ] as const) {
       await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: x + 20 + across, y: y + 10 }] });
     }
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });

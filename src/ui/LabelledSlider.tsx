@@ -21,5 +21,5 @@ export function LabelledSlider({ text, ...slider }: ComponentProps<typeof Slider
 const styles = StyleSheet.create({
   box: { flexGrow: 1, flexBasis: 130, maxWidth: 260 },
   words: { position: 'absolute', top: 0, left: 10, right: 10, flexDirection: 'row', justifyContent: 'space-between' },
-  slider: { marginTop: 6, marginBottom: -6 },
+  slider: { marginTop: 7, marginBottom: -7 },
 });

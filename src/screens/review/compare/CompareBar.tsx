@@ -6,36 +6,35 @@ import type { Asset } from '@/library/records';
 import type { CompareSetup } from '@/notes/compareSetup';
 import { formatRate, sameRate } from '@/time/rate';
 import { Chip } from '@/ui/Chip';
-import { LabelledSlider } from '@/ui/LabelledSlider';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
+import type { Command } from '../commands/command';
 import { CommandButton } from '../commands/CommandButton';
 import { useLayout } from '../layout/useLayout';
 import { useAsset, useReview } from '../review';
-import { useSliderKeys } from '../stage/useSliderKeys';
 import { compareCommands } from './compareCommands';
 import { changeCompare, useAssetB } from './comparing';
 import { isRefused, OFFSET_RULE, OffsetField, type Draft } from './OffsetField';
 
-/** The gain doubles with each step of its slider. */
-const MOST_DOUBLINGS = 6;
+const GAINS = [1, 4, 16, 64];
 
 function rateNotice(a: Asset, b: Asset): string | null {
   if (a.facts.type === 'pdf' || b.facts.type === 'pdf' || sameRate(a.timing.rate, b.timing.rate)) return null;
   const [rateA, rateB] = [a, b].map(({ timing }) => formatRate(timing.rate));
-  return `Frame rates differ: A is ${rateA} fps, B is ${rateB}. They play frame for frame, at A’s rate.`;
+  return `Frame rates differ (A ${rateA}, B ${rateB}). Both play at A’s.`;
 }
 
 function Controls({ setup, assetB }: { setup: CompareSetup; assetB: Asset }): ReactElement | null {
   const review = useReview();
   const { short, squeezed, compactTransport } = useLayout();
   const notice = rateNotice(useAsset(), assetB);
-  const sliderKeys = useSliderKeys();
   const [draft, setDraft] = useState<Draft>(null);
   const { side, stacked, wipe, difference, flip, earlier, later } = compareCommands;
+  const nudger = (command: Command): ReactElement | null =>
+    short ? null : <CommandButton command={command} onPressIn={() => setDraft(null)} />;
   if (squeezed && draft === null) return null;
   return (
-    <View role="toolbar" aria-label="Comparison" {...sliderKeys} style={styles.bar}>
+    <View role="toolbar" aria-label="Comparison" style={styles.bar}>
       <View style={styles.group}>
         <Chip
           name="Version B"
@@ -48,7 +47,7 @@ function Controls({ setup, assetB }: { setup: CompareSetup; assetB: Asset }): Re
           <CommandButton
             key={command.name}
             command={command}
-            text={!compactTransport && command.isOn?.(review) ? command.name : undefined}
+            {...(!compactTransport && { icon: undefined, text: command === flip ? 'Flip' : command.name })}
           />
         ))}
       </View>
@@ -58,19 +57,16 @@ function Controls({ setup, assetB }: { setup: CompareSetup; assetB: Asset }): Re
             B offset
           </Text>
         )}
-        <CommandButton command={earlier} onPressIn={() => setDraft(null)} />
+        {nudger(earlier)}
         <OffsetField offset={setup.offset} draft={draft} onDraft={setDraft} />
-        <CommandButton command={later} onPressIn={() => setDraft(null)} />
+        {nudger(later)}
       </View>
       {setup.mode === 'diff' && (
-        <LabelledSlider
+        <Chip
           name="Gain"
-          text={`${setup.gain}×`}
-          value={Math.log2(setup.gain)}
-          min={0}
-          max={MOST_DOUBLINGS}
-          step={1}
-          onChange={(doublings) => changeCompare(review, { gain: 2 ** doublings })}
+          text={`Gain ${setup.gain}×`}
+          style={styles.gain}
+          onPress={() => changeCompare(review, { gain: GAINS.find((gain) => gain > setup.gain) ?? 1 })}
         />
       )}
       {isRefused(draft) && (
@@ -94,10 +90,11 @@ export function CompareBar(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', paddingHorizontal: space.xs, paddingVertical: 2 },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.xs, paddingVertical: 2 },
   group: { flexDirection: 'row', alignItems: 'center' },
   version: { maxWidth: 140, marginRight: space.xs },
   shortVersion: { maxWidth: 110, marginRight: 0 },
-  label: { marginLeft: space.m },
-  notice: { width: '100%', paddingVertical: 2, textAlign: 'center' },
+  label: { marginLeft: space.s },
+  gain: { marginLeft: space.xs },
+  notice: { width: '100%', paddingVertical: 2, paddingHorizontal: space.xs },
 });

@@ -31,11 +31,17 @@ export function PixelReadout({ size }: { size: Size }): ReactElement {
   const panes = panesOf(state);
   const at = toScreen(state.probe.at, (panes.find(({ side }) => side === state.probe.side) ?? panes[0]).frame);
   const drag = useDrag(at, (to) => moveProbe(review, to));
-  const place = { left: beside(at.x, label.width, size.width), top: beside(at.y, label.height, size.height) };
+  // An offset near the stage's edge would wrap the text; a transform cannot.
+  const [translateX, translateY] = [beside(at.x, label.width, size.width), beside(at.y, label.height, size.height)];
+  const place = { transform: [{ translateX }, { translateY }] };
   return (
     <>
       <View style={[styles.ring, { left: at.x - RING / 2, top: at.y - RING / 2 }]} />
-      <View {...drag} onLayout={({ nativeEvent }) => setLabel(nativeEvent.layout)} style={[styles.label, DRAGGABLE, place]}>
+      <View
+        {...drag}
+        onLayout={({ nativeEvent }) => setLabel(nativeEvent.layout)}
+        style={[styles.label, DRAGGABLE, place]}
+      >
         <Text testID="pixel-readout" variant="number">
           {text}
         </Text>

@@ -12,6 +12,7 @@ import { space } from '@/ui/theme';
 import { useLayout } from '../layout/useLayout';
 import { useReview } from '../review';
 import { useSliderKeys } from './useSliderKeys';
+import { shownOptions } from './stageControl';
 import { UNGRADED, type Switch, type View } from './view';
 
 interface Props {
@@ -23,7 +24,12 @@ function OnionOptions({ view, change }: Props): ReactElement {
   return (
     <Box style={styles.wrapping}>
       {[1, 2, 3].map((reach) => (
-        <Chip key={reach} name={`±${reach}`} on={view.onionReach === reach} onPress={() => change({ onionReach: reach })} />
+        <Chip
+          key={reach}
+          name={`±${reach}`}
+          on={view.onionReach === reach}
+          onPress={() => change({ onionReach: reach })}
+        />
       ))}
       <Text variant="caption" tone="secondary">
         Past is red, future green
@@ -142,7 +148,7 @@ function Strip({ Options }: { Options: ComponentType<Props> }): ReactElement {
 /** The options of the switch last turned on. They lie beside the picture, so that their effect can be seen. */
 export function ViewOptions(): ReactElement | null {
   const { squeezed } = useLayout();
-  const shown = useStore(useReview().stage.state, ({ view, options }) => (options && view[options] ? options : null));
+  const shown = useStore(useReview().stage.state, shownOptions);
   const Options = shown && OPTIONS[shown];
   return Options && !squeezed ? <Strip key={shown} Options={Options} /> : null;
 }

@@ -25,6 +25,15 @@ export interface StageState {
   problemB: string | null;
 }
 
+export function shownOptions({ view, options }: StageState): Switch | null {
+  return options && view[options] ? options : null;
+}
+
+/** Whether bars beside the picture are taking some of its height. */
+export function isCrowded(state: StageState): boolean {
+  return state.compare !== null || shownOptions(state) !== null;
+}
+
 export interface StageControl {
   readonly state: StoreApi<StageState>;
   /** `layout` is that of one pane. Does nothing while the stage has no size. */
