@@ -8,6 +8,7 @@ import { audio } from '@/platform/audio/audio';
 import { database } from '@/platform/database/database';
 import { files } from '@/platform/files/files';
 import { host } from '@/platform/host/host';
+import { pdf } from '@/platform/pdf/pdf';
 import { picker } from '@/platform/picker/picker';
 import { pictures } from '@/platform/pictures/pictures';
 import { stills } from '@/platform/stills/stills';
@@ -21,7 +22,7 @@ export async function startLibrary(onWait: () => void): Promise<Library> {
   // A second attempt must not wait for the first one's claim.
   await (claim ??= host.claimLibrary(onWait));
   const previews = new PreviewStore(files);
-  const ports = { previews, files, video, stills, pictures, audio };
+  const ports = { previews, files, video, stills, pdf, pictures, audio };
   const store = await openRecordStore(database);
   try {
     const library = await openLibrary({

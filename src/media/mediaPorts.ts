@@ -1,5 +1,6 @@
 import type { AudioPort } from '@/platform/audio/port';
 import type { FilesPort } from '@/platform/files/port';
+import type { PdfPort } from '@/platform/pdf/port';
 import type { PicturesPort } from '@/platform/pictures/port';
 import type { StillsPort } from '@/platform/stills/port';
 import type { VideoPort } from '@/platform/video/port';
@@ -11,6 +12,7 @@ export interface MediaPorts {
   files: FilesPort;
   video: VideoPort;
   stills: StillsPort;
+  pdf: PdfPort;
   pictures: PicturesPort;
   audio: AudioPort;
 }

@@ -15,6 +15,7 @@ export interface SortedFiles {
 const PICTURE = /^(png|jpe?g|jfif|webp|tiff?|hei[cf])$/;
 /** Some of these cannot be read, and probing says why. */
 const VIDEO = /^(mp4|m4v|mov|qt|mkv|webm|ts|m2?ts|3gp|avi|mxf|mpe?g|wmv)$/;
+const PDF = /^pdf$/;
 const AUDIO = /^(wave?|bwf|mp3|m4a|aac|flac|og[ga]|opus)$/;
 const REFUSED: readonly [formats: RegExp, advice: string][] = [
   [/^(exr|dpx|cin|hdr|tga|ps[db]|bmp|gif|avif|dng)$/, 'Export as PNG, JPEG, WebP or TIFF, or as a video.'],
@@ -37,13 +38,15 @@ export function sortFiles(picked: readonly LocalFile[]): SortedFiles {
   // macOS leaves a "._" twin of every file on other systems' disks.
   const files = byName(picked.filter(({ name }) => !name.startsWith('.')));
   const having = (extensions: RegExp): LocalFile[] => files.filter((file) => extensions.test(extensionOf(file)));
-  // Some phone apps hand over a clip without its extension.
-  const clips = having(picked.length === 1 && extensionOf(picked[0]) === '' ? /^$/ : VIDEO);
+  const isKnown = (file: LocalFile): boolean =>
+    [PICTURE, AUDIO, PDF, ...REFUSED.map(([formats]) => formats)].some((known) => known.test(extensionOf(file)));
+  // A file picked by itself is no stray: it may be a clip under another name, and probing will tell.
+  const clips = picked.length === 1 ? files.filter((file) => !isKnown(file)) : having(VIDEO);
   const pictures = groupPictures(having(PICTURE));
   return {
     picks: byName([
       ...clips.map((file): MediaPick => ({ type: 'video', name: file.name, files: [file] })),
-      ...having(/^pdf$/).map((file): MediaPick => ({ type: 'pdf', name: file.name, files: [file] })),
+      ...having(PDF).map((file): MediaPick => ({ type: 'pdf', name: file.name, files: [file] })),
       ...pictures.picks,
     ]),
     audio: having(AUDIO),

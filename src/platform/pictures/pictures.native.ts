@@ -1,16 +1,21 @@
-import { FilterMode, ImageFormat, MipmapMode, Skia } from '@shopify/react-native-skia';
+import { FilterMode, ImageFormat, MipmapMode, Skia, type SkData } from '@shopify/react-native-skia';
 import { countedPicture } from './countedPicture';
 import { paintImage } from './paintImage';
-import type { PicturesPort } from './port';
+import type { Picture, PicturesPort } from './port';
+
+/** Takes over the data. */
+function encodedPicture(data: SkData): Picture {
+  const image = Skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  if (!image) throw new Error('The data holds no picture.');
+  return countedPicture({ width: image.width(), height: image.height(), image: () => image }, () => image.dispose());
+}
+
+/** Native code decodes the text, which Hermes would be slow at. */
+export const base64Picture = (text: string): Picture => encodedPicture(Skia.Data.fromBase64(text));
 
 export const pictures: PicturesPort = {
-  async decode(bytes) {
-    const data = Skia.Data.fromBytes(bytes);
-    const image = Skia.Image.MakeImageFromEncoded(data);
-    data.dispose();
-    if (!image) throw new Error('The data holds no picture.');
-    return countedPicture({ width: image.width(), height: image.height(), image: () => image }, () => image.dispose());
-  },
+  decode: async (bytes) => encodedPicture(Skia.Data.fromBytes(bytes)),
 
   async encode(source, size, encoding) {
     const image = 'retain' in source ? source.image() : source;

@@ -1,5 +1,5 @@
 /** Functions that run elsewhere: in a worker, or on the other side of a WebView. */
-type Calls<T> = { [Name in keyof T]: (...args: never[]) => Promise<unknown> };
+export type Calls<T> = { [Name in keyof T]: (...args: never[]) => Promise<unknown> };
 
 export interface Call {
   id: number;
@@ -26,10 +26,6 @@ export class Remote<T extends Calls<T>> {
   private lastId = 0;
 
   constructor(private readonly send: Line) {}
-
-  get idle(): boolean {
-    return this.waiting.size === 0;
-  }
 
   call<Name extends keyof T & string>(name: Name, ...args: Parameters<T[Name]>): Promise<Awaited<ReturnType<T[Name]>>> {
     return new Promise((resolve, reject) => {

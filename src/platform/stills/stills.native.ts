@@ -2,10 +2,11 @@ import { FilterMode, MipmapMode } from '@shopify/react-native-skia';
 import { SaveFormat } from 'expo-image-manipulator';
 import type { Size } from '@/notes/geometry';
 import type { LocalFile } from '../files/port';
+import { readerPage } from '../hiddenPage/readerPage.native';
 import { countedPicture } from '../pictures/countedPicture';
 import { fittedIn, sameSize, scaledBy } from '../pictures/fitting';
 import { paintImage } from '../pictures/paintImage';
-import { pictures } from '../pictures/pictures';
+import { base64Picture, pictures } from '../pictures/pictures.native';
 import { PREVIEW_ENCODING, type Picture } from '../pictures/port';
 import { savedBytes, withSystemImage } from '../pictures/systemImage.native';
 import type { StillsPort } from './port';
@@ -22,9 +23,16 @@ function throughSystem(file: LocalFile, frame?: Size): Promise<Uint8Array> {
   );
 }
 
+/** Hermes would take seconds over a TIFF, and hold the screen meanwhile. */
+async function throughHiddenPage(file: LocalFile): Promise<Picture> {
+  const lent = readerPage.lend(file);
+  return base64Picture(await readerPage.call('drawTiff', lent).finally(() => readerPage.takeBack(lent)));
+}
+
 /** Skia honours EXIF itself, but lacks HEIC and TIFF, and would shrink a large picture on the JavaScript thread. */
 async function decode(file: LocalFile, shrinkTo?: Size): Promise<Picture> {
   const format = await stillFormat(file);
+  if (format === 'tiff') return throughHiddenPage(file);
   try {
     return await pictures.decode(
       await (format === 'heic' || shrinkTo ? throughSystem(file, shrinkTo) : file.read(0, file.size)),

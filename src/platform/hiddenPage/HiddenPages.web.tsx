@@ -1,0 +1,4 @@
+/** A browser does this work itself. */
+export function HiddenPages(): null {
+  return null;
+}
