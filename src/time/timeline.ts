@@ -70,6 +70,13 @@ export class Timeline {
     return { error: `Timecode runs from ${this.timecodeOf(0)} to ${this.timecodeOf(this.lastIndex)}.` };
   }
 
+  /** Finds a typed page number. Pages have no timecode. */
+  findPage(text: string): FrameLookup {
+    const found = /^\s*\d+\s*$/.test(text) ? this.find(text) : null;
+    if (found && 'index' in found) return found;
+    return { error: `Pages run from ${this.numberOf(0)} to ${this.numberOf(this.lastIndex)}.` };
+  }
+
   private positionOf(index: FrameIndex): number {
     return this.positions ? this.positions[index] : index;
   }

@@ -8,10 +8,10 @@ const ORIGINS = ['file://*'];
 const STOPPED = 'The system stopped the reader, perhaps for lack of memory.';
 
 function HiddenPage({ page }: { page: RunningPage }): ReactElement {
-  const view = useRef<WebView>(null);
+  const view = useRef<WebView<object>>(null);
   useEffect(() => () => page.end(STOPPED), [page]);
   return (
-    <WebView
+    <WebView<object>
       ref={view}
       source={{ uri: page.uri }}
       originWhitelist={ORIGINS}

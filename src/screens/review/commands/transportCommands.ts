@@ -35,6 +35,9 @@ function shuttle(review: Review, direction: Direction): void {
   review.player.play(direction * pace);
 }
 
+/** Pages have no pace. */
+const plays = ({ clip }: Review): boolean => clip.facts.type !== 'pdf';
+
 function stepBy(delta: number): Pick<Command, 'repeats' | 'run'> {
   return { repeats: true, run: ({ player }, { repeat }) => player.step(delta, { repeat }) };
 }
@@ -44,7 +47,8 @@ function jumpToAnnotated(review: Review, direction: Direction): void {
   const { target } = review.player.state.getState();
   const frames = annotatedFrames(markupOf(review), review.desk.getState().scope);
   const found = frames.filter((index) => (index - target) * direction > 0).at(direction > 0 ? 0 : -1);
-  if (found === undefined) showMessage(`No annotated frame ${direction > 0 ? 'after' : 'before'} this one.`);
+  if (found === undefined)
+    showMessage(`No annotated ${plays(review) ? 'frame' : 'page'} ${direction > 0 ? 'after' : 'before'} this one.`);
   else review.player.seek(found);
 }
 
@@ -59,14 +63,21 @@ export const transportCommands = {
   playOrPause: {
     name: 'Play or pause',
     keys: ['Space'],
+    isEnabled: plays,
     run(review) {
       if (speedOf(review) === 0) shuttle(review, 1);
       else review.player.pause();
     },
   },
-  shuttleBack: { name: 'Play backwards', icon: Rewind, keys: ['J'], run: (review) => shuttle(review, -1) },
+  shuttleBack: {
+    name: 'Play backwards',
+    icon: Rewind,
+    keys: ['J'],
+    run: (review) => shuttle(review, -1),
+    isEnabled: plays,
+  },
   stop: { name: 'Stop', keys: ['K'], run: ({ player }) => void player.pause() },
-  shuttleForward: { name: 'Play forwards', keys: ['L'], run: (review) => shuttle(review, 1) },
+  shuttleForward: { name: 'Play forwards', keys: ['L'], run: (review) => shuttle(review, 1), isEnabled: plays },
   previousFrame: { name: 'Previous frame', icon: ChevronLeft, keys: ['ArrowLeft'], ...stepBy(-1) },
   nextFrame: { name: 'Next frame', icon: ChevronRight, keys: ['ArrowRight'], ...stepBy(1) },
   backTen: { name: 'Back ten frames', icon: ChevronsLeft, keys: ['Shift+ArrowLeft'], ...stepBy(-10) },
@@ -90,8 +101,8 @@ export const transportCommands = {
     keys: ['End'],
     run: (review) => review.player.seek(timelineOf(review).lastIndex),
   },
-  setIn: { name: 'Set In', keys: ['I'], run: mark('inIndex') },
-  setOut: { name: 'Set Out', keys: ['O'], run: mark('outIndex') },
+  setIn: { name: 'Set In', keys: ['I'], run: mark('inIndex'), isEnabled: plays },
+  setOut: { name: 'Set Out', keys: ['O'], run: mark('outIndex'), isEnabled: plays },
   clearRange: {
     name: 'Clear In and Out',
     icon: X,

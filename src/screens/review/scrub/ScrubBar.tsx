@@ -9,6 +9,7 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 import { colors, space, TOUCH_TARGET } from '@/ui/theme';
 import { SilenceMarks } from '../captions/SilenceMarks';
+import { PageStrip } from '../pages/PageStrip';
 import { useReview, useShownIndex, useTimeline } from '../review';
 import { Handle } from './Handle';
 import { canZoomIn, framesOn, isZoomed, type Ruler } from './ruler';
@@ -21,9 +22,11 @@ const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Renders for each frame, which its children, being props, do not. */
 function Slider({ onWidth, children }: { onWidth(width: number): void; children: ReactNode }): ReactElement {
-  const { player } = useReview();
+  const { player, clip } = useReview();
   const timeline = useTimeline();
-  const number = timeline.numberOf(useShownIndex() ?? 0);
+  const index = useShownIndex() ?? 0;
+  const number = timeline.numberOf(index);
+  const missing = clip.facts.gaps?.some(({ first, last }) => first <= index && index <= last);
   return (
     <View
       testID="scrub-bar"
@@ -34,7 +37,7 @@ function Slider({ onWidth, children }: { onWidth(width: number): void; children:
       aria-valuemin={timeline.numberOf(0)}
       aria-valuemax={timeline.numberOf(timeline.lastIndex)}
       aria-valuenow={number}
-      aria-valuetext={`Frame ${number}`}
+      aria-valuetext={`${clip.facts.type === 'pdf' ? 'Page' : 'Frame'} ${number}${missing ? ', missing' : ''}`}
       accessibilityActions={ADJUSTMENTS}
       onAccessibilityAction={({ nativeEvent }) => player.step(nativeEvent.actionName === 'increment' ? 1 : -1)}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && onWidth(layout.width)}
@@ -75,7 +78,7 @@ function Preparing(): ReactElement | null {
   );
 }
 
-export function ScrubBar(): ReactElement {
+function Bar(): ReactElement {
   const { player, clip } = useReview();
   const control = useMemo(() => createScrubControl(player, clip.facts.frameCount), [player, clip]);
   const ruler = useStore(control.ruler);
@@ -111,6 +114,15 @@ export function ScrubBar(): ReactElement {
         />
       </View>
     </View>
+  );
+}
+
+export function ScrubBar(): ReactElement {
+  return (
+    <>
+      <PageStrip />
+      <Bar />
+    </>
   );
 }
 

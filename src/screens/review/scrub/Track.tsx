@@ -7,6 +7,7 @@ import { isInScope } from '@/notes/pins';
 import { LABEL_COLORS } from '@/notes/records';
 import { colors } from '@/ui/theme';
 import { useAsset, useMarkup, useReview } from '../review';
+import { Gaps } from './Gaps';
 import { noteTicks, rangeStretches, WAVE_PITCH, waveLevels, type Stretch } from './marks';
 import { framesOn, xOf, type Ruler } from './ruler';
 
@@ -104,7 +105,7 @@ function ReadyLine({ ruler }: Props): ReactElement {
 
 /** All of the bar that stands still during playback. Each part follows its own store. */
 export function Track({ ruler }: Props): ReactElement {
-  const { sound } = useReview().clip;
+  const { sound, facts } = useReview().clip;
   // Ticks on the first and last frames reach past the bar's ends.
   const width = ruler.width + 2 * TICK_SIZE;
   return (
@@ -112,6 +113,7 @@ export function Track({ ruler }: Props): ReactElement {
       <Rect y={ROWS.top} width={ruler.width} height={ROWS.bottom - ROWS.top} rx={6} fill={colors.raised} />
       <FrameLines ruler={ruler} />
       {sound && <Wave ruler={ruler} sound={sound} />}
+      {!!facts.gaps?.length && <Gaps ruler={ruler} gaps={facts.gaps} top={ROWS.top} bottom={ROWS.bottom} />}
       <InOut ruler={ruler} />
       <Ticks ruler={ruler} />
       <ReadyLine ruler={ruler} />

@@ -7,24 +7,42 @@ import { useReview, useTimeline } from '../review';
 import { CommandRows } from './CommandRows';
 
 export function GoToSheet({ onClose }: { onClose(): void }): ReactElement {
-  const { player } = useReview();
+  const { player, clip } = useReview();
   const timeline = useTimeline();
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
   const { firstFrame, backTen, forwardTen, lastFrame } = transportCommands;
   const { lastIndex } = timeline;
+  const paged = clip.facts.type === 'pdf';
+  const numbers = `${timeline.numberOf(0)} to ${timeline.numberOf(lastIndex)}`;
+  const timecodes = `${timeline.timecodeOf(0)} to ${timeline.timecodeOf(lastIndex)}`;
+  const jumps = paged
+    ? [
+        { ...firstFrame, name: 'First page' },
+        { ...backTen, name: 'Back ten pages' },
+        { ...forwardTen, name: 'Forward ten pages' },
+        { ...lastFrame, name: 'Last page' },
+      ]
+    : [firstFrame, backTen, forwardTen, lastFrame];
 
   const go = (): void => {
-    const found = timeline.find(text);
+    const found = paged ? timeline.findPage(text) : timeline.find(text);
     if ('error' in found) return setError(found.error);
     player.seek(found.index);
     onClose();
   };
 
   return (
-    <Sheet title="Go to" width={400} onClose={onClose} actions={<Button name="Go" look="primary" onPress={go} />}>
+    <Sheet
+      title={paged ? 'Go to page' : 'Go to'}
+      width={400}
+      onClose={onClose}
+      actions={<Button name="Go" look="primary" onPress={go} />}
+    >
       <Field
         name="Frame or timecode"
+        bare={paged}
+        placeholder={paged ? 'Page number' : undefined}
         numeric
         autoFocus
         autoCapitalize="none"
@@ -39,10 +57,10 @@ export function GoToSheet({ onClose }: { onClose(): void }): ReactElement {
           setError(null);
         }}
         onSubmitEditing={go}
-        hint={`${timeline.numberOf(0)} to ${timeline.numberOf(lastIndex)}, or ${timeline.timecodeOf(0)} to ${timeline.timecodeOf(lastIndex)}`}
+        hint={paged ? numbers : `${numbers}, or ${timecodes}`}
         error={error}
       />
-      <CommandRows commands={[firstFrame, backTen, forwardTen, lastFrame]} onClose={onClose} />
+      <CommandRows commands={jumps} onClose={onClose} />
     </Sheet>
   );
 }

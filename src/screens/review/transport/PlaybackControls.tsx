@@ -8,7 +8,7 @@ import { Text } from '@/ui/Text';
 import { CommandButton, useReviewValue } from '../commands/CommandButton';
 import { screenCommands } from '../commands/screenCommands';
 import { speedOf, transportCommands } from '../commands/transportCommands';
-import { useDesk } from '../review';
+import { useDesk, useReview } from '../review';
 
 function SpeedButton(): ReactElement {
   const speed = useReviewValue((review) => speedOf(review) || review.desk.getState().pace);
@@ -20,9 +20,10 @@ function SpeedButton(): ReactElement {
 }
 
 /** The controls that a `compact` row leaves out are in the sheet that its speed button opens. */
-export function PlaybackControls({ compact }: { compact: boolean }): ReactElement {
+export function PlaybackControls({ compact }: { compact: boolean }): ReactElement | null {
   const pingPong = useDesk(({ loop }) => loop === 'pingPong');
   const muted = useDesk((desk) => desk.muted);
+  if (useReview().clip.facts.type === 'pdf') return null;
   return (
     <View style={styles.row}>
       <CommandButton command={transportCommands.setIn} text="In" style={styles.word} />

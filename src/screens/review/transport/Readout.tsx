@@ -7,7 +7,7 @@ import { Text } from '@/ui/Text';
 import { TOUCH_TARGET, colors, space } from '@/ui/theme';
 import { CommandButton } from '../commands/CommandButton';
 import { screenCommands } from '../commands/screenCommands';
-import { useShownIndex, useTimeline } from '../review';
+import { useReview, useShownIndex, useTimeline } from '../review';
 
 // React renders a store's change before the next paint, so these two leaves change in step with the picture.
 
@@ -20,31 +20,54 @@ function ShownTimecode({ timeline }: { timeline: Timeline }): ReactElement {
   );
 }
 
-function ShownNumber({ timeline }: { timeline: Timeline }): ReactElement {
+function ShownNumber({ timeline, variant }: { timeline: Timeline; variant: 'number' | 'readout' }): ReactElement {
   const index = useShownIndex();
   return (
-    <Text testID="frame-number" variant="number" maxFontSizeMultiplier={1.1}>
+    <Text testID="frame-number" variant={variant} maxFontSizeMultiplier={1.1}>
       {index === null ? '–' : timeline.numberOf(index)}
     </Text>
+  );
+}
+
+function FrameNumbers({ timeline }: { timeline: Timeline }): ReactElement {
+  return (
+    <>
+      <ShownTimecode timeline={timeline} />
+      <View style={styles.line}>
+        <ShownNumber timeline={timeline} variant="number" />
+        <Text variant="number" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.facts}>
+          {`/ ${timeline.numberOf(timeline.lastIndex)} · ${formatRate(timeline.timing.rate)}`}
+        </Text>
+      </View>
+      <ChevronDown size={14} color={colors.secondary} style={styles.chevron} />
+    </>
+  );
+}
+
+function PageNumbers({ timeline }: { timeline: Timeline }): ReactElement {
+  return (
+    <View style={[styles.line, styles.centred]}>
+      <Text tone="secondary" maxFontSizeMultiplier={1.1}>
+        Page
+      </Text>
+      <ShownNumber timeline={timeline} variant="readout" />
+      <Text variant="number" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.facts}>
+        {`/ ${timeline.numberOf(timeline.lastIndex)}`}
+      </Text>
+      <ChevronDown size={14} color={colors.secondary} />
+    </View>
   );
 }
 
 /** The button lies under the numbers, not around them, so that a screen reader reaches both. */
 export function Readout(): ReactElement {
   const timeline = useTimeline();
+  const Numbers = useReview().clip.facts.type === 'pdf' ? PageNumbers : FrameNumbers;
   return (
     <View style={styles.readout}>
-      <CommandButton command={screenCommands.goTo} style={StyleSheet.absoluteFill}>
-        <ChevronDown size={14} color={colors.secondary} style={styles.chevron} />
-      </CommandButton>
+      <CommandButton command={screenCommands.goTo} style={StyleSheet.absoluteFill} />
       <View style={styles.numbers}>
-        <ShownTimecode timeline={timeline} />
-        <View style={styles.line}>
-          <ShownNumber timeline={timeline} />
-          <Text variant="number" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.facts}>
-            {`/ ${timeline.numberOf(timeline.lastIndex)} · ${formatRate(timeline.timing.rate)}`}
-          </Text>
-        </View>
+        <Numbers timeline={timeline} />
       </View>
     </View>
   );
@@ -55,5 +78,6 @@ const styles = StyleSheet.create({
   numbers: { paddingLeft: space.s, pointerEvents: 'none' },
   chevron: { position: 'absolute', top: 7, left: 142 },
   line: { flexDirection: 'row', gap: 6 },
+  centred: { alignItems: 'center' },
   facts: { flexShrink: 1 },
 });

@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/ui/theme';
 import { CommandButton, useReviewValue } from '../commands/CommandButton';
 import { speedOf, transportCommands } from '../commands/transportCommands';
+import { PagesButton } from '../pages/PagesButton';
+import { useReview } from '../review';
 import { PlaybackControls } from './PlaybackControls';
 import { Readout } from './Readout';
 
@@ -22,6 +24,7 @@ function PlayButton(): ReactElement {
 
 /** A `compact` transport has no room for the playback controls, which the layout puts elsewhere. */
 export function Transport({ compact }: { compact: boolean }): ReactElement {
+  const paged = useReview().clip.facts.type === 'pdf';
   return (
     <View style={[styles.transport, !compact && styles.roomy]}>
       <View style={styles.side}>
@@ -30,7 +33,7 @@ export function Transport({ compact }: { compact: boolean }): ReactElement {
       <View style={[styles.steps, !compact && styles.spaced]}>
         <CommandButton command={transportCommands.previousAnnotated} />
         <CommandButton command={transportCommands.previousFrame} />
-        <PlayButton />
+        {paged ? <PagesButton /> : <PlayButton />}
         <CommandButton command={transportCommands.nextFrame} />
         <CommandButton command={transportCommands.nextAnnotated} />
       </View>
