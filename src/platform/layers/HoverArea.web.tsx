@@ -5,6 +5,7 @@ const STYLE: CSSProperties = { position: 'absolute', inset: 0 };
 
 export function HoverArea({ onPoint, children }: HoverAreaProps): ReactElement {
   function report({ currentTarget, clientX, clientY }: PointerEvent): void {
+    if (!onPoint) return;
     const { left, top } = currentTarget.getBoundingClientRect();
     onPoint({ x: clientX - left, y: clientY - top });
   }

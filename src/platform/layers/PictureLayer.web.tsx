@@ -1,39 +1,18 @@
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
-import { shallow } from 'zustand/vanilla/shallow';
 import { cellsWithin, type Rect } from '@/notes/frameRect';
 import type { Size } from '@/notes/geometry';
 import { WHOLE } from '@/notes/placing';
-import type { PictureLayerProps, PlacedScene, Shading } from './picturePort';
+import type { PictureLayerProps, PlacedScene } from './picturePort';
 import { placeCanvas, toDevicePixels } from './webCanvas';
-import { sample, samplePixels, type SampleWindow } from './webSampling';
+import { sample } from './webSampling';
+import { WebShader } from './webShader';
 
 const HIDDEN = { display: 'none' };
 /** While the picture moves, a look reads no more pixels than this for a pane, over all its pictures. */
 const MOVING_PIXELS = 1_200_000;
 
-/** The last picture that each canvas had shaded whole, so that zooming and panning need not shade it again. */
-const shadedWhole = new WeakMap<HTMLCanvasElement, { inputs: unknown[]; image: OffscreenCanvas }>();
-
 function hide(canvas: HTMLCanvasElement): void {
   Object.assign(canvas.style, HIDDEN);
-}
-
-function shade({ picture, others }: PlacedScene, shading: Shading, window: SampleWindow): ImageData {
-  const layers = [{ picture, place: WHOLE }, ...others].map((source) => samplePixels(source, window));
-  shading.apply(layers.map(({ data }) => new Int32Array(data.buffer)));
-  return layers[0];
-}
-
-function shadeWhole(canvas: HTMLCanvasElement, scene: PlacedScene, shading: Shading): OffscreenCanvas {
-  const inputs = [shading.key, scene.picture, ...scene.others.map((source) => source?.picture)];
-  const last = shadedWhole.get(canvas);
-  if (last && shallow(last.inputs, inputs)) return last.image;
-  const size = { width: scene.picture.width, height: scene.picture.height };
-  const image = new OffscreenCanvas(size.width, size.height);
-  const pixels = shade(scene, shading, { grid: size, crop: { ...size, x: 0, y: 0 }, size, fine: true });
-  image.getContext('2d', { alpha: false })!.putImageData(pixels, 0, 0);
-  shadedWhole.set(canvas, { inputs, image });
-  return image;
 }
 
 /** The picture's pixels that are in the pane, and where they lie, in device pixels. */
@@ -68,8 +47,8 @@ function clipPathOf(visible: Rect, box: Rect): string {
   return `inset(${insets.map((inset) => `${inset / devicePixelRatio}px`).join(' ')})`;
 }
 
-function draw(canvas: HTMLCanvasElement, scene: PlacedScene | undefined): void {
-  if (!scene?.exact) shadedWhole.delete(canvas);
+function draw(canvas: HTMLCanvasElement, shader: WebShader, scene: PlacedScene | undefined): void {
+  if (!scene?.shading) shader.forget();
   const placed = scene && cropOf(scene);
   if (!placed) return hide(canvas);
   const [{ crop, box }, { picture, frame, shading }] = [placed, scene];
@@ -80,18 +59,19 @@ function draw(canvas: HTMLCanvasElement, scene: PlacedScene | undefined): void {
   const context = canvas.getContext('2d', { alpha: false })!;
   const window = { grid: picture, crop, size, mirrored: frame.mirrored, fine: !scene.moving };
   if (!shading) sample(context, picture.bitmap!, WHOLE, window);
-  else if (scene.exact) sample(context, shadeWhole(canvas, scene, shading), WHOLE, window);
-  else context.putImageData(shade(scene, shading, window), 0, 0);
+  else if (scene.exact && size.width < crop.width) sample(context, shader.whole(scene, shading), WHOLE, window);
+  else context.putImageData(shader.shade(scene, shading, window), 0, 0);
 }
 
 export function PictureLayer({ ref }: PictureLayerProps): ReactElement {
   const first = useRef<HTMLCanvasElement>(null);
   const second = useRef<HTMLCanvasElement>(null);
-  useImperativeHandle(
-    ref,
-    () => ({ show: (scenes) => [first, second].forEach((canvas, at) => draw(canvas.current!, scenes[at])) }),
-    [],
-  );
+  useImperativeHandle(ref, () => {
+    const shaders = [new WebShader(), new WebShader()];
+    return {
+      show: (scenes) => [first, second].forEach((canvas, at) => draw(canvas.current!, shaders[at], scenes[at])),
+    };
+  }, []);
   return (
     <>
       <canvas ref={first} data-testid="stage-picture" style={HIDDEN} />

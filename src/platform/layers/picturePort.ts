@@ -61,6 +61,7 @@ export type ReadPixel = (picture: Picture, column: number, row: number) => numbe
 
 /** Fills its parent, and tells where a mouse or a pen hovers or a finger lands, without taking the press. */
 export interface HoverAreaProps {
-  onPoint(at: ScreenPoint): void;
+  /** Null while nobody wants to know. */
+  onPoint: ((at: ScreenPoint) => void) | null;
   children: ReactNode;
 }

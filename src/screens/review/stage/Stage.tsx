@@ -33,7 +33,7 @@ function Layers({ size }: { size: Size }): ReactElement {
   const readout = useStore(review.stage.state, ({ view }) => view.readout);
   return (
     <>
-      <HoverArea onPoint={(at) => moveProbe(review, at)}>
+      <HoverArea onPoint={readout ? (at) => moveProbe(review, at) : null}>
         <ToolArea>
           <PictureView size={size} />
           {guided && <GuideLines />}

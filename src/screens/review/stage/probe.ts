@@ -10,7 +10,7 @@ import { paneAt, placeOfB } from './panes';
 /** Moves the pixel readout to a point of the stage, or as near as the picture allows. */
 export function moveProbe({ stage }: Review, to: ScreenPoint): void {
   const state = stage.state.getState();
-  const pane = state.view.readout && paneAt(state, to);
+  const pane = paneAt(state, to);
   if (!pane) return;
   const { x, y } = toPicture(to, pane.frame);
   stage.state.setState({ probe: { side: pane.side, at: { x: clamp(x, 0, 1), y: clamp(y, 0, 1) } } });

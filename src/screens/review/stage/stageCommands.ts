@@ -39,7 +39,7 @@ export const stageCommands = {
   guides: { name: 'Guides', icon: Grid3x3, keys: ['G'], ...switching('guided') },
   mirror: { name: 'Mirror', icon: FlipHorizontal2, keys: ['X'], ...switching('mirror') },
   grade: { name: 'Exposure and channels', icon: Sun, keys: ['Shift+E'], ...switching('graded') },
-  readout: { name: 'Pixel readout', icon: Pipette, keys: ['Shift+P'], ...switching('readout') },
+  readout: { name: 'Pixel readout', icon: Pipette, keys: ['Shift+R'], ...switching('readout') },
   fit: { name: 'Fit', icon: Maximize, keys: ['F'], run: ({ stage }) => stage.changeViewport(() => 'fit') },
   actualSize: { name: '1:1', icon: Scan, run: ({ stage }) => stage.changeViewport(actualSize) },
   zoomIn: { name: 'Zoom in', icon: ZoomIn, run: zooming(Math.SQRT2) },
