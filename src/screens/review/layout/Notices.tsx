@@ -60,14 +60,15 @@ export function NotSaved({ project }: { project: OpenProject }): ReactElement | 
 
 export function Notices(): ReactElement {
   const { project, clip } = useReview();
-  const { facts, inIndex, outIndex } = useAsset();
+  const { facts, audio, inIndex, outIndex } = useAsset();
   return (
     <>
       <NotSaved project={project} />
       {facts.variableRate && (
         <Remark text="This clip’s frame rate varies. Frame numbers count its pictures; timecode follows the clock." />
       )}
-      {facts.hasAudio && (clip.sound ? <SoundFault sound={clip.sound} /> : <Remark text={SOUND_FAULT} />)}
+      {(facts.hasAudio || audio !== null) &&
+        (clip.sound ? <SoundFault sound={clip.sound} /> : <Remark text={SOUND_FAULT} />)}
       {inIndex !== null && outIndex !== null && outIndex < inIndex && (
         <Banner text="Out is before In, so the whole clip plays. Set either one again." />
       )}

@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { colors, space } from '@/ui/theme';
 import { CaptionOverlay } from '../captions/CaptionOverlay';
 import { CaptionsSwitch } from '../captions/CaptionsSwitch';
@@ -10,10 +11,11 @@ import { screenCommands } from '../commands/screenCommands';
 import { useCommandKeys } from '../commands/useCommandKeys';
 import { CompareBar } from '../compare/CompareBar';
 import { NotesPanel } from '../notes/NotesPanel';
-import { useDesk } from '../review';
+import { useDesk, useReview } from '../review';
 import { ScrubBar } from '../scrub/ScrubBar';
 import { OpenSheet } from '../sheets/OpenSheet';
 import { Stage } from '../stage/Stage';
+import { isCrowded } from '../stage/stageControl';
 import { ViewBar } from '../stage/ViewBar';
 import { Transport } from '../transport/Transport';
 import { Header } from './Header';
@@ -32,7 +34,8 @@ export function Workspace(): ReactElement {
   const { narrow, short, notesWidth, compactTransport, squeezed } = layout;
   const fullScreen = useDesk((desk) => desk.fullScreen);
   const notesOpen = useDesk((desk) => desk.notesOpen);
-  const notesBelow = [styles.notesBelow, !squeezed && ({ height: narrow ? '38%' : '32%' } as const)];
+  const crowded = useStore(useReview().stage.state, isCrowded);
+  const notesBelow = [styles.notesBelow, !squeezed && ({ height: !narrow ? '32%' : crowded ? '23%' : '38%' } as const)];
 
   return (
     <>
