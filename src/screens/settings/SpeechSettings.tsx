@@ -1,5 +1,15 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { LanguageChoice, LanguageSheet } from '../speech/LanguageChoice';
+import { ModelChoices } from '../speech/ModelChoices';
+import { Section } from './Section';
 
-export function SpeechSettings(): ReactElement | null {
-  return null;
+export function SpeechSettings(): ReactElement {
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <Section title="Speech">
+      <ModelChoices />
+      <LanguageChoice onPress={() => setChoosing(true)} />
+      {choosing && <LanguageSheet onClose={() => setChoosing(false)} />}
+    </Section>
+  );
 }

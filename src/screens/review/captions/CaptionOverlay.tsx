@@ -1,5 +1,50 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { captionOn } from '@/speech/transcript';
+import { Text } from '@/ui/Text';
+import { space, useNarrow } from '@/ui/theme';
+import { useReview } from '../review';
+import { useSpoken } from './spoken';
 
 export function CaptionOverlay(): ReactElement | null {
-  return null;
+  const { player, library } = useReview();
+  const { captions, clock } = useSpoken();
+  const narrow = useNarrow();
+  const wanted = useStore(library.settings, ({ showCaptions }) => showCaptions);
+  const text = useStore(player.state, ({ shown }) => shown && captionOn(captions, shown.index, clock)?.text);
+  if (!wanted || !text) return null;
+  return (
+    <View style={styles.place}>
+      <Text
+        testID="caption-overlay"
+        variant="label"
+        numberOfLines={4}
+        style={[styles.caption, !narrow && styles.large]}
+      >
+        {text}
+      </Text>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    left: space.l,
+    right: space.l,
+    bottom: space.m,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  caption: {
+    maxWidth: 640,
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+    borderRadius: 6,
+    overflow: 'hidden',
+    textAlign: 'center',
+    backgroundColor: 'rgba(0, 0, 0, 0.78)',
+  },
+  large: { fontSize: 18, lineHeight: 24 },
+});

@@ -1,0 +1,18 @@
+export const LINES = [
+  'The camera should move to the left.',
+  'Please make the light a little warmer.',
+  'I like the color of the sky.',
+  'We need more time for the music.',
+  'The second shot is much too long.',
+  'She should look at the window first.',
+  'The water looks very good today.',
+  'Can we try a different ending?',
+  'His voice is hard to understand.',
+  'The title should stay on the screen.',
+  'Everything after this is finished.',
+  'Send me the new version tomorrow.',
+  'The little dog runs across the street.',
+  'I want to see more of the city.',
+  'The morning feels too cold and empty.',
+  'Thank you all for the great work.',
+];

@@ -1,0 +1,157 @@
+import { createStore } from 'zustand/vanilla';
+import type { Library } from '@/library/library';
+import type { OpenProject } from '@/library/openProject';
+import { assetFolder } from '@/library/paths';
+import { throwIfAborted } from '@/media/waiting';
+import { newNote } from '@/notes/noteRules';
+import type { Label, Note } from '@/notes/records';
+import type { FilesPort } from '@/platform/files/port';
+import type { Segment } from '@/platform/whisper/port';
+import { decodeRecording, encodeRecording, soundOf, type Recording } from './recording';
+import { remarksOf, type Remark } from './remarks';
+import type { Transcription } from './transcribe';
+
+export interface Version {
+  projectId: string;
+  assetId: string;
+}
+
+/** A recording that has not become notes yet. */
+export interface Waiting extends Version {
+  path: string;
+  /** 0–1 while it is queued or being transcribed, else null. */
+  progress: number | null;
+  /** Why the last try failed; null when it was cancelled, or cut short by the app's closing. */
+  problem: string | null;
+}
+
+export interface VoiceServices {
+  files: FilesPort;
+  library: Pick<Library, 'openProject'>;
+  /** Rejects with a message for the user. */
+  transcribe(job: Pick<Transcription, 'sound' | 'signal' | 'onAdvance'>): Promise<void>;
+  newId(): string;
+  onNotes(count: number): void;
+}
+
+const folderOf = ({ projectId, assetId }: Version): string => `${assetFolder({ projectId, id: assetId })}/recordings`;
+
+/** They undo as one. */
+function addNotes(project: OpenProject, assetId: string, label: Label, remarks: readonly Remark[]): void {
+  const markup = project.state.getState().markup[assetId];
+  // The version has been removed meanwhile.
+  if (!markup) return;
+  const put: Note[] = [];
+  for (const remark of remarks) {
+    const note = newNote({ ...markup, notes: [...markup.notes, ...put] }, project.author, {
+      ...remark,
+      label,
+      pinAt: null,
+    });
+    put.push({ ...note, source: 'voice' });
+  }
+  project.apply({ put, remove: [] });
+}
+
+/**
+ * Turns recordings into notes, one at a time, also after their review has been left. A recording is on disk from the
+ * moment it ends until its notes are.
+ */
+export class VoiceNotes {
+  readonly waiting = createStore<readonly Waiting[]>(() => []);
+  /** Recordings for which the disk had no room. */
+  private readonly unstored = new Map<string, Recording>();
+  private readonly jobs = new Map<string, AbortController>();
+  /** Every path that has been listed, so that a finished one is not found again. */
+  private readonly known = new Set<string>();
+  private queue: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly services: VoiceServices) {}
+
+  async add(version: Version, recording: Recording): Promise<void> {
+    const path = `${folderOf(version)}/${this.services.newId()}`;
+    this.list(version, path, 0);
+    await this.services.files.write(path, encodeRecording(recording)).catch(() => this.unstored.set(path, recording));
+    await this.retry(path);
+  }
+
+  /** Lists what an earlier run of the app left. */
+  async recover(version: Version): Promise<void> {
+    for (const name of await this.services.files.list(folderOf(version)))
+      this.list(version, `${folderOf(version)}/${name}`, null);
+  }
+
+  /** Resolves when it is over; a failure is left in `waiting`. */
+  async retry(path: string): Promise<void> {
+    if (this.jobs.has(path)) return;
+    const job = new AbortController();
+    this.jobs.set(path, job);
+    this.change(path, { progress: 0, problem: null });
+    this.queue = this.queue
+      .then(() => this.makeNotes(path, job.signal))
+      .catch((error: Error) =>
+        this.change(path, { progress: null, problem: job.signal.aborted ? null : error.message }),
+      )
+      .finally(() => this.jobs.delete(path));
+    await this.queue;
+  }
+
+  /** Stops transcribing, and keeps the recording. */
+  cancel(path: string): void {
+    this.jobs.get(path)?.abort();
+  }
+
+  async discard(path: string): Promise<void> {
+    await this.services.files.remove(path);
+    this.unlist(path);
+  }
+
+  private list({ projectId, assetId }: Version, path: string, progress: number | null): void {
+    if (this.known.has(path)) return;
+    this.known.add(path);
+    this.waiting.setState((all) => [...all, { projectId, assetId, path, progress, problem: null }], true);
+  }
+
+  private unlist(path: string): void {
+    this.unstored.delete(path);
+    this.waiting.setState((all) => all.filter((entry) => entry.path !== path), true);
+  }
+
+  private change(path: string, changes: Partial<Waiting>): void {
+    this.waiting.setState((all) => all.map((entry) => (entry.path === path ? { ...entry, ...changes } : entry)), true);
+  }
+
+  private async read(path: string): Promise<Recording> {
+    const file = await this.services.files.open(path);
+    if (!file) throw new Error('The recording is no longer on this device.');
+    return decodeRecording(await file.read(0, file.size));
+  }
+
+  private async makeNotes(path: string, signal: AbortSignal): Promise<void> {
+    throwIfAborted(signal);
+    const { projectId, assetId } = this.waiting.getState().find((entry) => entry.path === path)!;
+    const recording = this.unstored.get(path) ?? (await this.read(path));
+    const sound = soundOf(recording);
+    const said: Segment[] = [];
+    await this.services.transcribe({
+      sound,
+      signal,
+      onAdvance: ({ phrases, resumeSec }) => {
+        said.push(...phrases);
+        this.change(path, { progress: resumeSec === null ? 1 : resumeSec / sound.durationSec });
+      },
+    });
+    const remarks = remarksOf(said, recording.sightings);
+    if (remarks.length === 0) throw new Error('No words were heard. Check the microphone and the language.');
+
+    const project = await this.services.library.openProject(projectId);
+    addNotes(project, assetId, recording.label, remarks);
+    this.unlist(path);
+    this.services.onNotes(remarks.length);
+    // Should the notes not reach the disk, the project says "Not saved", and the next start finds the recording.
+    await project
+      .flush()
+      .then(() => this.services.files.remove(path))
+      .finally(() => project.close());
+  }
+}
