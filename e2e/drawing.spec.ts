@@ -1,14 +1,28 @@
 import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
-import { addPin, button, colourAt, expect, field, importClip, readPng, stagePicture, stampsIn, test } from './support/app';
+import {
+  addPin,
+  button,
+  colourAt,
+  expect,
+  field,
+  importClip,
+  readPng,
+  stagePicture,
+  stampsIn,
+  test,
+} from './support/app';
 import { countRenders, dragMouse, handsOn, INK, inkIn, pictureSpots } from './support/ink';
 
 /** 960 × 320. */
 const CLIP = 'wide.mp4';
 
 const expectShown = (page: Page, marks: string) =>
-  expect(page.getByRole('img', { name: /^Picture/ })).toHaveAttribute('aria-label', marks ? `Picture, ${marks}` : 'Picture');
+  expect(page.getByRole('img', { name: /^Picture/ })).toHaveAttribute(
+    'aria-label',
+    marks ? `Picture, ${marks}` : 'Picture',
+  );
 
 async function step(page: Page, name: 'Next frame' | 'Previous frame', to: number) {
   await button(page, name).click();
@@ -61,7 +75,10 @@ test('drawings do not drift: on a 3:1 picture, through a resize, a zoom and a ca
 
   const picture = await capture(page);
   const [firm, light] = [inkIn(picture), inkIn(picture, INK.blue)];
-  for (const [{ left, right, top, bottom }, x] of [[firm, 0.7], [light, 0.35]] as const)
+  for (const [{ left, right, top, bottom }, x] of [
+    [firm, 0.7],
+    [light, 0.35],
+  ] as const)
     expect(Math.hypot((left + right) / 2 - x * 960, (top + bottom) / 2 - 0.6 * 320)).toBeLessThan(2);
   expect(firm.bottom - firm.top).toBeGreaterThan(2.5 * (light.bottom - light.top));
 });
@@ -133,6 +150,8 @@ test.describe('with a hand on the screen', () => {
     expect((await page.evaluate(() => window.renders)) - renders).toBe(0);
     await expectInkAt(page, 0.35, 0.6);
     await touch('touchEnd');
+    const bar = (await page.getByTestId('scrub-bar').boundingBox())!;
+    await tapWith([[bar.x + bar.width / 2, bar.y + bar.height / 2]]);
     await penUp(at(0.5, 0.5));
     await expectShown(page, '3 drawings');
 
@@ -237,15 +256,21 @@ test('an arc takes a point a tap, and the laser points during playback and leave
   expect((left + right) / 2 / 960).toBeCloseTo(0.5, 2);
 });
 
-test('a pasted image loses its metadata, and can be resized and faded; the frame can be copied', async ({ page, context }) => {
+test('a pasted image loses its metadata, and can be resized and faded; the frame can be copied', async ({
+  page,
+  context,
+}) => {
   await importClip(page, CLIP);
   const at = await pictureSpots(page);
   const pasteFile = (bytes: Buffer) =>
-    page.evaluate((data) => {
-      const clipboardData = new DataTransfer();
-      clipboardData.items.add(new File([new Uint8Array(data)], 'image.png', { type: 'image/png' }));
-      document.body.dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true }));
-    }, [...bytes]);
+    page.evaluate(
+      (data) => {
+        const clipboardData = new DataTransfer();
+        clipboardData.items.add(new File([new Uint8Array(data)], 'image.png', { type: 'image/png' }));
+        document.body.dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true }));
+      },
+      [...bytes],
+    );
   const square = new PNG({ width: 64, height: 64 });
   square.data.fill(Buffer.from([...INK.blue, 255]));
   const png = PNG.sync.write(square);
@@ -294,11 +319,81 @@ test('a pasted image loses its metadata, and can be resized and faded; the frame
   expect(opacity).toBeLessThan(0.7);
   await page.keyboard.press('Control+c');
   const faded = colourAt(await copied('Frame 0 copied.'), 0.6, 0.6);
-  colourAt(clean, 0.6, 0.6).forEach((under, i) => expect(Math.abs(faded[i] - under - (INK.blue[i] - under) * opacity)).toBeLessThan(3));
+  colourAt(clean, 0.6, 0.6).forEach((under, i) =>
+    expect(Math.abs(faded[i] - under - (INK.blue[i] - under) * opacity)).toBeLessThan(3),
+  );
 
   await addPin(page, 0.1, 0.55, 'Match this');
   await page.keyboard.press('Control+v');
   await expectShown(page, 'marked 1, 2 drawings');
   await button(page, 'Paste').click();
   await expectShown(page, 'marked 1, 3 drawings');
+});
+
+test('drawings land true when mirrored or compared, hold over a range, and have ghosts on the stage alone', async ({
+  page,
+}) => {
+  await importClip(page, CLIP);
+  const at = await pictureSpots(page);
+  const stage = (await page.getByTestId('stage').boundingBox())!;
+  await button(page, 'Box').click();
+  await chooseInk(page, 'Bold');
+  await chooseInk(page, 'Blue');
+  await button(page, 'Mirror').click();
+  await field(page, 'Note').fill('Hold');
+  await dragMouse(page, at(0.1, 0.5), at(0.3, 0.7));
+  await expectInkAt(page, 0.2, 0.6, INK.blue);
+  await button(page, 'Mirror').click();
+  await expectInkAt(page, 0.8, 0.6, INK.blue);
+  await step(page, 'Next frame', 1);
+  await button(page, 'Extend to frame 1').click();
+  await button(page, 'Done').click();
+  await expectInkAt(page, 0.8, 0.6, INK.blue);
+
+  // Side by side, A's picture is the left half of the stage. A drag on B draws nothing.
+  await step(page, 'Next frame', 2);
+  await chooseInk(page, 'Purple');
+  await button(page, 'Compare').click();
+  await button(page, 'Side by side').click();
+  await expect.poll(async () => stampsIn(await stagePicture(page))).toEqual([2, 2]);
+  const shared = (await page.getByTestId('stage').boundingBox())!;
+  const y = shared.y + shared.height / 2;
+  for (const x of [0.125, 0.625])
+    await dragMouse(page, [shared.x + x * shared.width - 20, y - 20], [shared.x + x * shared.width + 20, y + 20]);
+  await expectShown(page, '1 drawing');
+  await button(page, 'Compare').click();
+  await page.keyboard.press('f');
+
+  const edge = async () => {
+    const [x, y] = at(0.9, 0.6);
+    return colourAt(await stagePicture(page), (x - stage.x) / stage.width, (y - stage.y) / stage.height);
+  };
+  await button(page, 'Onion skin').click();
+  const picture = await capture(page);
+  const { left, right } = inkIn(picture, INK.purple);
+  expect((left + right) / 2 / 960).toBeCloseTo(0.25, 1);
+  const bare = colourAt(picture, 0.9, 0.6);
+  expect(bare).toEqual(colourAt(picture, 0.92, 0.6));
+  // The past is tinted red, at half strength.
+  await expect
+    .poll(async () => (await edge()).every((level, i) => Math.abs(level - (bare[i] + INK.red[i]) / 2) < 12))
+    .toBe(true);
+
+  // Each sighting is taken as the frame number changes, so it shows what that frame is played with.
+  await button(page, 'Onion skin').click();
+  await page.keyboard.press('Home');
+  await expect(page.getByTestId('frame-number')).toHaveText('0');
+  const sightings = await page.evaluateHandle(() => {
+    const readout = document.querySelector('[data-testid=frame-number]')!;
+    const seen: Record<string, number> = {};
+    new MutationObserver(() => {
+      const canvases = [...document.querySelectorAll<HTMLCanvasElement>('[data-testid=stage-drawings] canvas')];
+      seen[readout.textContent] = canvases.length;
+    }).observe(readout, { characterData: true, childList: true, subtree: true });
+    return seen;
+  });
+  await button(page, 'Play').click();
+  await expect(page.getByTestId('frame-number')).toHaveText('23');
+  for (const [frame, canvases] of Object.entries(await sightings.jsonValue()))
+    expect(canvases, frame).toBe(Number(frame) <= 2 ? 1 : 0);
 });

@@ -12,7 +12,7 @@ const DOT_RADIUS = 3.5;
 const CURRENT_RADIUS = 5;
 const LINE_WIDTH = 1.5;
 const FONT_SIZE = 12;
-const LABEL_GAP = 5;
+const LABEL_GAP = 8;
 /** The furthest that a label reaches from its line. */
 const LABEL_REACH = 100;
 /** Of the font size. */
@@ -26,7 +26,7 @@ function spacingText({ pixels, frames }: Spacing): string {
   return frames === 1 ? travel : `${travel} / ${frames}f`;
 }
 
-/** Above the middle of each stretch. A label that would cover an earlier one waits for a closer zoom. */
+/** Above the middle of each stretch, or else below. A label with room on neither side waits for a closer zoom. */
 function paintSpacings(canvas: SkCanvas, arc: Arc, { frame, size, scale, typeface }: MarkupScene): void {
   const font = Skia.Font(typeface, FONT_SIZE * scale);
   const height = FONT_SIZE * DIGIT_HEIGHT * scale;
@@ -38,11 +38,17 @@ function paintSpacings(canvas: SkCanvas, arc: Arc, { frame, size, scale, typefac
     const length = distance(from, to) * (to.x < from.x ? -1 : 1);
     const up = length === 0 ? { x: 0, y: -1 } : { x: (to.y - from.y) / length, y: (from.x - to.x) / length };
     const away = Math.abs(up.x) * (width / 2) + Math.abs(up.y) * (height / 2) + LABEL_GAP * scale;
-    const x = clamp((from.x + to.x - width) / 2 + up.x * away, frame.x, frame.x + frame.width - width);
-    const y = clamp((from.y + to.y - height) / 2 + up.y * away, frame.y, frame.y + frame.height - height);
-    const box = grown({ x, y, width, height }, scale);
-    if (taken.some((other) => overlapOf(other, box))) continue;
-    taken.push(box);
+    const place = [away, -away]
+      .map((offset) => ({
+        x: clamp((from.x + to.x - width) / 2 + up.x * offset, frame.x, frame.x + frame.width - width),
+        y: clamp((from.y + to.y - height) / 2 + up.y * offset, frame.y, frame.y + frame.height - height),
+        width,
+        height,
+      }))
+      .find((box) => !taken.some((other) => overlapOf(other, box)));
+    if (!place) continue;
+    taken.push(grown(place, LABEL_GAP * scale));
+    const { x, y } = place;
     withPaint(DARK, 3 * scale, (paint) => canvas.drawText(text, x, y + height, paint, font));
     withPaint('white', null, (paint) => canvas.drawText(text, x, y + height, paint, font));
   }

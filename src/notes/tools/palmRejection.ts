@@ -4,7 +4,7 @@ import { grip, pinchBetween, type Contact, type Grip, type Pinch, type PointerSi
 export interface StageActions {
   /** Asked as each finger lands. */
   fingersDraw(): boolean;
-  /** A pen has touched the stage. */
+  /** A pen has touched the stage, or hovers over it. */
   onPen(): void;
   press(at: Contact): Press;
   pinch(pinch: Pinch): void;
@@ -110,6 +110,7 @@ export function rejectPalms(to: StageActions): PointerSink {
       pen = { id, at, press: to.press(at) };
     },
     move(id, at) {
+      if (at.kind === 'pen') to.onPen();
       if (pen?.id === id) {
         pen.at = at;
         pen.press.move(at);

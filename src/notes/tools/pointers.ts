@@ -69,6 +69,7 @@ export function routePointers(to: { press(at: ScreenPoint): Press; pinch(pinch: 
 
   return {
     down(id, at) {
+      if (at.kind === 'palm') return;
       pointers.set(id, at);
       takePress()?.cancel();
       if (pointers.size === 1) press = to.press(at);

@@ -26,5 +26,5 @@ function separateCanvases(layer: HTMLElement): PaintLayerHandle {
 export function PaintLayer({ ref, merged }: PaintLayerProps): ReactElement {
   const layer = useRef<HTMLDivElement>(null);
   useImperativeHandle(ref, () => (merged ? mergedCanvas : separateCanvases)(layer.current!), [merged]);
-  return <div ref={layer} />;
+  return <div ref={layer} data-testid={merged ? 'stage-drawings' : undefined} />;
 }

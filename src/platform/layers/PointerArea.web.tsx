@@ -30,6 +30,20 @@ function contactOf(event: PointerEvent, area: Element): Contact {
   return { ...pointOf(event, area), kind: kindOf(event), pressure, time: event.timeStamp };
 }
 
+/** Until the pen lifts, touches reach nothing in the window: the hand that holds it lies on the controls too. */
+function shutOutTouches(): void {
+  const penDown = new AbortController();
+  const options = { capture: true, passive: false, signal: penDown.signal };
+  function swallow(event: Event): void {
+    if (event.cancelable) event.preventDefault();
+    event.stopPropagation();
+  }
+  window.addEventListener('touchstart', swallow, options);
+  window.addEventListener('pointerdown', (event) => event.pointerType === 'touch' && swallow(event), options);
+  for (const ending of ['pointerup', 'pointercancel', 'lostpointercapture'] as const)
+    window.addEventListener(ending, (event) => event.pointerType === 'pen' && penDown.abort(), options);
+}
+
 function turnOf(event: WheelEvent, area: Element): WheelTurn {
   const unit = event.deltaMode === WheelEvent.DOM_DELTA_PIXEL ? 1 : POINTS_PER_LINE;
   const at = pointOf(event, area);
@@ -58,6 +72,7 @@ export function PointerArea({ pointers, onWheel, keepsFocus, cursor, children }:
       onPointerDown={({ nativeEvent: event, currentTarget: area }) => {
         if (!Object.values(BUTTON).includes(event.button)) return;
         area.setPointerCapture(event.pointerId);
+        if (event.pointerType === 'pen') shutOutTouches();
         pointers.down(event.pointerId, contactOf(event, area));
       }}
       onPointerMove={({ nativeEvent: event, currentTarget: area }) => {

@@ -58,6 +58,7 @@ export function mergedCanvas(layer: HTMLElement): PaintLayerHandle {
   let sheets: Sheet[] = [];
   return {
     show(paintings) {
+      Object.assign(layer.style, { transform: '', clipPath: '' });
       if (paintings.length === 0) return layer.replaceChildren();
       const sheet = sheets.find((known) => shallow(known.paintings, paintings)) ?? paintSheet(paintings, sheets[0]);
       let pixels = 0;
@@ -66,6 +67,13 @@ export function mergedCanvas(layer: HTMLElement): PaintLayerHandle {
       );
       sheets = [sheet, ...others];
       if (layer.firstChild !== sheet.canvas) layer.replaceChildren(sheet.canvas);
+    },
+    stretch(from, to, area) {
+      const scale = to.width / from.width;
+      const [x, y] = [to.x - from.x * scale, to.y - from.y * scale];
+      const corners = cornersOf(area).map((corner) => `${(corner.x - x) / scale}px ${(corner.y - y) / scale}px`);
+      const transform = `translate(${x}px, ${y}px) scale(${scale})`;
+      Object.assign(layer.style, { transformOrigin: '0 0', transform, clipPath: `polygon(${corners.join()})` });
     },
   };
 }

@@ -15,6 +15,11 @@ export interface Painting {
 export interface PaintLayerHandle {
   /** Replaces what the layer shows. The last painting lies on top. One that it already shows is not painted again. */
   show(paintings: readonly Painting[]): void;
+  /**
+   * Until the next `show`, stretches what was painted over `from` to lie over `to`, cut to `area`. Only a merged layer
+   * that is slow to paint offers it.
+   */
+  stretch?(from: Rect, to: Rect, area: Rect): void;
 }
 
 export interface PaintLayerProps {

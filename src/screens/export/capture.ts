@@ -1,5 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
-import { encodeFrame } from '@/export/framePng';
+import { framePng } from '@/export/framePng';
 import type { Scope } from '@/notes/records';
 import { pictures } from '@/platform/pictures/pictures';
 import type { Overlay } from '@/render/overlay';
@@ -27,7 +27,7 @@ export async function shownFramePng(
   let overlay: Overlay | null = null;
   try {
     if (drawings) overlay = await overlaysOf(project, clip.facts)(markup, index, scope);
-    return { bytes: await encodeFrame({ picture, size: clip.facts, overlay }, pictures), index };
+    return { bytes: await framePng({ picture, size: clip.facts, overlay }, pictures), index };
   } finally {
     overlay?.release();
     picture.release();

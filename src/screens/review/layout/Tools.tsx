@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, space } from '@/ui/theme';
 import type { Command } from '../commands/command';
 import { CommandButton, useReviewValue } from '../commands/CommandButton';
 import { noteCommands } from '../commands/noteCommands';
 import { inkColorOf } from '../tools/ink';
+import { SelectionActions } from '../tools/SelectionBar';
+import { selectedMark } from '../tools/shownMarks';
 import { toolCommands } from '../tools/toolCommands';
 import { InkDot } from '../tools/toolSheets';
 import { PlaybackControls } from '../transport/PlaybackControls';
@@ -27,26 +30,45 @@ function InkButton(): ReactElement {
 
 /** Where the rail is too short for the tools they scroll, and Undo stays in sight. */
 export function ToolRail(): ReactElement {
+  const [room, setRoom] = useState(0);
+  const [needed, setNeeded] = useState(0);
   return (
     <View role="toolbar" aria-label="Tools" style={styles.rail}>
-      <ScrollView contentContainerStyle={styles.column} showsVerticalScrollIndicator={false}>
+      <ScrollView
+        contentContainerStyle={styles.column}
+        showsVerticalScrollIndicator={false}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+        onContentSizeChange={(_, height) => setNeeded(height)}
+      >
         {buttons(select, pen, arrow, box, text, pin, arc, laser, paste, eraser)}
         <InkButton />
       </ScrollView>
+      {needed > room + 1 && (
+        <View style={styles.more}>
+          <ChevronDown size={12} color={colors.secondary} />
+        </View>
+      )}
       <View style={styles.column}>{buttons(undo, redo)}</View>
     </View>
   );
 }
 
 export function ToolRow(): ReactElement {
+  const mark = useReviewValue(selectedMark);
   return (
     <View role="toolbar" aria-label="Tools" style={styles.rows}>
       <View style={styles.row}>{buttons(select, pen, arrow, box, text, pin, arc, eraser)}</View>
       <View style={styles.row}>
-        {buttons(laser, paste)}
         <InkButton />
         {buttons(undo, redo)}
-        <PlaybackControls compact />
+        {mark ? (
+          <SelectionActions mark={mark} />
+        ) : (
+          <>
+            {buttons(laser, paste)}
+            <PlaybackControls compact />
+          </>
+        )}
       </View>
     </View>
   );
@@ -55,6 +77,7 @@ export function ToolRow(): ReactElement {
 const styles = StyleSheet.create({
   rail: { width: RAIL_WIDTH, borderRightWidth: 1, borderRightColor: colors.line },
   column: { alignItems: 'center', gap: 2, paddingVertical: space.s },
+  more: { alignItems: 'center', borderBottomWidth: 1, borderBottomColor: colors.line },
   rows: { paddingHorizontal: space.xs, paddingBottom: space.xs },
   row: { flexDirection: 'row', justifyContent: 'space-between' },
 });

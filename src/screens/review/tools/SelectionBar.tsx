@@ -4,16 +4,16 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { LABEL_TEXT_LIMIT, rewriteLabel } from '@/notes/drawings';
-import type { Drawing } from '@/notes/records';
+import type { Arc, Drawing } from '@/notes/records';
 import { putting } from '@/notes/tools/presses';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Slider } from '@/ui/Slider';
 import { Text } from '@/ui/Text';
-import { colors, radius, space } from '@/ui/theme';
+import { colors, radius, space, useNarrow } from '@/ui/theme';
 import { CommandButton, useReviewValue } from '../commands/CommandButton';
 import { useTyping } from '../notes/useTyping';
-import { markupOf, useReview } from '../review';
+import { markupOf, useDesk, useReview } from '../review';
 import { selectedMark } from './shownMarks';
 import { arcCommands, toolCommands } from './toolCommands';
 
@@ -63,44 +63,45 @@ function Opacity({ image }: { image: Drawing }): ReactElement {
         Opacity
       </Text>
       <Slider name="Opacity" value={percent} min={10} max={100} step={5} onChange={change} />
-      <Text variant="number" tone="secondary" style={styles.percent}>{`${percent}%`}</Text>
     </>
   );
 }
 
-function DrawingActions({ drawing }: { drawing: Drawing }): ReactElement {
+export function SelectionActions({ mark }: { mark: Drawing | Arc }): ReactElement {
   const { tools } = useReview();
   return (
-    <>
-      {drawing.type === 'image' && <Opacity image={drawing} />}
-      {drawing.type === 'text' && (
-        <Button name="Edit label" icon={Pencil} onPress={() => tools.setState({ label: drawing })} />
-      )}
-      <CommandButton command={toolCommands.remove} />
-    </>
-  );
-}
-
-/** Floats over a corner of the stage while something is selected. */
-export function SelectionBar(): ReactElement | null {
-  const label = useStore(useReview().tools, (state) => state.label);
-  const mark = useReviewValue(selectedMark);
-  if (!label && !mark) return null;
-  return (
-    <View role="toolbar" aria-label="Selection" style={styles.bar}>
-      {label ? (
-        <LabelField key={label.id} label={label} />
-      ) : mark?.kind === 'drawing' ? (
-        <DrawingActions drawing={mark} />
-      ) : (
+    <View role="group" aria-label="Selection" style={styles.actions}>
+      {mark.kind === 'arc' ? (
         <>
           <CommandButton command={arcCommands.startAnother} />
           <CommandButton command={arcCommands.removePoint} />
           <CommandButton command={arcCommands.remove} />
         </>
+      ) : (
+        <>
+          {mark.type === 'image' && <Opacity image={mark} />}
+          {mark.type === 'text' && (
+            <Button name="Edit label" icon={Pencil} onPress={() => tools.setState({ label: mark })} />
+          )}
+          <CommandButton command={toolCommands.remove} />
+        </>
       )}
     </View>
   );
+}
+
+/** Floats over a corner of the stage. A phone's picture has no corner to spare, so there the tool row has the actions. */
+export function SelectionBar(): ReactElement | null {
+  const label = useStore(useReview().tools, (state) => state.label);
+  const mark = useReviewValue(selectedMark);
+  const narrow = useNarrow();
+  const hasToolRow = useDesk(({ fullScreen }) => narrow && !fullScreen);
+  const content = label ? (
+    <LabelField key={label.id} label={label} />
+  ) : (
+    mark && !hasToolRow && <SelectionActions mark={mark} />
+  );
+  return content ? <View style={styles.bar}>{content}</View> : null;
 }
 
 const styles = StyleSheet.create({
@@ -117,5 +118,5 @@ const styles = StyleSheet.create({
   },
   field: { width: 260 },
   words: { paddingLeft: space.m, paddingRight: space.s },
-  percent: { minWidth: 44, textAlign: 'right' },
+  actions: { flexDirection: 'row', alignItems: 'center' },
 });

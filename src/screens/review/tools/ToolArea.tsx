@@ -61,7 +61,15 @@ function describePicture(review: Review): string {
 
 /** Tells a screen reader what the layers show. */
 function Description(): ReactElement {
-  return <View accessible role="img" aria-label={useReviewValue(describePicture)} style={StyleSheet.absoluteFill} />;
+  return (
+    <View
+      accessible
+      pointerEvents="none"
+      role="img"
+      aria-label={useReviewValue(describePicture)}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }
 
 /** Takes the pointers for the tools, and lays the drawings over its children, which show the picture. */

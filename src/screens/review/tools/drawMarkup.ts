@@ -12,6 +12,7 @@ import { markupOf, onReviewChange, type Review } from '../review';
 import { ghostsOf, markupPane } from '../stage/markupPane';
 import { NearImages } from './nearImages';
 import { shownMarks } from './shownMarks';
+import { stretchingLayer } from './stretchingLayer';
 
 /** From the bottom: stored drawings and arcs; what a pointer is changing; pins and handles. */
 export type MarkupLayers<T> = Record<'saved' | 'live' | 'top', T>;
@@ -70,7 +71,8 @@ export function keepMarkupDrawn(
   typeface: SkTypeface,
 ): () => void {
   const images = new NearImages(review.project, update);
-  const drawn: MarkupLayers<Painting[]> = { saved: [], live: [], top: [] };
+  const saved = stretchingLayer(review, layers.saved);
+  const drawn: Record<'live' | 'top', Painting[]> = { live: [], top: [] };
   let view: { key: string; painter: StagePainter } | undefined;
 
   function paintings(): MarkupLayers<Painting[]> {
@@ -109,13 +111,14 @@ export function keepMarkupDrawn(
 
   function update(): void {
     const next = paintings();
-    for (const name of ['saved', 'live', 'top'] as const) {
+    saved.show(next.saved, drafts.getState());
+    for (const name of ['live', 'top'] as const) {
       if (!shallow(next[name], drawn[name])) layers[name].show(next[name]);
       drawn[name] = next[name];
     }
   }
 
   update();
-  const stops = [onReviewChange(review, update), drafts.subscribe(update), () => images.release()];
+  const stops = [onReviewChange(review, update), drafts.subscribe(update), () => images.release(), saved.stop];
   return () => stops.forEach((stop) => stop());
 }

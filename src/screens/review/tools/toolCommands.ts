@@ -67,7 +67,7 @@ export const toolCommands = {
   text: { name: 'Text', icon: Type, keys: ['T'], ...choosing('text') },
   pin: { name: 'Pin', icon: MapPin, keys: ['P'], ...choosing('pin') },
   arc: { name: 'Arc', icon: Spline, keys: ['Shift+A'], ...choosing('arc') },
-  laser: { name: 'Laser', icon: Flashlight, keys: ['Shift+P'], ...choosing('laser') },
+  laser: { name: 'Laser', icon: Flashlight, keys: ['Shift+L'], ...choosing('laser') },
   eraser: { name: 'Eraser', icon: Eraser, keys: ['E'], ...choosing('eraser') },
   ink: { name: 'Colour and width', run: opens('ink') },
   paste: {
