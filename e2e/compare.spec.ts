@@ -14,7 +14,8 @@ import {
 } from './support/app';
 import { readStamps } from './support/media/stamp.mjs';
 import { redPinIn } from './support/pins';
-import { addVersion } from './support/versions';
+import { mediaCopied, stored } from './support/stored';
+import { addVersion, choose } from './support/versions';
 
 const stamps = async (page: Page) => stampsIn(await stagePicture(page));
 const expectStamps = (page: Page, expected: number[]) => expect.poll(() => stamps(page)).toEqual(expected);
@@ -127,7 +128,7 @@ test('two versions stay locked in every mode, take notes, and are remembered', a
   await expectStamps(page, [40]);
 });
 
-test('B keeps its own shape and rate, and can be changed', async ({ page }) => {
+test('B keeps its own shape and rate, can be changed, and may be missing or removed', async ({ page }) => {
   await importClip(page, 'portrait.mov');
   await addVersion(page, 'h264-2997.mp4');
   await button(page, 'Compare').click();
@@ -144,4 +145,43 @@ test('B keeps its own shape and rate, and can be changed', async ({ page }) => {
   await button(page, 'v2').click();
   await expect(page.getByRole('status')).toBeHidden();
   await expect.poll(async () => (await page.getByTestId('stage-second-picture').boundingBox())?.width).toBe(a.width);
+
+  await mediaCopied(page, 2);
+  const path = (await stored(page)).files.find((each) => each.endsWith('media.mov'))!;
+  await page.evaluate(async (names) => {
+    let folder = await navigator.storage.getDirectory();
+    for (const name of names.slice(0, -1)) folder = await folder.getDirectoryHandle(name);
+    await folder.removeEntry(names.at(-1)!);
+  }, path.split('/'));
+  await button(page, 'Version B').click();
+  await button(page, 'v1').click();
+  await expect(page.getByTestId('stage')).toContainText('media is missing');
+  await button(page, 'Next frame').click();
+  await expectStamps(page, [2]);
+
+  await button(page, 'Versions').click();
+  await button(page, 'Remove v1').click();
+  await button(page, 'Remove version').click();
+  await expect(button(page, 'Version B')).toBeHidden();
+  await button(page, 'Compare').click();
+  await expect(button(page, 'Version B')).toHaveText('B: v2');
+  await expectStamps(page, [2, 2]);
+});
+
+test('a gap in a sequence shows on its own side alone', async ({ page }) => {
+  await page.goto('/');
+  await choose(page, 'Folder', 'sequence-gap');
+  await button(page, 'Create project').click();
+  await goToFrame(page, 1002);
+  const [stamp] = await stamps(page);
+  await button(page, 'Onion skin').click();
+  await button(page, 'Compare').click();
+  await button(page, 'B one frame later').click();
+  await expectStamps(page, [stamp, stamp + 1]);
+  await button(page, 'Onion skin').click();
+  await button(page, 'Next frame').click();
+  await expectStamps(page, [stamp + 1]);
+  await expect(page.getByTestId('stage').getByRole('alert')).toContainText(/missing/i);
+  await goToFrame(page, 1005);
+  await expectStamps(page, [stamp + 4]);
 });

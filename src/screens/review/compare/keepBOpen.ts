@@ -2,7 +2,6 @@ import { MissingMediaError } from '@/library/openProject';
 import { messageOf, showError } from '@/ui/toast';
 import type { Review } from '../review';
 import { watch } from '../session/watch';
-import { rememberedSetup } from './comparing';
 
 const MISSING = 'This version’s media is missing. Switch to it to relink it.';
 
@@ -28,25 +27,20 @@ function openB({ project, stage, clip, assetId }: Review, assetBId: string | und
   };
 }
 
-/** Keeps the compared version's clip open, and falls back to another version when that one is removed. */
+/** Keeps the compared version's clip open. Returns the function that closes it. */
 export function keepBOpen(review: Review): () => void {
-  const { project, stage } = review;
-  const assetBId = (): string | undefined => stage.state.getState().compare?.assetBId;
+  const assetBId = (): string | undefined => review.stage.state.getState().compare?.assetBId;
   let close = (): void => {};
-  const stops = [
-    watch(
-      [stage.state],
-      () => [assetBId()],
-      () => {
-        close();
-        close = openB(review, assetBId());
-      },
-    ),
-    project.state.subscribe(({ assets }) => {
-      const removed = assetBId() !== undefined && !assets.some(({ id }) => id === assetBId());
-      if (removed) stage.state.setState({ compare: rememberedSetup(review) });
-    }),
-    () => close(),
-  ];
-  return () => stops.forEach((stop) => stop());
+  const stop = watch(
+    [review.stage.state],
+    () => [assetBId()],
+    () => {
+      close();
+      close = openB(review, assetBId());
+    },
+  );
+  return () => {
+    stop();
+    close();
+  };
 }

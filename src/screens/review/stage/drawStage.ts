@@ -6,6 +6,7 @@ import { lookOf } from '@/render/look';
 import { paintScene } from '@/render/paintScene';
 import { shadePixels } from '@/render/shadePixels';
 import { keepDrawn, type Drawn } from '../keepDrawn';
+import { placePatch } from '../pages/sharpPage';
 import type { Review } from '../review';
 import { panesOf, pictureFrame, placeOfB, type StagePane } from './panes';
 import type { StageState } from './stageControl';
@@ -33,13 +34,14 @@ function sceneOf(pane: StagePane, shown: Shown, playing: boolean, state: StageSt
   );
   const subtracted: Source | null = b?.picture ? { picture: b.picture, place: placeOfB(state) } : null;
   const moving = playing || !isFull(shown);
+  const others = gain === null ? ghosts : [subtracted];
+  const patch = pane.side === 'a' && others.length === 0 ? placePatch(state.patch, part.index, frame, bounds) : null;
   const scene: Scene = {
-    picture: part.picture,
-    others: gain === null ? ghosts : [subtracted],
-    frame,
+    ...(patch ?? { picture: part.picture, frame }),
+    others,
     bounds,
     visible,
-    crisp: part.quality === 'full' && (frame.height * layout!.pixelRatio) / part.picture.height >= CRISP_FROM,
+    crisp: !patch && part.quality === 'full' && (frame.height * layout!.pixelRatio) / part.picture.height >= CRISP_FROM,
     moving,
     exact: gain !== null && !moving,
   };
@@ -56,9 +58,9 @@ function sceneOf(pane: StagePane, shown: Shown, playing: boolean, state: StageSt
 function scenesOf({ player, stage }: Review): Drawn<() => PlacedScene[]> {
   const { shown, speed } = player.state.getState();
   const state = stage.state.getState();
-  const { viewport, layout, view, compare, flipped, clipB } = state;
+  const { viewport, layout, view, compare, flipped, clipB, patch } = state;
   return {
-    inputs: [shown, speed !== 0, viewport, layout, view, compare, flipped, clipB],
+    inputs: [shown, speed !== 0, viewport, layout, view, compare, flipped, clipB, patch],
     content: () => (shown ? panesOf(state).flatMap((pane) => sceneOf(pane, shown, speed !== 0, state) ?? []) : []),
   };
 }

@@ -2,6 +2,7 @@ import type { Cue, PlayerOptions } from '@/media/playback/playerState';
 import { indexInB } from '@/notes/compareSetup';
 import { lookOf } from '@/render/look';
 import { keepBOpen } from '../compare/keepBOpen';
+import { followSharpPage } from '../pages/sharpPage';
 import { watch } from '../session/watch';
 import type { Review } from '../review';
 import { onionNeighbours } from './onion';
@@ -43,6 +44,7 @@ export function followStage(review: Review): () => void {
       () => player.configure({ needsPixels: lookOf(filtersOf(stage.state.getState().view)) !== null }),
     ),
     keepBOpen(review),
+    followSharpPage(review, (patch) => stage.state.setState({ patch })),
   ];
   return () => stops.forEach((stop) => stop());
 }

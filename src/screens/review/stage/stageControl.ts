@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clip } from '@/media/clip';
 import type { CompareSetup } from '@/notes/compareSetup';
 import type { PicturePoint } from '@/notes/geometry';
+import type { SharpPatch } from '../pages/sharpPage';
 import { paneLayout, type Side } from './panes';
 import { PLAIN_VIEW, type Switch, type View } from './view';
 import type { Layout, Viewport } from './viewport';
@@ -23,6 +24,8 @@ export interface StageState {
   clipB: Clip | null;
   /** Why B did not open, for the user. */
   problemB: string | null;
+  /** Stands in for a PDF's page while that is zoomed. Lent until it is replaced. */
+  patch: SharpPatch | null;
 }
 
 export function shownOptions({ view, options }: StageState): Switch | null {
@@ -52,6 +55,7 @@ export function createStageControl(): StageControl {
     flipped: false,
     clipB: null,
     problemB: null,
+    patch: null,
   }));
   return {
     state,
