@@ -83,6 +83,10 @@ test('two versions stay locked in every mode, take notes, and are remembered', a
   await goToFrame(page, 30);
   await expectStamps(page, [38, 40]);
 
+  await button(page, 'Pixel readout').click();
+  await expect(page.getByTestId('pixel-readout')).toContainText(/A: R +\d.*B: R +\d/s);
+  await button(page, 'Pixel readout').click();
+
   await addPin(page, 0.2, 0.52, 'Compared');
   await expect(page.getByTestId('note-row')).toContainText('Compared');
   const picture = await stagePicture(page);

@@ -61,7 +61,9 @@ function Tags({ state, problemB }: { state: StageState; problemB: Problem }): Re
         if (!asset || !box) return null;
         const number = part?.picture ? ` · ${asset.timing.startFrame + part.index}` : '';
         const atEnd = pane.side === 'b' && state.compare?.mode === 'wipe';
-        return <Tag key={pane.side} box={box} text={`${pane.side.toUpperCase()} ${asset.name}${number}`} atEnd={atEnd} />;
+        return (
+          <Tag key={pane.side} box={box} text={`${pane.side.toUpperCase()} ${asset.name}${number}`} atEnd={atEnd} />
+        );
       })}
     </>
   );
@@ -97,6 +99,6 @@ const styles = StyleSheet.create({
     borderRadius: 4,
     overflow: 'hidden',
     fontSize: 11,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.background,
   },
 });
