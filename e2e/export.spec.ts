@@ -1,5 +1,17 @@
 import Papa from 'papaparse';
-import { addPin, button, expect, field, goToFrame, importClip, readPng, stampsIn, test, truth } from './support/app';
+import {
+  addPin,
+  button,
+  expect,
+  field,
+  goToFrame,
+  importClip,
+  pickFile,
+  readPng,
+  stampsIn,
+  test,
+  truth,
+} from './support/app';
 import { chooseExport, download, saveExport } from './support/exports';
 import { redPinIn } from './support/pins';
 import { choose } from './support/versions';
@@ -179,4 +191,13 @@ test('one CSV covers a playlist, each shot by its own clock, and can be offered 
   await button(page, 'Back').click();
   await page.getByLabel('Transfer', { exact: true }).click();
   await expect(button(page, 'Withdraw Monday a b_report.html')).toBeVisible();
+});
+
+test('a PDF has no markers, and says what to send instead', async ({ page }) => {
+  await pickFile(page, 'boards.pdf');
+  await button(page, 'Create project').click();
+  await expect(page.getByTestId('frame-number')).toHaveText('1');
+  await chooseExport(page, 'Markers');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Choose Notes PDF or HTML report');
 });

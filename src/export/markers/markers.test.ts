@@ -19,7 +19,7 @@ const FPS_2997 = { num: 30000, den: 1001 };
 const AWKWARD = '1 "q" & &amp; R&D; <b> | \'x\' \\n ]]>\r\ntwo\u0007\u2028絵コンテ\t🎬\ud800';
 const CLEANED = '1 "q" & &amp; R&D; <b> | \'x\' \\n ]]>\ntwo\n絵コンテ\t🎬';
 
-function listOf(notes: Partial<Note>[], options: any = {}) {
+function listOf(notes: Partial<Note>[], options = {}) {
   const { rate = FPS_24, dropFrame = false, startFrame = 0, frameCount = 200_000, start = 0, scope = 'all' } = options;
   const whole = notes.map((note, order) => ({
     ...{ id: `n${order}`, order, index: 0, lastIndex: note.index ?? 0, pinNumber: 1, label: 0, text: 'Fix' },
@@ -38,8 +38,8 @@ function listOf(notes: Partial<Note>[], options: any = {}) {
 
 /** Every element, from a strict parser. */
 function readXml(xml: string) {
-  const all: any[] = [];
-  const open: any[] = [{ children: {} }];
+  const all = [];
+  const open = [{ children: {} }];
   const parser = new SaxesParser();
   parser.on('opentag', ({ name, attributes }) => {
     const element = { name, attributes, text: '', children: {}, parent: open.at(-1).name };
@@ -56,7 +56,7 @@ function readXml(xml: string) {
 const readCsv = (text: string) => Papa.parse<string[]>(text, { skipEmptyLines: true }).data;
 
 /** Runs the script against a stand-in for a composition, written from the scripting guide, without ES5's additions. */
-function runInComp(script: string, { runs = 1, fps = 24, keys = [] as any[], active = true } = {}) {
+function runInComp(script: string, { runs = 1, fps = 24, keys = [], active = true } = {}) {
   parseScript(script, { ecmaVersion: 3, allowReserved: 'never' });
   expect(script).toMatch(/^[\n -~]*$/);
   class CompItem {
@@ -121,7 +121,7 @@ describe('positions', () => {
     const find = readXml(
       finalCut.write(listOf([{ index: 2399 }], { rate: FPS_2997, dropFrame: true, start: 107892, frameCount: 2400 })),
     );
-    const endOf = ({ attributes }: any) => parseInt(attributes.start) + parseInt(attributes.duration);
+    const endOf = ({ attributes }) => parseInt(attributes.start) + parseInt(attributes.duration);
     expect(find('gap')[0].attributes).toMatchObject({ start: '107999892/30000s', duration: '2402400/30000s' });
     expect(find('marker')[0]).toMatchObject({ parent: 'gap', attributes: { duration: '1001/30000s' } });
     expect(endOf(find('marker')[0])).toBe(endOf(find('gap')[0]));
