@@ -1,7 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MediaPick } from '@/media/mediaPick';
 import { formatRate } from '@/time/rate';
@@ -21,11 +21,11 @@ interface Props {
   offer: string | undefined;
   asVersion: boolean;
   disabled: boolean;
-  onInclude(): void;
-  onAsVersion(): void;
+  onInclude(pick: MediaPick): void;
+  onAsVersion(pick: MediaPick): void;
 }
 
-export function DailiesRow({
+export const DailiesRow = memo(function DailiesRow({
   pick,
   inspection = {},
   included,
@@ -56,7 +56,7 @@ export function DailiesRow({
               on={asVersion}
               disabled={disabled}
               style={styles.chip}
-              onPress={on.onAsVersion}
+              onPress={() => on.onAsVersion(pick)}
             />
           </ChipRow>
         )}
@@ -68,12 +68,12 @@ export function DailiesRow({
           on={included}
           disabled={disabled}
           style={styles.tick}
-          onPress={on.onInclude}
+          onPress={() => on.onInclude(pick)}
         />
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.m, paddingVertical: 6 },

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useReducer, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { importShot, offerFor } from '@/library/dailies';
 import { checkName, checkRate, checkStartFrame } from '@/library/forms';
@@ -20,6 +20,9 @@ import { counted } from './mediaWords';
 import { Refusals } from './Refusals';
 import { useInspections } from './useInspections';
 
+/** A sheet's rows are all laid out, so the rest of a very long list waits until it is asked for. */
+const FIRST_ROWS = 60;
+
 /** Imports many items at once as a playlist. Each becomes a project, or a version of one. */
 export function DailiesSheet({ job, onDone }: JobProps): ReactElement {
   const library = useLibrary();
@@ -30,8 +33,9 @@ export function DailiesSheet({ job, onDone }: JobProps): ReactElement {
   const [name, setName] = useState(suggestedName);
   const [rateText, setRateText] = useState(formatRate(library.settings.getState().defaultRate));
   const [startText, setStartText] = useState('');
-  const [leftOut, setLeftOut] = useState<readonly MediaPick[]>([]);
-  const [keptApart, setKeptApart] = useState<readonly MediaPick[]>([]);
+  const [leftOut, toggleLeftOut] = useReducer(toggled<MediaPick>, []);
+  const [keptApart, toggleKeptApart] = useReducer(toggled<MediaPick>, []);
+  const [listed, setListed] = useState(FIRST_ROWS);
   const [progress, setProgress] = useState<number | null>(null);
   const [failure, setFailure] = useState<string | null>(null);
   /** Each imported pick's project, so that trying again after a failure adds nothing twice. */
@@ -157,7 +161,7 @@ export function DailiesSheet({ job, onDone }: JobProps): ReactElement {
       </View>
       <Refusals job={job} />
       <View>
-        {picks.map((pick, position) => (
+        {picks.slice(0, listed).map((pick, position) => (
           <DailiesRow
             key={position}
             pick={pick}
@@ -166,10 +170,17 @@ export function DailiesSheet({ job, onDone }: JobProps): ReactElement {
             offer={offers[position]?.name}
             asVersion={!keptApart.includes(pick)}
             disabled={busy}
-            onInclude={() => setLeftOut(toggled(leftOut, pick))}
-            onAsVersion={() => setKeptApart(toggled(keptApart, pick))}
+            onInclude={toggleLeftOut}
+            onAsVersion={toggleKeptApart}
           />
         ))}
+        {picks.length > listed && (
+          <Button
+            name={`List the other ${picks.length - listed}`}
+            look="filled"
+            onPress={() => setListed(picks.length)}
+          />
+        )}
       </View>
     </Sheet>
   );

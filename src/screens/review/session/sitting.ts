@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Desk } from '../desk';
 import type { Review } from '../review';
+import { PLAIN_VIEW, type View } from '../stage/view';
 import { followPlayThrough } from '../versions/shots';
 
 interface SittingState {
@@ -15,6 +16,7 @@ interface SittingState {
   rolling: boolean;
   /** How the last Review was arranged. */
   desk: Partial<Desk>;
+  view: View;
 }
 
 /** One visit to the Review screen. It outlasts the Reviews of the shots and versions that are seen in it. */
@@ -29,7 +31,10 @@ export function createSitting(
   start: Pick<SittingState, 'projectId' | 'playlistId' | 'playThrough'>,
   actions: Omit<Sitting, 'state'>,
 ): Sitting {
-  return { ...actions, state: createStore<SittingState>(() => ({ ...start, rolling: start.playThrough, desk: {} })) };
+  return {
+    ...actions,
+    state: createStore<SittingState>(() => ({ ...start, rolling: start.playThrough, desk: {}, view: PLAIN_VIEW })),
+  };
 }
 
 export const SittingContext = createContext<Sitting | null>(null);
@@ -43,9 +48,13 @@ export function joinSitting(review: Review, sitting: Sitting): () => void {
   const stopKeeping = review.desk.subscribe(({ label, fullScreen, notesOpen, nameDeclined, pace, loop, muted }) =>
     sitting.state.setState({ desk: { label, fullScreen, notesOpen, nameDeclined, pace, loop, muted } }),
   );
+  const stopViewing = review.stage.state.subscribe(
+    ({ view }, before) => view !== before.view && sitting.state.setState({ view }),
+  );
   const stopFollowing = followPlayThrough(review, sitting);
   return () => {
     stopKeeping();
+    stopViewing();
     stopFollowing();
   };
 }

@@ -65,9 +65,10 @@ function roll(review: Review): void {
 
 /** Readies a Review before it shows: arranged like the one before, and at its start if it is to play. */
 export function cueShot(review: Review, sitting: Sitting): void {
-  const { desk, rolling } = sitting.state.getState();
+  const { desk, view, rolling } = sitting.state.getState();
   sittings.set(review, sitting);
   review.desk.setState(desk);
+  review.stage.state.setState({ view });
   if (rolling) review.player.seek(playRange(review).first);
 }
 
