@@ -49,8 +49,7 @@ test('a reload keeps notes, half-typed text, the name, In and the playhead', asy
   await row(page, 'Edge flickers').click();
   await expect(frameNumber(page)).toHaveText('50');
   expect(await stampOnStage(page)).toBe(50);
-  await button(page, 'Edit or delete pin 1 on frame 50').click();
-  await expect(page.getByText('By Director')).toBeVisible();
+  await expect(row(page, 'Edge flickers')).toContainText('By Director');
 });
 
 test('"Not saved" stays while the disk fails, and a retry loses nothing', async ({ page }) => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { readFileSync } from 'node:fs';
 import { button, expect } from './support/app';
+import { saveExport } from './support/exports';
 
 /** With the fields that schema 1 requires, and no others. */
 export const fileNote = (id: string, frame: number, text: string, fields = {}) => ({
@@ -52,11 +52,7 @@ export async function merge(page: Page, file: object) {
 }
 
 export async function exportNotes(page: Page) {
-  await button(page, 'Export').click();
-  await button(page, 'Notes JSON').click();
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Save').click()]);
-  await expect(button(page, 'Save')).toBeHidden();
-  return JSON.parse(readFileSync(await download.path(), 'utf8'));
+  return JSON.parse((await saveExport(page, 'Notes JSON')).bytes.toString());
 }
 
 /** Spread over the frames in no order, with texts of several lengths. */

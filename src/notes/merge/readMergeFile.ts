@@ -17,7 +17,7 @@ function parse(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new InvalidFileError(`It is not valid JSON: ${(error as Error).message.slice(0, 120)}.`);
+    throw new InvalidFileError(`It is not valid JSON: ${(error as Error).message.replace(/\s+/g, ' ').slice(0, 120)}.`);
   }
 }
 

@@ -145,8 +145,8 @@ class NotesReader {
       id,
       projectId: '',
       assetId: '',
-      // Drawings stack by their time, so undated ones get times in the file's order, all of them past.
-      createdAt: new Date(createdAt ?? Date.parse(this.now) - 1e6 + this.ids.size).toISOString(),
+      // Drawings stack by their time, so undated ones get times in the file's order.
+      createdAt: new Date(createdAt ?? Date.parse(this.now) + this.ids.size).toISOString(),
       origin: originId ? { via: 'merge', id: originId, fingerprint: '' } : null,
     };
   }

@@ -1,6 +1,7 @@
 import type { Library } from '@/library/library';
 import type { OpenProject } from '@/library/openProject';
 import type { Asset } from '@/library/records';
+import { foldText } from '@/notes/foldText';
 import type { Incoming, VersionHints } from '@/notes/merge/incoming';
 import type { VersionRef } from './mergeQueue';
 
@@ -16,7 +17,7 @@ function tests({ assetId, mediaFingerprint, mediaName }: VersionHints): ((asset:
   return [
     ({ id }) => id === assetId,
     ({ facts, fileName }) =>
-      mediaFingerprint ? facts.fingerprint === mediaFingerprint : fileName.toLowerCase() === mediaName.toLowerCase(),
+      mediaFingerprint ? facts.fingerprint === mediaFingerprint : foldText(fileName) === foldText(mediaName).trim(),
   ];
 }
 

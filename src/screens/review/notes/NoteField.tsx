@@ -67,12 +67,14 @@ export function NoteField(): ReactElement {
   return (
     <View style={styles.composer}>
       {note && (
-        <Text variant="caption" tone={length === NOTE_TEXT_LIMIT ? 'danger' : 'secondary'}>
-          Writing {nameOf(note)}
-          {length >= COUNT_FROM && ` · ${length} of ${NOTE_TEXT_LIMIT} characters`}
-        </Text>
+        <View style={styles.about}>
+          <Text variant="caption" tone={length === NOTE_TEXT_LIMIT ? 'danger' : 'secondary'}>
+            Writing {nameOf(note)}
+            {length >= COUNT_FROM && ` · ${length} of ${NOTE_TEXT_LIMIT} characters`}
+          </Text>
+          {!sheetOpen && <RangeShortcuts note={note} />}
+        </View>
       )}
-      {note && !sheetOpen && <RangeShortcuts note={note} />}
       <View style={styles.line}>
         <View style={styles.field}>
           <Field
@@ -104,6 +106,13 @@ export function NoteField(): ReactElement {
 
 const styles = StyleSheet.create({
   composer: { gap: 6, paddingVertical: 10, paddingHorizontal: 14, borderTopWidth: 1, borderTopColor: colors.line },
+  about: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.s,
+  },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.s },
   field: { flex: 1, justifyContent: 'center' },
   input: { lineHeight: 20, textAlignVertical: 'top' },

@@ -37,7 +37,10 @@ function Thread({ note }: { note: Note }): ReactElement {
     review.project.state,
     useShallow(() => repliesTo(markupOf(review), note.id)),
   );
-  const byline = [note.reviewer, replies.length > REPLIES_SHOWN && `${replies.length} replies`].filter(Boolean);
+  const byline = [
+    note.reviewer && `By ${note.reviewer}`,
+    replies.length > REPLIES_SHOWN && `${replies.length} replies`,
+  ].filter(Boolean);
   return (
     <>
       {byline.length > 0 && (

@@ -1,4 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Search from 'lucide-react-native/icons/search';
@@ -52,7 +51,6 @@ function Filters({ filter, counts }: Listing): ReactElement {
       <Chip
         name="Filter by label or reviewer"
         text={narrowings > 0 ? `Filter ${narrowings}` : 'Filter'}
-        icon={ChevronDown}
         on={narrowings > 0}
         onPress={() => desk.setState({ sheet: 'noteFilters' })}
       />
@@ -89,12 +87,12 @@ function SearchBar({ onFocusChange }: { onFocusChange(focused: boolean): void })
 export function PanelHeader(props: { listing: Listing; onSearchFocus(focused: boolean): void }): ReactElement {
   const review = useReview();
   const { desk } = review;
-  const { notesWidth, short } = useLayout();
+  const { notesWidth } = useLayout();
   const searching = useDesk(({ search }) => search !== null);
   const choosing = useDesk(({ chosenNoteIds }) => chosenNoteIds !== null);
   const filters = <Filters {...props.listing} />;
-  // A low panel has room for one line only.
-  const oneLine = notesWidth === null || short;
+  // Below the stage the panel is wide and low, so the filters take the title's place.
+  const oneLine = notesWidth === null && !searching;
   const toggleChoosing = (): void => {
     finishWriting(review);
     desk.setState({ chosenNoteIds: choosing ? null : [] });
