@@ -27,7 +27,7 @@ async function bundle(entry, format) {
 }
 
 const [worker, reader, page] = await Promise.all([
-  bundle(join(PDF_JS, 'legacy/build/pdf.worker.mjs'), 'iife'),
+  bundle('src/platform/pdf/pdf.worker.ts', 'iife'),
   bundle('src/platform/pdf/pdfReader.ts', 'esm'),
   bundle('src/platform/hiddenPage/page/reader.page.ts', 'iife'),
 ]);

@@ -1,6 +1,6 @@
 import type { LocalFile } from '../files/port';
 import { answerCalls, Remote, type Call, type Calls, type Line, type Reply } from '../remote/remote';
-import { toBase64 } from './base64';
+import { toBase64 } from '../clipboard/base64';
 import { PAGE_INBOX, type HostCalls, type LentFile } from './port';
 
 type Readable = Pick<LocalFile, 'size' | 'read'>;

@@ -1,4 +1,4 @@
-import { fromBase64 } from '../hiddenPage/base64';
+import { fromBase64 } from '../clipboard/base64';
 import { readerPage } from '../hiddenPage/readerPage.native';
 import { base64Picture } from '../pictures/pictures.native';
 import { PREVIEW_ENCODING, type Encoding } from '../pictures/port';

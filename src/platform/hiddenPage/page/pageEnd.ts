@@ -1,6 +1,6 @@
 import type { LocalFile } from '../../files/port';
 import { answerCalls, Remote, type Call, type Calls, type Line, type Reply } from '../../remote/remote';
-import { fromBase64 } from '../base64';
+import { fromBase64 } from '../../clipboard/base64';
 import { PAGE_INBOX, type HostCalls, type LentFile } from '../port';
 
 declare const ReactNativeWebView: { postMessage(text: string): void };

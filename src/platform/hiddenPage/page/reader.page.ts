@@ -5,7 +5,7 @@ import type { PageView } from '../../pdf/port';
 import { canvasBytes } from '../../pictures/canvasBytes';
 import type { Encoding } from '../../pictures/port';
 import { drawTiff } from '../../stills/drawTiff';
-import { fromBase64, toBase64 } from '../base64';
+import { fromBase64, toBase64 } from '../../clipboard/base64';
 import type { LentFile } from '../port';
 import { borrowed, servePage } from './pageEnd';
 
@@ -13,7 +13,7 @@ import { borrowed, servePage } from './pageEnd';
 function embedded(name: string): Uint8Array<ArrayBuffer> {
   const element = document.getElementById(name);
   if (!element) throw new Error(`${name} is not part of the app.`);
-  return fromBase64(element.textContent);
+  return fromBase64(element.textContent) as Uint8Array<ArrayBuffer>;
 }
 
 class EmbeddedFiles {
