@@ -10,7 +10,7 @@ import { GifWriter } from './gifWriter';
 function pixelsOf(still: Still): Uint8Array {
   const image = still.overlay ? paintStill(still, 'picture') : still.clean;
   const { width, height } = still;
-  const rgba = image.readPixels(0, 0, { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul });
+  const rgba = image.readPixels(0, 0, { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul });
   if (image !== still.clean) image.dispose();
   if (!rgba) throw new Error(`Not enough memory for a picture of ${width} × ${height}.`);
   return rgba as Uint8Array;

@@ -89,7 +89,7 @@ ${facts([...subjectOf(report), tallyOf(notes)])}${sections.length > 1 && shotLin
 <noscript><p class="warning">This viewer only shows the notes. Open the file in a browser to keep ticks and send replies.</p></noscript>
 <p id="unkept" class="warning" role="alert" hidden>This browser cannot keep your ticks and replies. Save your response before you close the page.</p>
 ${filters(notes, labelNames)}</header>
-<div class="bar"><label class="toggle"><input id="drawings" type="checkbox" role="switch" checked> Drawings</label>
+<div class="bar" role="region" aria-label="Tools"><label class="toggle"><input id="drawings" type="checkbox" role="switch" checked> Drawings</label>
 <span id="progress" role="status"></span><button id="print" class="scripted">Print</button>
 <a href="#respond" class="button scripted">Respond</a></div>
 <main>`;
@@ -139,7 +139,7 @@ export function thread(asset: Asset, { note, replies }: Thread, position: number
 
 export function closing({ script }: PageCode): Html {
   return tags`<p id="nothing" hidden>No notes match. Change the filters to see more.</p></main>
-<form id="respond" class="scripted"><h2>Send your response</h2>
+<form id="respond" class="scripted" aria-label="Response"><h2>Send your response</h2>
 <p class="facts">Your ticks and replies stay in this browser. Save them as a small file, and send it to whoever sent you this report.</p>
 <label for="responder">Your name</label><div class="filters"><input id="responder" maxlength="100" autocomplete="name" dir="auto">
 <button class="primary">Save response</button></div><p id="saved" role="status"></p></form>

@@ -11,6 +11,8 @@ import { placeOf } from './wording';
 
 /** The longer side of a report's pictures, in pixels. A page has small print, which needs more. */
 const REPORT_SIDE = { frame: 1280, page: 1800 };
+/** In points. Stills are seen small, on paper or a phone, so their pins are sized for a picture this large. */
+const VIEWED_SIDE = 640;
 export const REPORT_JPEG: Encoding = { format: 'jpeg', quality: 0.86 };
 
 /** One frame at an export's size. It is lent, for as long as the callback runs. */
@@ -41,7 +43,9 @@ export function reportSize({ asset: { facts } }: Shot): Size {
 export function paintStill({ clean, overlay, width, height }: Still, backdrop: 'picture' | 'none'): SkImage {
   return paintImage({ width, height }, (canvas) => {
     if (backdrop === 'picture') canvas.drawImage(clean, 0, 0);
-    overlay?.paint(canvas, { x: 0, y: 0, width, height });
+    const zoom = Math.max(1, Math.max(width, height) / VIEWED_SIDE);
+    canvas.scale(zoom, zoom);
+    overlay?.paint(canvas, { x: 0, y: 0, width: width / zoom, height: height / zoom });
   });
 }
 

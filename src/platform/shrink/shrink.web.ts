@@ -10,7 +10,8 @@ export const shrink: Shrink = (picture, { width, height }) => {
   context.imageSmoothingQuality = width * 2 < picture.width ? 'medium' : 'low';
   context.drawImage(picture.bitmap!, 0, 0, width, height);
   const pixels = Skia.Data.fromBytes(new Uint8Array(context.getImageData(0, 0, width, height).data.buffer));
-  const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
+  // CanvasKit copies an opaque image onto a surface, and blends any other, which takes hundreds of times as long.
+  const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
   const image = Skia.Image.MakeImage(info, pixels, width * 4);
   if (!image) throw new Error(`Not enough memory for a picture of ${width} × ${height}.`);
   return image;

@@ -102,6 +102,13 @@ button,
   font: inherit;
   text-decoration: none;
 }
+select {
+  border-right: 10px solid var(--raised);
+}
+.button {
+  display: flex;
+  align-items: center;
+}
 ::placeholder {
   color: var(--muted);
 }
@@ -317,12 +324,16 @@ form .filters {
   }
 }
 @media screen and (max-width: 480px) {
-  #print {
+  .bar button,
+  .bar .button {
     padding-inline: 10px;
   }
   .bar {
     font-size: 14px;
   }
+}
+@page {
+  margin: 14mm;
 }
 @media print {
   :root {

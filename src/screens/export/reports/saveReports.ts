@@ -13,7 +13,6 @@ import type { FileWriter, Task } from '@/platform/files/port';
 import { lettering } from '@/platform/lettering/lettering';
 import { pictures } from '@/platform/pictures/pictures';
 import { shrink } from '@/platform/shrink/shrink';
-import { showError } from '@/ui/toast';
 import type { Review } from '../../review/review';
 import { shotOf } from './shotOf';
 
@@ -22,6 +21,11 @@ export interface ShotRef {
   assetId: string;
   /** The version's clip, if it is open already. It is left open. */
   clip?: Clip;
+}
+
+export interface ExportTask extends Task {
+  /** Told, in words for the user, of a flaw in a file that was written all the same. */
+  onWarning?(message: string): void;
 }
 
 export interface ReportOptions {
@@ -35,10 +39,11 @@ async function loadFonts(): Promise<Fonts> {
 }
 
 /** A frame that cannot be read costs no notes, but the user must know before sending the file on. */
-async function run(task: Task, work: (job: Job) => Promise<void>): Promise<void> {
+async function run(task: ExportTask, work: (job: Job) => Promise<void>): Promise<void> {
   let missing = 0;
   await work({ pictures, lettering, shrink, task, onMissingPicture: () => missing++ });
-  if (missing > 0) showError(`${counted(missing, 'picture')} could not be read. The export marks each such place.`);
+  if (missing > 0)
+    task.onWarning?.(`${counted(missing, 'picture')} could not be read. The export marks each such place.`);
 }
 
 function reportOf(shots: readonly Shot[], { title, scope }: ReportOptions, library: Library): Report {
@@ -66,7 +71,7 @@ export function writeNotesPdf(
   options: ReportOptions,
   library: Library,
   writer: FileWriter,
-  task: Task,
+  task: ExportTask,
 ): Promise<void> {
   return withShots(refs, library, (shots) =>
     run(task, async (job) => notesPdf(reportOf(shots, options, library), await loadFonts(), writer, job)),
@@ -78,7 +83,7 @@ export function writeHtmlReport(
   options: ReportOptions,
   library: Library,
   writer: FileWriter,
-  task: Task,
+  task: ExportTask,
 ): Promise<void> {
   return withShots(refs, library, async (shots, [{ author }]) => {
     const { default: code } = await import('../../../../assets/generated/report.page');
@@ -87,7 +92,7 @@ export function writeHtmlReport(
   });
 }
 
-export function writeLoopGif(review: Review, scope: Scope, writer: FileWriter, task: Task): Promise<void> {
+export function writeLoopGif(review: Review, scope: Scope, writer: FileWriter, task: ExportTask): Promise<void> {
   return run(task, (job) => loopGif(shotOf(review), scope, writer, job));
 }
 
@@ -95,7 +100,7 @@ export function writeStoryboardPdf(
   review: Review,
   panels: readonly Panel[],
   writer: FileWriter,
-  task: Task,
+  task: ExportTask,
 ): Promise<void> {
   const shot = shotOf(review);
   const report = reportOf([shot], { title: shotName(shot), scope: 'all' }, review.library);
