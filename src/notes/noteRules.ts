@@ -21,12 +21,16 @@ export interface NoteDraft {
   pinAt: PicturePoint | null;
 }
 
-const notesById = perList((notes: readonly Note[]) => new Map(notes.map((note) => [note.id, note])));
+const positionsIn = perList((notes: readonly Note[]) => new Map(notes.map(({ id }, position) => [id, position])));
+/** Where each note was last found. Each keystroke makes a new list but moves no note, so this saves indexing it. */
+const lastPositions = new Map<string, number>();
 const repliesByNote = perList((replies: readonly Reply[]) => groupBy(replies, ({ noteId }) => noteId));
 const NO_REPLIES: readonly Reply[] = [];
 
-export function noteById(markup: Markup, id: string | null): Note | undefined {
-  return id === null ? undefined : notesById(markup.notes).get(id);
+export function noteById({ notes }: Markup, id: string | null): Note | undefined {
+  if (id === null) return undefined;
+  if (notes[lastPositions.get(id) ?? -1]?.id !== id) lastPositions.set(id, positionsIn(notes).get(id) ?? -1);
+  return notes[lastPositions.get(id)!];
 }
 
 /** Oldest first. */
@@ -155,14 +159,13 @@ export function setNoteRange(markup: Markup, note: Note, { first, last }: FrameR
   return { put: [moved, ...drawings, ...deleteNotes(markup, [note.id]).put], remove: [] };
 }
 
-/** The notes and replies that were written on this device before the reviewer had a name. */
-export function unsignedNotes({ notes, replies }: Markup): (Note | Reply)[] {
-  const isUnsigned = ({ reviewer, origin }: Note | Reply): boolean => reviewer === '' && origin === null;
-  return [...notes.filter(isUnsigned), ...replies.filter(isUnsigned)];
+/** Whether it was written on this device before the reviewer had a name. */
+export function isUnsigned({ reviewer, origin }: Note | Reply): boolean {
+  return reviewer === '' && origin === null;
 }
 
-export function signNotes(markup: Markup, reviewer: string): Edit {
-  return { put: unsignedNotes(markup).map((note) => ({ ...note, reviewer })), remove: [] };
+export function signNotes({ notes, replies }: Markup, reviewer: string): Edit {
+  return { put: [...notes, ...replies].filter(isUnsigned).map((record) => ({ ...record, reviewer })), remove: [] };
 }
 
 /** Whether deleting the note would lose nothing. */
@@ -188,10 +191,11 @@ export function drawingsOn(markup: Markup, index: FrameIndex, scope: Scope): Dra
 
 /** The frames on which a note starts, or a loose drawing or an arc's point lies, ascending. */
 export function annotatedFrames(markup: Markup, scope: Scope): FrameIndex[] {
-  const notes = markup.notes.filter(({ status }) => scope === 'all' || status === 'open');
-  const looseDrawings = markup.drawings.filter(({ noteId }) => !noteById(markup, noteId));
-  const arcPoints = markup.arcs.flatMap(({ points }) => points);
-  return [...new Set([...notes, ...looseDrawings, ...arcPoints].map(({ index }) => index))].sort((a, b) => a - b);
+  const frames = new Set<FrameIndex>();
+  for (const { status, index } of markup.notes) if (scope === 'all' || status === 'open') frames.add(index);
+  for (const { noteId, index } of markup.drawings) if (!noteById(markup, noteId)) frames.add(index);
+  for (const { points } of markup.arcs) for (const { index } of points) frames.add(index);
+  return [...frames].sort((a, b) => a - b);
 }
 
 /** Brings a deleted note back as it was in `before`, whatever has been edited since. Its pin takes its old place. */

@@ -3,12 +3,13 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { signNotes, unsignedNotes } from '@/notes/noteRules';
+import { isUnsigned, signNotes } from '@/notes/noteRules';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { colors, space } from '@/ui/theme';
 import { showError } from '@/ui/toast';
-import { markupOf, useDesk, useMarkup, useReview } from '../review';
+import { markupOf, useDesk, useReview } from '../review';
+import { useNotesApartFromText } from './useNotesApartFromText';
 import { useTyping } from './useTyping';
 
 function NameForm(): ReactElement {
@@ -43,7 +44,9 @@ export function NamePrompt(): ReactElement | null {
   const review = useReview();
   const reviewerName = useStore(review.library.settings, (settings) => settings.reviewerName);
   const declined = useDesk(({ nameDeclined }) => nameDeclined);
-  const unsigned = unsignedNotes(useMarkup()).length > 0;
+  const notes = useNotesApartFromText();
+  const replies = useStore(review.project.state, () => markupOf(review).replies);
+  const unsigned = notes.some(isUnsigned) || replies.some(isUnsigned);
   useEffect(() => {
     if (unsigned && reviewerName) review.project.apply(signNotes(markupOf(review), reviewerName), { undoable: false });
   }, [unsigned, reviewerName, review]);
