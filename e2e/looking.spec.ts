@@ -138,7 +138,7 @@ test('guides follow Settings, a mask darkens the rest, and full screen is the br
 test.describe('on a phone on its side', () => {
   test.use({ hasTouch: true, viewport: { width: 844, height: 390 } });
 
-  test('the View menu has the switches, and a finger drags the readout by its label', async ({ page }) => {
+  test('the View menu has the switches, and the readout follows a finger and a pen', async ({ page }) => {
     await importClip(page, 'h264-23976.mp4');
     await button(page, 'View').tap();
     await button(page, 'Pixel readout').tap();
@@ -157,5 +157,12 @@ test.describe('on a phone on its side', () => {
     }
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await expect(readout).toContainText(/x 1(5[7-9]|6[0-3])\s+y 1(79|80)/);
+
+    const box = (await page.getByTestId('stage-picture').boundingBox())!;
+    await page.touchscreen.tap(box.x + 0.1 * box.width, box.y + 0.1 * box.height);
+    await expect(readout).toContainText(/x 6\d\s+y 3\d/);
+    const hover = { x: box.x + 0.85 * box.width, y: box.y + 0.9 * box.height };
+    await session.send('Input.dispatchMouseEvent', { type: 'mouseMoved', pointerType: 'pen', ...hover });
+    await expect(readout).toContainText(/x 54\d\s+y 32\d/);
   });
 });

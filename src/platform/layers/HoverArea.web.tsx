@@ -10,7 +10,7 @@ export function HoverArea({ onPoint, children }: HoverAreaProps): ReactElement {
     onPoint({ x: clientX - left, y: clientY - top });
   }
   return (
-    <div style={STYLE} onPointerDownCapture={report} onPointerMoveCapture={(event) => event.buttons || report(event)}>
+    <div style={STYLE} onPointerDown={report} onPointerMove={report}>
       {children}
     </div>
   );

@@ -41,7 +41,9 @@ function Divider({ position, width }: { position: number; width: number }): Reac
         aria-valuemax={100}
         aria-valuenow={Math.round(position * 100)}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) => move(position + (nativeEvent.actionName === 'increment' ? STEP : -STEP))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          move(position + (nativeEvent.actionName === 'increment' ? STEP : -STEP))
+        }
         {...drag}
         {...(keys as object)}
         style={[styles.target, DRAGGABLE, { left: clamp(x - TOUCH_TARGET / 2, 0, width - TOUCH_TARGET) }]}
@@ -55,13 +57,15 @@ function Divider({ position, width }: { position: number; width: number }): Reac
 }
 
 export function WipeDivider({ width }: { width: number }): ReactElement | null {
-  const position = useStore(useReview().stage.state, ({ compare }) => (compare?.mode === 'wipe' ? compare.wipePos : null));
+  const position = useStore(useReview().stage.state, ({ compare }) =>
+    compare?.mode === 'wipe' ? compare.wipePos : null,
+  );
   return position === null ? null : <Divider position={position} width={width} />;
 }
 
 const styles = StyleSheet.create({
   lineTarget: { position: 'absolute', top: 0, bottom: 0, width: LINE_TARGET, alignItems: 'center' },
-  line: { flex: 1, width: 2, backgroundColor: colors.text },
+  line: { flex: 1, width: 2, backgroundColor: colors.text, boxShadow: `0 0 0 1px ${colors.scrim}` },
   target: {
     position: 'absolute',
     top: '50%',

@@ -33,13 +33,14 @@ function Layers({ size }: { size: Size }): ReactElement {
   const readout = useStore(review.stage.state, ({ view }) => view.readout);
   return (
     <>
-      <HoverArea onPoint={readout ? (at) => moveProbe(review, at) : null}>
-        <ToolArea>
+      <ToolArea>
+        {/* Around the tools, a hovering pen would cancel their gesture on Android. */}
+        <HoverArea onPoint={readout ? (at) => moveProbe(review, at) : null}>
           <PictureView size={size} />
           {guided && <GuideLines />}
           <PaneNotices />
-        </ToolArea>
-      </HoverArea>
+        </HoverArea>
+      </ToolArea>
       <WipeDivider width={size.width} />
       {readout && <PixelReadout size={size} />}
     </>
