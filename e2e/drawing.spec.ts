@@ -8,6 +8,7 @@ import {
   expect,
   field,
   importClip,
+  pickFile,
   readPng,
   stagePicture,
   stampsIn,
@@ -396,4 +397,19 @@ test('drawings land true when mirrored or compared, hold over a range, and have 
   await expect(page.getByTestId('frame-number')).toHaveText('23');
   for (const [frame, canvases] of Object.entries(await sightings.jsonValue()))
     expect(canvases, frame).toBe(Number(frame) <= 2 ? 1 : 0);
+});
+
+test('a PDF page takes drawings too, and keeps them to itself', async ({ page }) => {
+  await pickFile(page, 'boards.pdf');
+  await button(page, 'Create project').click();
+  await expect(page.getByTestId('frame-number')).toHaveText('1');
+  const at = await pictureSpots(page);
+  await button(page, 'Arrow').click();
+  await dragMouse(page, at(0.4, 0.6), at(0.6, 0.6));
+  const picture = await capture(page);
+  const { left, right, top, bottom } = inkIn(picture);
+  expect((left + right) / 2 / picture.width).toBeCloseTo(0.5, 2);
+  expect((top + bottom) / 2 / picture.height).toBeCloseTo(0.6, 2);
+  await page.keyboard.press('ArrowRight');
+  await expectShown(page, '');
 });
