@@ -6,6 +6,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { HiddenPages } from '@/platform/hiddenPage/HiddenPages';
 import { LibraryContext } from '@/screens/LibraryContext';
 import { MergeHost } from '@/screens/merge/MergeHost';
 import { Button } from '@/ui/Button';
@@ -52,6 +53,7 @@ export function App(): ReactElement {
     <GestureHandlerRootView style={styles.fill}>
       <SafeAreaProvider>
         <StatusBar style="light" />
+        <HiddenPages />
         <CrashBoundary>
           <Content />
         </CrashBoundary>

@@ -33,7 +33,9 @@ export class Upload {
       if (offset + request.length > this.size) throw new Refusal(413, 'The slice runs past the end of the file.');
       if (this.file) return;
       const writer = (this.writer ??= await this.files.createWriter(this.path));
-      for (let chunk; (chunk = await request.read()) !== null;) {
+      for (let next = request.read(), chunk; (chunk = await next) !== null;) {
+        // The next piece travels while this one is stored. Its failure is met when it is awaited.
+        (next = request.read()).catch(() => {});
         await writer.append(typeof chunk === 'string' ? { base64: btoa(chunk) } : chunk);
         this.offset += chunk.length;
         onStored(chunk.length);

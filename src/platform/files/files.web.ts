@@ -1,26 +1,11 @@
+import { workerRemote } from '../remote/workerRemote.web';
 import { blobFile } from './blobFile.web';
-import { PARTIAL_FOLDER, type Base64, type FilesPort, type FileWriter } from './port';
+import type { Base64, FilesPort, FileWriter } from './port';
+import { folderAt, locate, namesIn } from './privateFolders.web';
+import type { WriterCalls } from './writer.worker';
 import { writeWhole } from './writeWhole';
 
 const COPY_CHUNK_BYTES = 4 * 2 ** 20;
-
-/** TypeScript's DOM library lacks `move`. */
-interface MovableFile extends FileSystemFileHandle {
-  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
-}
-
-async function folderAt(names: string[], create = false): Promise<FileSystemDirectoryHandle> {
-  let folder = await navigator.storage.getDirectory();
-  for (const name of names) folder = await folder.getDirectoryHandle(name, { create });
-  return folder;
-}
-
-const namesIn = (path: string): string[] => path.split('/').filter(Boolean);
-
-async function locate(path: string, create = false): Promise<[FileSystemDirectoryHandle, string]> {
-  const names = namesIn(path);
-  return [await folderAt(names.slice(0, -1), create), names[names.length - 1]];
-}
 
 async function unlessMissing<T>(work: () => Promise<T>): Promise<T | null> {
   try {
@@ -35,25 +20,24 @@ interface BlobWriter extends FileWriter {
   append(data: Uint8Array | Base64 | Blob): Promise<void>;
 }
 
-/** A new file would show as empty while it is written, so it is filled elsewhere and then moved. */
+const writing = workerRemote<WriterCalls>(
+  () => new Worker(new URL('./writer.worker', window.location.href)),
+  'The file could not be written.',
+);
+
+/** A message carries all of a view's buffer, however little of it the view shows. */
+function sendable(data: Uint8Array | Base64 | Blob): Uint8Array | Blob {
+  if ('base64' in data) return Uint8Array.fromBase64(data.base64);
+  return data instanceof Blob || data.length * 2 > data.buffer.byteLength ? data : data.slice();
+}
+
 async function createWriter(path: string): Promise<BlobWriter> {
-  const name = crypto.randomUUID();
-  const folder = await folderAt([PARTIAL_FOLDER], true);
-  const partial = (await folder.getFileHandle(name, { create: true })) as MovableFile;
-  const stream = await partial.createWritable();
+  const name = await writing.call('begin');
   return {
-    append: (data) =>
-      stream.write('base64' in data ? Uint8Array.fromBase64(data.base64) : (data as Uint8Array<ArrayBuffer> | Blob)),
-    async finish() {
-      await stream.close();
-      await partial.move(...(await locate(path, true)));
-    },
+    append: (data) => writing.call('append', name, sendable(data)),
+    finish: () => writing.call('finish', name, path),
     // Start-up sweeps whatever stays.
-    abort: () =>
-      stream
-        .abort()
-        .then(() => folder.removeEntry(name))
-        .catch(() => {}),
+    abort: () => writing.call('abort', name).catch(() => {}),
   };
 }
 

@@ -1,20 +1,11 @@
 import { getIpAddressAsync, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import TcpSocket from 'react-native-tcp-socket';
+import { toBase64 } from '../clipboard/base64';
 import { listenError } from './listenError';
 import type { Connection, SocketsPort } from './port';
 
 /** Beyond this many unread bytes, the sender is made to wait. */
 const UNREAD_LIMIT = 2 ** 20;
-/** Few enough to pass as one call's arguments. */
-const ARGUMENTS_AT_ONCE = 8192;
-
-/** Every step is one native call, since a loop over the bytes would run at 1 MB/s on Hermes. */
-function toBase64(bytes: Uint8Array): string {
-  let text = '';
-  for (let start = 0; start < bytes.length; start += ARGUMENTS_AT_ONCE)
-    text += Reflect.apply(String.fromCharCode, null, bytes.subarray(start, start + ARGUMENTS_AT_ONCE));
-  return btoa(text);
-}
 
 /** The library is patched to pass base64 through as the native side sends and takes it. */
 function connectionOf(socket: TcpSocket.Socket): Connection {

@@ -23,15 +23,19 @@ export function Header({ layout: { narrow, short, notesWidth, compactTransport }
       afterTitle={
         <>
           <VersionChip />
-          {!narrow && <ShotButtons />}
+          {!narrow && !short && <ShotButtons />}
         </>
       }
     >
       {short && <ViewBar />}
       {compactTransport && !narrow && <PlaybackControls compact />}
-      <CompareButton compact={narrow || short || compactTransport} />
-      <CaptionsButton compact={narrow || short || compactTransport} />
-      <CommandButton command={capturePng} />
+      {!narrow && !short && (
+        <>
+          <CompareButton compact={compactTransport} />
+          <CaptionsButton compact={compactTransport} />
+          <CommandButton command={capturePng} />
+        </>
+      )}
       <CommandButton command={screenCommands.export} text={narrow || short ? undefined : 'Export'} />
       <CommandButton command={screenCommands.more} />
       <CommandButton command={screenCommands.notesPanel} icon={notesWidth === null ? PanelBottom : PanelRight} />

@@ -1,30 +1,17 @@
 import type { ComponentType, ReactElement } from 'react';
-import { Sheet } from '@/ui/Sheet';
 import { ExportSheet } from '../../export/ExportSheet';
 import { TimingSheet } from '../../import/TimingSheet';
 import { captionSheets } from '../captions/captionSheets';
-import { screenCommands } from '../commands/screenCommands';
 import { noteSheets } from '../notes/noteSheets';
-import { pageSheets } from '../pages/pageSheets';
 import { changeAsset, useAsset, useDesk, useReview } from '../review';
 import { stageSheets } from '../stage/stageSheets';
-import { toolCommands } from '../tools/toolCommands';
 import { toolSheets } from '../tools/toolSheets';
 import { versionSheets } from '../versions/versionSheets';
-import { CommandRows } from './CommandRows';
 import { GoToSheet } from './GoToSheet';
 import { KeysSheet } from './KeysSheet';
+import { MoreSheet } from './MoreSheet';
 import { PlaybackSheet } from './PlaybackSheet';
 import type { SheetProps } from './sheetProps';
-
-function MoreSheet({ onClose }: SheetProps): ReactElement {
-  const { timing, fullScreen, keys } = screenCommands;
-  return (
-    <Sheet title={useAsset().fileName} width={380} onClose={onClose}>
-      <CommandRows commands={[toolCommands.copy, toolCommands.copyClean, timing, fullScreen, keys]} onClose={onClose} />
-    </Sheet>
-  );
-}
 
 function AssetTimingSheet({ onClose }: SheetProps): ReactElement {
   const review = useReview();
@@ -40,7 +27,6 @@ const SHEETS = {
   timing: AssetTimingSheet,
   ...captionSheets,
   ...noteSheets,
-  ...pageSheets,
   ...stageSheets,
   ...toolSheets,
   ...versionSheets,
