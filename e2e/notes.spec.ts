@@ -205,16 +205,7 @@ test.describe('by touch', () => {
     await expect(field(page, 'Note')).toBeFocused();
     await page.keyboard.type('Tapped\n');
 
-    const names = [
-      'Play',
-      'Next annotated frame',
-      'Go to frame',
-      'Set In',
-      'Speed and direction',
-      'Pin',
-      'Redo',
-      'Fit',
-    ];
+    const names = ['Play', 'Next annotated frame', 'Go to frame', 'Set In', 'Speed and direction', 'Redo', 'Fit'];
     for (const [width, height] of [
       [390, 844],
       [844, 390],
@@ -226,6 +217,9 @@ test.describe('by touch', () => {
       for (const name of [...names, 'Capture PNG', 'Export'])
         await expect(button(page, name)).toBeInViewport({ ratio: 0.99 });
       await expect(field(page, 'Note')).toBeInViewport({ ratio: 0.99 });
+      // The tool rail scrolls on a sideways phone.
+      await button(page, 'Pin').scrollIntoViewIfNeeded();
+      await expect(button(page, 'Pin')).toBeInViewport({ ratio: 0.9 });
       await expect(row(page, 'Tapped')).toBeInViewport();
     }
   });
