@@ -1,0 +1,3 @@
+export function CarryOffer(): null {
+  return null;
+}
