@@ -1,0 +1,100 @@
+import { contains } from '@/notes/frameRect';
+import type { ScreenPoint, Size } from '@/notes/geometry';
+import type { Work } from '../slices';
+import type { PatchReader } from './patch';
+import { Template, type Sighting } from './template';
+
+/** Samples from a template's centre to its edge: few for finding the thing, and more for placing it. */
+const REACH = { rough: 6, fine: 18 };
+/** Template radii to try, as shares of the frame's longer side. */
+const RADII = [0.014, 0.02, 0.028, 0.04, 0.056, 0.08, 0.11, 0.16];
+/** How far from the expected place the thing is looked for, as a share of the frame's longer side. */
+const SEARCH = 0.14;
+/** A template is large enough once the thing fills no more than this of it, and a shift in any direction shows. */
+const MOST_FILL = 0.6;
+const LEAST_SHIFT_ERROR = 0.035;
+const SHIFTS = [
+  [2, 0],
+  [0, 2],
+  [-2, 0],
+  [0, -2],
+  [1, 1],
+  [1, -1],
+  [-1, 1],
+  [-1, -1],
+  [2, 1],
+  [1, 2],
+  [2, -1],
+  [1, -2],
+];
+const FAR_COST = 0.08;
+/** Above `stale` the thing's look has changed enough to be learnt again, and above `lost` it is not the thing. */
+const ERROR = { stale: 0.17, lost: 0.3 };
+
+interface Look {
+  rough: Template;
+  fine: Template;
+}
+
+function lookAt(read: PatchReader, place: ScreenPoint, radius: number): Look {
+  const template = (reach: number): Template => new Template(read(place, reach, radius / reach));
+  return { rough: template(REACH.rough), fine: template(REACH.fine) };
+}
+
+function isDistinct(read: PatchReader, place: ScreenPoint, radius: number): boolean {
+  const pitch = radius / REACH.rough;
+  const template = new Template(read(place, REACH.rough, pitch));
+  if (template.fill > MOST_FILL) return false;
+  const area = read(place, REACH.rough + 2, pitch);
+  return SHIFTS.every(([x, y]) => template.errorAt(area, x, y) > LEAST_SHIFT_ERROR);
+}
+
+/** Follows one thing from picture to picture. It keeps to the first look while that fits, so errors do not add up. */
+export class Follower {
+  private latest: Look;
+  private velocity = { x: 0, y: 0 };
+
+  private constructor(
+    private readonly frame: Size,
+    private readonly radius: number,
+    private readonly first: Look,
+    private place: ScreenPoint,
+  ) {
+    this.latest = first;
+  }
+
+  /** Null where there is nothing to hold on to, as on a bare wall or a straight edge. */
+  static at(read: PatchReader, place: ScreenPoint, frame: Size): Follower | null {
+    const radius = RADII.map((share) => share * Math.max(frame.width, frame.height)).find((each) =>
+      isDistinct(read, place, each),
+    );
+    return radius ? new Follower(frame, radius, lookAt(read, place, radius), place) : null;
+  }
+
+  /** The thing's place in the next picture; null once it is lost. */
+  *next(read: PatchReader): Work<ScreenPoint | null> {
+    const { frame, place: before, velocity } = this;
+    const expected = { x: before.x + velocity.x / 2, y: before.y + velocity.y / 2 };
+    let sighting = yield* this.sight(this.latest, read, expected);
+    if (this.latest !== this.first) {
+      const original = yield* this.placeFinely(this.first, read, sighting.place);
+      if (original.error < ERROR.stale) [sighting, this.latest] = [original, this.first];
+    }
+    const { place, error } = sighting;
+    if (error > ERROR.lost || !contains({ x: 0, y: 0, ...frame }, place)) return null;
+    if (error > ERROR.stale) this.latest = lookAt(read, place, this.radius);
+    this.velocity = { x: place.x - before.x, y: place.y - before.y };
+    return (this.place = place);
+  }
+
+  private *sight(look: Look, read: PatchReader, expected: ScreenPoint): Work<Sighting> {
+    const { pitch } = look.rough.patch;
+    const range = Math.ceil((SEARCH * Math.max(this.frame.width, this.frame.height)) / pitch);
+    const { place } = yield* look.rough.find(read(expected, REACH.rough + range + 1, pitch), FAR_COST);
+    return yield* this.placeFinely(look, read, place);
+  }
+
+  private placeFinely({ fine }: Look, read: PatchReader, near: ScreenPoint): Work<Sighting> {
+    return fine.find(read(near, REACH.fine + REACH.fine / REACH.rough + 2, fine.patch.pitch), 0);
+  }
+}
