@@ -222,7 +222,8 @@ test('a missing frame of a sequence keeps its note and its place, and the app sa
     { frame: 1004, text: 'Not rendered' },
     { frame: 1006, text: 'After the gap' },
   ]);
-  const { bytes } = await saveExport(page, 'Notes PDF');
+  const warning = page.getByText('1 picture could not be read');
+  const [{ bytes }] = await Promise.all([saveExport(page, 'Notes PDF'), warning.waitFor()]);
   const { text, pictures } = await readPdf(page, bytes);
   expect(text).toMatch(/1004.*Not rendered.*1006.*After the gap/s);
   expect(stampsDown(pictures).map(({ value }) => value)).toEqual([1006]);

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { HiddenPages } from '@/platform/hiddenPage/HiddenPages';
+import { RestoreHost } from '@/screens/archive/RestoreHost';
 import { LibraryContext } from '@/screens/LibraryContext';
 import { MergeHost } from '@/screens/merge/MergeHost';
 import { Button } from '@/ui/Button';
@@ -43,6 +44,7 @@ function Content(): ReactElement {
         <LibraryContext value={state.library}>
           <Navigation />
           <MergeHost />
+          <RestoreHost />
         </LibraryContext>
       );
   }

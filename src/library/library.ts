@@ -1,8 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { ProbedMedia } from '@/media/facts';
 import type { MediaPick } from '@/media/mediaPick';
-import type { LocalFile } from '@/platform/files/port';
+import type { LocalFile, Task } from '@/platform/files/port';
 import type { Timing } from '@/time/timeline';
+import type { Archive } from './archive/readArchive';
 import type { OpenProject } from './openProject';
 import type { Asset, Playlist, Project } from './records';
 import type { Settings } from './settings';
@@ -74,6 +75,8 @@ export interface Library {
   movePlaylist(id: string, places: number): Promise<void>;
   /** Its projects stay. */
   deletePlaylist(id: string): Promise<void>;
+  /** Adds the archive's projects and playlists, all or none, and overwrites nothing. */
+  restore(archive: Archive, task: Task): Promise<void>;
   /** A JPEG. */
   readThumbnail(asset: Pick<Asset, 'id' | 'projectId'>): Promise<Uint8Array | null>;
   /** Makes room, by evicting previews if it must. Rejects with a message that shows the free space. */

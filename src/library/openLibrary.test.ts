@@ -66,7 +66,7 @@ test('deleting during a copy leaves nothing, and a late edit brings nothing back
   device.holdCopies = true;
   const shot = await importFile(library);
   await shot.project.openClip(shot.assetId);
-  device.disk.set(shot.project.exportPath('notes.json'), '{}');
+  device.disk.set(`exports/${shot.id}/1/notes.json`, '{}');
   shot.project.apply(put(shot.note('a')));
 
   await library.deleteProject(shot.id);

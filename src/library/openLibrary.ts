@@ -1,16 +1,19 @@
 import { createStore } from 'zustand/vanilla';
 import { changesOf, type Changes } from '@/notes/edit';
 import type { Author } from '@/notes/records';
+import { restoreArchive, type RestoreServices } from './archive/restoreArchive';
 import type { Library, ProjectCard } from './library';
 import { MediaShelf } from './mediaShelf';
 import { newAsset, newProject } from './newRecords';
 import { exportsFolder, projectFolder, thumbnailPath } from './paths';
 import { openPlaylists } from './playlists';
+import { viewOf } from './projectView';
 import type { Asset, LibraryRecord, Project } from './records';
 import { readContents } from './recovery';
 import type { LibraryServices } from './services';
 import { Sessions } from './sessions';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
+import { takeTurns } from './storage/inTurn';
 import { bytesOf } from './storedMedia';
 import { sweepOrphans, sweepProject, sweepProjects } from './sweep';
 import { versionActions } from './versions';
@@ -78,8 +81,30 @@ export async function openLibrary(services: LibraryServices): Promise<Library> {
     },
   );
   const projectIds = new Set(contents.map(({ project }) => project.id));
-  const { forgetProject, ...playlists } = openPlaylists(await store.ofKind('playlist'), projectIds, author, write);
+  const { forgetProject, addPlaylists, ...playlists } = openPlaylists(
+    await store.ofKind('playlist'),
+    projectIds,
+    author,
+    write,
+  );
   sweepProjects(files, contents, sessions).catch(services.onError);
+
+  const restoring: RestoreServices = {
+    files,
+    newId,
+    holdsAny: store.holdsAny,
+    ensureSpace: (bytes) => media.ensureSpace(bytes),
+    async adopt(projects, lists) {
+      await addPlaylists(
+        lists,
+        projects.flatMap(({ records }) => records),
+      );
+      for (const assetId of projects.flatMap(({ withoutMedia }) => withoutMedia)) media.setStatus(assetId, 'missing');
+      const views = projects.map(({ records }) => viewOf(records));
+      changeCards((all) => [...views.map(({ project, assets }) => cardOf(project, assets)), ...all]);
+    },
+  };
+  const restoreInTurn = takeTurns();
 
   return {
     ...playlists,
@@ -88,6 +113,7 @@ export async function openLibrary(services: LibraryServices): Promise<Library> {
     settings,
     mediaStatus: media.status,
     openProject: (projectId) => sessions.open(projectId),
+    restore: (archive, task) => restoreInTurn(() => restoreArchive(archive, task, restoring)),
     readThumbnail: (asset) => media.read(thumbnailPath(asset)),
     ensureSpace: (bytes) => media.ensureSpace(bytes),
     hasUnsavedWork: () => sessions.hasUnsavedEdits || media.isCopying,

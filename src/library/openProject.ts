@@ -3,6 +3,7 @@ import type { Clip } from '@/media/clip';
 import type { Author, Edit, Markup } from '@/notes/records';
 import type { SpeechRecord } from '@/notes/speechRecords';
 import type { LocalFile } from '@/platform/files/port';
+import type { Timeline } from '@/time/timeline';
 import type { Asset, Project, ProjectRecord } from './records';
 
 export interface ProjectState {
@@ -49,8 +50,8 @@ export interface OpenProject {
   addImage(bytes: Uint8Array, format: 'png' | 'jpeg'): Promise<string>;
   /** Null when the image is gone. */
   readImage(name: string): Promise<Uint8Array | null>;
-  /** A fresh path, ending in that file name, for an export. It is swept at start-up, and goes with the project. */
-  exportPath(fileName: string): string;
+  /** For a version with no clip at hand. Only one whose rate varies has its media opened. */
+  timelineOf(assetId: string): Promise<Timeline>;
   /** Each `openProject` is paired with one `close`. Unsaved edits outlive it. */
   close(): void;
 }

@@ -4,7 +4,7 @@ import { changesOf, type Changes } from '@/notes/edit';
 import type { Author } from '@/notes/records';
 import { clamp } from '@/time/frames';
 import type { Library, ProjectCard } from './library';
-import type { Playlist } from './records';
+import type { LibraryRecord, Playlist, ProjectRecord } from './records';
 import { takeTurns } from './storage/inTurn';
 
 type Playlists = Pick<
@@ -12,6 +12,11 @@ type Playlists = Pick<
   'playlists' | 'createPlaylist' | 'changePlaylist' | 'movePlaylist' | 'deletePlaylist'
 > & {
   forgetProject(projectId: string): Promise<void>;
+  /** Stores new playlists in one transaction with the records of their projects. */
+  addPlaylists(
+    lists: readonly Pick<Playlist, 'name' | 'projectIds'>[],
+    records: readonly ProjectRecord[],
+  ): Promise<void>;
 };
 
 /** The list with one item moved, no further than its ends. */
@@ -38,7 +43,7 @@ export function openPlaylists(
   stored: Playlist[],
   projectIds: ReadonlySet<string>,
   author: Author,
-  write: (changes: Changes<Playlist>) => Promise<void>,
+  write: (changes: Changes<LibraryRecord>) => Promise<void>,
 ): Playlists {
   const playlists = createStore<readonly Playlist[]>(() =>
     stored.sort((a, b) => a.order - b.order).map((playlist) => keeping(playlist, (id) => projectIds.has(id))),
@@ -46,29 +51,42 @@ export function openPlaylists(
   const inTurn = takeTurns();
 
   /** A change shows once it is on disk. */
-  const change = (next: (all: readonly Playlist[]) => Playlist[]): Promise<void> =>
+  const change = (
+    next: (all: readonly Playlist[]) => Playlist[],
+    records: readonly ProjectRecord[] = [],
+  ): Promise<void> =>
     inTurn(async () => {
       const before = playlists.getState();
       const after = next(before).map((playlist, order) =>
         playlist.order === order ? playlist : { ...playlist, order },
       );
-      const put = after.filter((playlist) => !before.includes(playlist));
+      const put = [...after.filter((playlist) => !before.includes(playlist)), ...records];
       const remove = before.map(({ id }) => id).filter((id) => !after.some((playlist) => playlist.id === id));
       if (put.length + remove.length === 0) return;
       await write(changesOf({ put, remove }));
       playlists.setState(after, true);
     });
 
+  function newPlaylist(name: string, shots: readonly string[]): Playlist {
+    return {
+      kind: 'playlist',
+      id: author.newId(),
+      name,
+      createdAt: author.now(),
+      order: 0,
+      projectIds: [...new Set(shots)],
+    };
+  }
+
   return {
     playlists,
     async createPlaylist(name, shots) {
-      const [id, createdAt] = [author.newId(), author.now()];
-      await change((all) => [
-        { kind: 'playlist', id, name, createdAt, order: 0, projectIds: [...new Set(shots)] },
-        ...all,
-      ]);
-      return id;
+      const playlist = newPlaylist(name, shots);
+      await change((all) => [playlist, ...all]);
+      return playlist.id;
     },
+    addPlaylists: (lists, records) =>
+      change((all) => [...all, ...lists.map((list) => newPlaylist(list.name, list.projectIds))], records),
     changePlaylist: (id, changesTo) =>
       change((all) => all.map((playlist) => (playlist.id === id ? { ...playlist, ...changesTo(playlist) } : playlist))),
     movePlaylist: (id, places) =>

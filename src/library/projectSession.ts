@@ -3,10 +3,11 @@ import type { Clip } from '@/media/clip';
 import { applyChanges, changesOf, editOf, effectiveChanges, type Changes } from '@/notes/edit';
 import type { Author, Edit } from '@/notes/records';
 import type { FilesPort, LocalFile } from '@/platform/files/port';
+import { Timeline } from '@/time/timeline';
 import { History } from './history';
 import type { MediaShelf } from './mediaShelf';
 import type { ApplyOptions, OpenProject, ProjectState } from './openProject';
-import { exportsFolder, imagesFolder } from './paths';
+import { imagesFolder } from './paths';
 import { editedProject, viewAfter, viewOf, type ProjectView } from './projectView';
 import type { Asset, Project, ProjectRecord } from './records';
 import { Saver } from './saver';
@@ -103,8 +104,13 @@ export class ProjectSession implements OpenProject {
     return this.services.media.read(`${imagesFolder(this.projectId)}/${name}`);
   }
 
-  exportPath(fileName: string): string {
-    return `${exportsFolder(this.projectId)}/${this.author.newId()}/${fileName.replace(/[/\\]/g, '_')}`;
+  async timelineOf(assetId: string): Promise<Timeline> {
+    const { timing, facts } = this.records.get(assetId) as Asset;
+    if (!facts.variableRate) return new Timeline(timing, facts.frameCount);
+    const clip = await this.openClip(assetId);
+    const timeline = clip.timeline(timing);
+    await clip.close();
+    return timeline;
   }
 
   close(): void {

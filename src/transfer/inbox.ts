@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 import { takeTurns } from '@/library/storage/inTurn';
-import type { FilesPort, LocalFile } from '@/platform/files/port';
+import type { FilesPort } from '@/platform/files/port';
+import type { PickedFolder } from '@/platform/picker/port';
 import { shownName } from './fileNames';
 import type { Request } from './http/exchange';
 import { Refusal } from './http/refusal';
@@ -20,6 +21,8 @@ interface Drop {
   /** The same for the same files, so that a page that was reloaded resumes. Null where that cannot be told. */
   signature: string | null;
   uploads: Upload[];
+  /** The sender's name for each upload, with its folders. */
+  sentNames: string[];
   unfinished: Set<Upload>;
   size: number;
   stored: number;
@@ -31,7 +34,18 @@ export interface InboxServices {
   ensureSpace(bytes: number): Promise<void>;
   newId(): string;
   /** Takes over the files. */
-  onReceived(files: LocalFile[]): void;
+  onReceived(folders: PickedFolder[]): void;
+}
+
+/** Files that lay side by side on the computer stay together, since that is how sequences are told apart. */
+function foldersOf({ uploads, sentNames }: Drop): PickedFolder[] {
+  const folders = new Map<string, PickedFolder>();
+  uploads.forEach(({ file }, position) => {
+    const path = sentNames[position].split('/').slice(0, -1).join('/');
+    if (!folders.has(path)) folders.set(path, { name: path && shownName(path), files: [] });
+    folders.get(path)!.files.push(file!);
+  });
+  return [...folders.values()];
 }
 
 export class Inbox {
@@ -77,7 +91,7 @@ export class Inbox {
     if (upload.file) drop.unfinished.delete(upload);
     if (drop.unfinished.size === 0 && this.open.delete(drop)) {
       jobs.change(drop.id, { status: 'done', fraction: 1 });
-      onReceived(drop.uploads.map(({ file }) => file!));
+      onReceived(foldersOf(drop));
     }
     return upload;
   }
@@ -104,7 +118,15 @@ export class Inbox {
     const promised = [...this.open].reduce((sum, drop) => sum + drop.size - drop.stored, 0);
     await ensureSpace(size + promised).catch(({ message }: Error) => Promise.reject(new Refusal(507, message)));
     const uploads = list.map((file) => new Upload(newId(), shownName(file.name), file.size, files));
-    const drop: Drop = { id: uploads[0].id, signature, uploads, unfinished: new Set(uploads), size, stored: 0 };
+    const drop: Drop = {
+      id: uploads[0].id,
+      signature,
+      uploads,
+      sentNames: list.map((file) => file.name),
+      unfinished: new Set(uploads),
+      size,
+      stored: 0,
+    };
     this.open.add(drop);
     for (const upload of uploads) this.byUploadId.set(upload.id, { upload, drop });
     const name = uploads.length === 1 ? uploads[0].name : `${uploads[0].name} and ${uploads.length - 1} more`;

@@ -13,7 +13,7 @@ const JSON_LIMIT_BYTES = 256 * 2 ** 20;
 const STORED_PATH = /^(\w[\w-]*\/){1,3}\w[\w.-]*$/;
 
 const manifestShape = type({
-  projects: type({ id }).array().atLeastLength(1),
+  projects: type({ id, fileCount: 'number.integer' }).array().atLeastLength(1),
   playlists: type({ name: 'string', projectIds: id.array() }).array(),
 });
 
@@ -93,12 +93,14 @@ async function read(file: LocalFile, signal?: AbortSignal): Promise<Archive> {
     if (rest && STORED_PATH.test(rest)) folders.get(folder)?.set(rest, item);
   }
   const projects: ArchivedProject[] = [];
-  for (const projectId of new Set(manifest.projects.map((project) => project.id))) {
+  for (const [projectId, fileCount] of new Map(manifest.projects.map((project) => [project.id, project.fileCount]))) {
     const { name, records } = checkProject(projectId, await readJson(file, items.get(recordsPath(projectId)), signal));
     const withoutMedia = records.flatMap((record) =>
       record.kind === 'asset' && !items.has(mediaPath(record)) ? [record.id] : [],
     );
-    projects.push({ id: projectId, name, records, items: folders.get(projectFolder(projectId))!, withoutMedia });
+    const own = folders.get(projectFolder(projectId))!;
+    if (own.size < fileCount) throw new DamagedError(`Files of “${name}” are missing from it.`);
+    projects.push({ id: projectId, name, records, items: own, withoutMedia });
   }
   return { file, projects, playlists: manifest.playlists };
 }

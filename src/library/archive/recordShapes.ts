@@ -102,5 +102,5 @@ const record = type.or(project, asset, note, reply, drawing, arc, transcript, ca
 /** The record, or what is wrong with it. */
 export function checkRecord(value: unknown): ProjectRecord | string {
   const checked = record(value);
-  return checked instanceof type.errors ? checked[0].message.slice(0, 200) : (checked as ProjectRecord);
+  return checked instanceof type.errors ? checked[0].message.slice(0, 200) : checked;
 }

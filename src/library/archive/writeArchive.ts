@@ -46,7 +46,7 @@ export async function planArchive(
 ): Promise<PlannedZip> {
   const pace = paceOf(1, { signal });
   const entries: ZipEntry[] = [];
-  const listed: { id: string; name: string }[] = [];
+  const listed: { id: string; name: string; fileCount: number }[] = [];
 
   async function addFolder(root: string, folder: string, wanted: (path: string) => boolean): Promise<void> {
     for (const name of await files.list(folder)) {
@@ -66,14 +66,14 @@ export async function planArchive(
       const status = library.mediaStatus.getState();
       if (withMedia && state.assets.some((asset) => typeof status[asset.id] === 'number'))
         throw new Error(`“${state.project.name}” is still being copied into the library. Try again in a moment.`);
-      listed.push({ id, name: state.project.name });
       entries.push(jsonEntry(recordsPath(id), recordsOf(state)));
-      const folder = projectFolder(id);
+      const [folder, before] = [projectFolder(id), entries.length];
       await addFolder(
         folder,
         folder,
         (path) => !isMedia(path) || (withMedia && status[path.split('/')[0]] === undefined),
       );
+      listed.push({ id, name: state.project.name, fileCount: entries.length - before });
     } finally {
       open.close();
     }

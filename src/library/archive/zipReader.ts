@@ -31,6 +31,10 @@ const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes
 const uint64 = (view: DataView, at: number): number =>
   view.getUint32(at, true) + view.getUint32(at + 4, true) * 2 ** 32;
 
+/** Some Windows tools write their own separator. */
+const pathOf = (view: DataView, start: number, length: number): string =>
+  new TextDecoder().decode(new Uint8Array(view.buffer, view.byteOffset + start, length)).replace(/\\/g, '/');
+
 async function readAt(file: LocalFile, start: number, length: number): Promise<DataView> {
   if (start + length > file.size) throw new DamagedError('It is cut short.');
   return viewOf(await file.read(start, start + length));
@@ -61,7 +65,6 @@ function sizesOf(directory: DataView, entry: number, extraStart: number, extraEn
 
 function itemsIn(directory: DataView): ZipItem[] {
   const items: ZipItem[] = [];
-  const decoder = new TextDecoder();
   for (let at = 0; at < directory.byteLength;) {
     if (directory.getUint32(at, true) !== SIGNATURE.central) throw new RangeError();
     const [flags, method, nameLength, extraLength, commentLength] = [8, 10, 28, 30, 32].map((field) =>
@@ -69,11 +72,9 @@ function itemsIn(directory: DataView): ZipItem[] {
     );
     if (flags & 1) throw new DamagedError('It is protected by a password.');
     if (method !== 0 && method !== 8) throw new DamagedError('It is compressed by a method other than Deflate.');
-    const name = new Uint8Array(directory.buffer, directory.byteOffset + at + LENGTH.central, nameLength);
     const extraStart = at + LENGTH.central + nameLength;
     const [size, packedSize, headerOffset] = sizesOf(directory, at, extraStart, extraStart + extraLength);
-    // Some Windows tools write their own separator.
-    const path = decoder.decode(name).replace(/\\/g, '/');
+    const path = pathOf(directory, at + LENGTH.central, nameLength);
     items.push({
       path,
       size,
@@ -109,6 +110,9 @@ export async function readItem(
   const header = await readAt(file, item.headerOffset, LENGTH.local);
   const start = item.headerOffset + LENGTH.local + header.getUint16(26, true) + header.getUint16(28, true);
   if (header.getUint32(0, true) !== SIGNATURE.local || start + item.packedSize > file.size) throw damaged();
+  // The name stands in the zip twice, and no checksum covers either.
+  const name = await readAt(file, item.headerOffset + LENGTH.local, header.getUint16(26, true));
+  if (pathOf(name, 0, name.byteLength) !== item.path) throw damaged();
   let [size, crc] = [0, 0];
 
   function count(piece: Uint8Array): Promise<void> {

@@ -37,6 +37,7 @@ export const RECORDS_SCHEMA: RxJsonSchema<Envelope> = {
 export interface RecordStore {
   ofKind<Kind extends LibraryRecord['kind']>(kind: Kind): Promise<Extract<LibraryRecord, { kind: Kind }>[]>;
   ofProject(projectId: string): Promise<Extract<LibraryRecord, { projectId: string }>[]>;
+  holdsAny(ids: string[]): Promise<boolean>;
   /** One transaction, on disk when it resolves. */
   write(changes: Changes<LibraryRecord>): Promise<void>;
   close(): Promise<void>;
@@ -72,6 +73,8 @@ export async function openRecordStore(database: DatabasePort): Promise<RecordSto
   return {
     ofKind: (kind) => find({ kind }),
     ofProject: (projectId) => find({ projectId }),
+
+    holdsAny: (ids) => inTurn(async () => (await storage.findDocumentsById(ids, false)).length > 0),
 
     write: (changes) =>
       inTurn(async () => {

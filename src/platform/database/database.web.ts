@@ -2,12 +2,28 @@ import { INDEXED_COLUMNS, type DatabasePort, type Row } from './port';
 
 const LAYOUT_VERSION = 1;
 const STORE = 'rows';
+const BATCH = 200;
 
 function resultOf<T>(request: IDBRequest<T>): Promise<T> {
   return new Promise((resolve, reject) => {
     request.onsuccess = (): void => resolve(request.result);
     request.onerror = (): void => reject(request.error);
   });
+}
+
+/** Makes a batch of requests at a time, so that the page can draw between them. The transaction stays open meanwhile. */
+async function inBatches<Item, Result>(
+  items: readonly Item[],
+  request: (item: Item) => IDBRequest<Result>,
+  afterLast?: () => void,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (let start = 0; start < items.length; start += BATCH) {
+    const batch = items.slice(start, start + BATCH).map(request);
+    if (start + BATCH >= items.length) afterLast?.();
+    results.push(...(await Promise.all(batch.map(resultOf))));
+  }
+  return results;
 }
 
 export const database: DatabasePort = {
@@ -23,7 +39,7 @@ export const database: DatabasePort = {
     return {
       async get(ids) {
         const store = reading();
-        const rows = await Promise.all(ids.map((id) => resultOf<Row | undefined>(store.get(id))));
+        const rows = await inBatches<string, Row | undefined>(ids, (id) => store.get(id));
         return rows.filter((row) => row !== undefined);
       },
 
@@ -37,15 +53,16 @@ export const database: DatabasePort = {
           transaction.oncomplete = (): void => resolve();
           transaction.onabort = (): void => reject(transaction.error ?? new Error('The browser cancelled the write.'));
           const store = transaction.objectStore(STORE);
-          try {
-            for (const row of put) store.put(row);
-            for (const id of remove) store.delete(id);
-          } catch (error) {
-            // The requests made so far would otherwise commit by themselves.
-            transaction.abort();
-            throw error;
-          }
-          transaction.commit();
+          const request = (change: Row | string): IDBRequest =>
+            typeof change === 'string' ? store.delete(change) : store.put(change);
+          inBatches([...put, ...remove], request, () => transaction.commit())
+            .catch((error) => {
+              reject(error);
+              // The requests made so far would otherwise commit by themselves.
+              transaction.abort();
+            })
+            // A request that failed has aborted the transaction already.
+            .catch(() => {});
         }),
 
       close: async () => db.close(),

@@ -46,7 +46,15 @@ export async function droppedFolders(
   return folders;
 }
 
-/** As `droppedFolders`, in one list. */
-export async function droppedFiles(transfer: DataTransfer): Promise<File[]> {
-  return (await droppedFolders(transfer)).flatMap(({ files }) => files);
+/** The same for the files of an input element. */
+export function inputFolders(files: readonly File[]): DroppedFolder[] {
+  const folders = new Map<string, DroppedFolder>();
+  for (const file of files) {
+    const names = file.webkitRelativePath.split('/').slice(0, -1);
+    if (names.slice(1).some((name) => name.startsWith('.'))) continue;
+    const path = names.join('/');
+    if (!folders.has(path)) folders.set(path, { name: names.at(-1) ?? '', files: [] });
+    folders.get(path)!.files.push(file);
+  }
+  return [...folders.values()];
 }

@@ -8,7 +8,7 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { space, useNarrow } from '@/ui/theme';
-import { showMessage } from '@/ui/toast';
+import { showError, showMessage } from '@/ui/toast';
 import { useReview, useShownIndex } from '../review/review';
 import { offerFile } from '../transfer/offers';
 import { upgradeSheet } from '../upgrade/upgradeSheet';
@@ -18,6 +18,7 @@ import { FormatPicker } from './FormatPicker';
 import { makeExport } from './makeExport';
 import { Options } from './Options';
 import { outlookOf } from './outlook';
+import type { ExportTask } from './reports/saveReports';
 import { firstRequest, type ExportRequest } from './request';
 import { useExporting } from './useExporting';
 
@@ -43,14 +44,18 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
 
   function start(destination: 'share' | 'wifi'): void {
     run(async (task) => {
-      const made = await makeExport(review, request, task);
+      const warnings: string[] = [];
+      const watched: ExportTask = { ...task, onWarning: (message) => warnings.push(message) };
+      const made = await makeExport(review, request, watched);
       if (destination === 'share') await deliver(review, made, task.signal);
       else {
         const file = await storeExport(review, made, task.signal);
         offerFile(file);
-        showMessage(`${file.name} is on offer in Transfer.`);
       }
-      if (!task.signal.aborted) onClose();
+      if (task.signal.aborted) return;
+      onClose();
+      // Only now: the sheet would take a toast away with it.
+      warnings.forEach(showError);
     });
   }
 

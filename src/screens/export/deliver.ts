@@ -1,4 +1,7 @@
+import { randomUUID } from 'expo-crypto';
 import { exportFileName } from '@/export/fileName';
+import type { Library } from '@/library/library';
+import { EXPORTS_FOLDER, exportsFolder } from '@/library/paths';
 import { throwIfAborted } from '@/media/waiting';
 import { files } from '@/platform/files/files';
 import type { FileWriter, LocalFile } from '@/platform/files/port';
@@ -22,11 +25,16 @@ export function wholeContent(bytes: Uint8Array): Pick<Export, 'estimatedBytes' |
   return { estimatedBytes: bytes.length, write: (writer) => writer.append(bytes) };
 }
 
+export interface NamedExport extends Export {
+  names: readonly string[];
+  /** The project whose deletion also removes the file. Start-up sweeps every export. */
+  projectId?: string;
+}
+
 /** Checks for space, then writes the file whole or not at all. */
-export async function storeExport(review: Review, made: Export, signal?: AbortSignal): Promise<LocalFile> {
-  const { library, project } = review;
-  const name = exportFileName(made.names ?? [project.state.getState().project.name, assetOf(review).name], made.ending);
-  const path = project.exportPath(name);
+export async function storeFile(library: Library, made: NamedExport, signal?: AbortSignal): Promise<LocalFile> {
+  const folder = `${made.projectId ? exportsFolder(made.projectId) : EXPORTS_FOLDER}/${randomUUID()}`;
+  const path = `${folder}/${exportFileName(made.names, made.ending)}`;
   await library.ensureSpace(made.estimatedBytes);
   await writeWhole(files.createWriter(path), async (writer) => {
     await made.write(writer);
@@ -34,7 +42,18 @@ export async function storeExport(review: Review, made: Export, signal?: AbortSi
   });
   const file = await files.open(path);
   if (!file) throw new Error('The export could not be stored. Try again.');
-  return file;
+  // Start-up sweeps whatever stays.
+  return { ...file, discard: () => void files.remove(folder).catch(() => {}) };
+}
+
+/** Stores an export of the version under review. */
+export function storeExport(review: Review, made: Export, signal?: AbortSignal): Promise<LocalFile> {
+  const { id, name } = review.project.state.getState().project;
+  return storeFile(
+    review.library,
+    { ...made, names: made.names ?? [name, assetOf(review).name], projectId: id },
+    signal,
+  );
 }
 
 /** Stores an export and hands it to the share sheet. */

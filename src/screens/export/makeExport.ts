@@ -1,35 +1,17 @@
 import { gifRange } from '@/export/gif/gifPlan';
-import { writeNotesJson } from '@/export/notesJson';
 import type { Task } from '@/platform/files/port';
 import { assetOf, markupOf, timelineOf, type Review } from '../review/review';
 import { pngExport } from './capture';
 import { wholeContent, type Export } from './deliver';
 import { markerExport } from './markerExport';
+import { notesJsonExport } from './notesJsonExport';
 import { outlookOf } from './outlook';
 import { writeHtmlReport, writeLoopGif, writeNotesPdf } from './reports/saveReports';
 import { coveredPlaylist, type ExportRequest } from './request';
 import { cardsOf, countNotes, shotsOf } from './shots';
 
 /** Generous guesses for the space check, in bytes. */
-const BYTES = { record: 3e3, image: 2e6, reportNote: 300e3, gifFrame: 150e3 };
-
-function jsonExport(review: Review, { scope }: ExportRequest, task: Task): Export {
-  const markup = markupOf(review);
-  const images = markup.drawings.filter(({ imageName }) => imageName !== null).length;
-  const source = {
-    asset: assetOf(review),
-    timeline: timelineOf(review),
-    markup,
-    labelNames: review.library.settings.getState().labelNames,
-    readImage: (name: string) => review.project.readImage(name),
-  };
-  return {
-    ending: 'notes.json',
-    mimeType: 'application/json',
-    estimatedBytes: (markup.notes.length + markup.drawings.length) * BYTES.record + images * BYTES.image,
-    write: (writer) => writeNotesJson(source, scope, writer, task),
-  };
-}
+const BYTES = { reportNote: 300e3, gifFrame: 150e3 };
 
 function reportExport(review: Review, request: ExportRequest, task: Task): Export {
   const { format, scope } = request;
@@ -60,7 +42,7 @@ function gifExport(review: Review, { scope }: ExportRequest, task: Task): Export
 }
 
 async function notesExport(review: Review, request: ExportRequest, task: Task): Promise<Export> {
-  if (request.format === 'json') return jsonExport(review, request, task);
+  if (request.format === 'json') return notesJsonExport(review, timelineOf(review), request.scope, task);
   if (request.format !== 'markers') return reportExport(review, request, task);
   const { bytes, ...file } = await markerExport(review, request, task);
   return { ...file, ...wholeContent(bytes) };

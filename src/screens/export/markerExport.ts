@@ -1,24 +1,13 @@
 import { playlistCsv } from '@/export/markers/csv';
 import { markerList, type MarkerList } from '@/export/markers/markerList';
 import { markerFile, type MarkerFile } from '@/export/markers/targets';
-import type { OpenProject } from '@/library/openProject';
-import type { Asset } from '@/library/records';
 import { throwIfAborted } from '@/media/waiting';
 import type { Task } from '@/platform/files/port';
 import { parseTimecode } from '@/time/timecode';
-import { Timeline } from '@/time/timeline';
+import type { Timeline } from '@/time/timeline';
 import { assetOf, markupOf, timelineOf, type Review } from '../review/review';
 import { coveredPlaylist, startText, type ExportRequest } from './request';
 import { shotsOf } from './shots';
-
-/** Only a clip whose rate varies needs its media opened. */
-async function openTimeline(project: OpenProject, { id, timing, facts }: Asset): Promise<Timeline> {
-  if (!facts.variableRate) return new Timeline(timing, facts.frameCount);
-  const clip = await project.openClip(id);
-  const timeline = clip.timeline(timing);
-  await clip.close();
-  return timeline;
-}
 
 export async function markerExport(review: Review, request: ExportRequest, task: Task): Promise<MarkerFile> {
   const { library } = review;
@@ -45,7 +34,7 @@ export async function markerExport(review: Review, request: ExportRequest, task:
     try {
       const asset = assetOf({ project, assetId });
       if (asset.facts.type === 'pdf') continue;
-      const timeline = clip?.timeline(asset.timing) ?? (await openTimeline(project, asset));
+      const timeline = clip?.timeline(asset.timing) ?? (await project.timelineOf(asset.id));
       lists.push(listOf({ project, assetId }, timeline, asset.timing.startTimecode));
     } finally {
       project.close();

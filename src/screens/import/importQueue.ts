@@ -4,6 +4,7 @@ import type { LocalFile } from '@/platform/files/port';
 import { picker } from '@/platform/picker/picker';
 import { PhotosDeniedError, type PickedFolder } from '@/platform/picker/port';
 import { showError } from '@/ui/toast';
+import { offerRestore } from '../archive/restoreQueue';
 import { offerMerge } from '../merge/mergeQueue';
 
 /** What was picked, dropped or received in one go. It gets one sheet. */
@@ -26,22 +27,21 @@ export const importQueue = createStore<ImportQueue>(() => ({ jobs: [], photosDen
 let queued = 0;
 
 const isNotesFile = ({ name }: LocalFile): boolean => /\.json$/i.test(name);
+const isArchive = ({ name }: LocalFile): boolean => /\.zip$/i.test(name);
 
 export function enqueueFolders(picked: readonly PickedFolder[], projectId?: string): void {
-  // Inside a folder of media, a JSON file is some renderer's, and a stray like any other.
-  offerMerge(picked.flatMap(({ name, files }) => (name === '' ? files.filter(isNotesFile) : [])));
+  // Inside a folder of media, a JSON file or a zip is some other tool's, and a stray like any other.
+  const loose = picked.flatMap(({ name, files }) => (name === '' ? files : []));
+  offerMerge(loose.filter(isNotesFile));
+  offerRestore(loose.filter(isArchive));
   const folders = picked.map(({ name, files }) => ({
     name,
-    files: name === '' ? files.filter((file) => !isNotesFile(file)) : files,
+    files: name === '' ? files.filter((file) => !isNotesFile(file) && !isArchive(file)) : files,
   }));
   if (folders.every(({ name, files }) => name === '' && files.length === 0)) return;
   const unclaimed = new Set(folders.flatMap(({ files }) => files));
   const job = { ...gatherMedia(folders), key: queued++, projectId, unclaimed };
   importQueue.setState(({ jobs }) => ({ jobs: [...jobs, job] }));
-}
-
-export function enqueue(files: readonly LocalFile[]): void {
-  enqueueFolders([{ name: '', files: [...files] }]);
 }
 
 export function claim({ unclaimed }: ImportJob, files: readonly (LocalFile | undefined)[]): void {

@@ -21,7 +21,7 @@ export function ImportButton(): ReactElement {
           <View>
             <Row
               name="Files"
-              detail="Videos, pictures or PDFs, one or many"
+              detail="Videos, pictures, PDFs or project archives"
               icon={Files}
               onPress={() => importFrom('files', { onPicked: close })}
             />

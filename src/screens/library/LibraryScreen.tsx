@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Files from 'lucide-react-native/icons/files';
 import Film from 'lucide-react-native/icons/film';
@@ -17,6 +18,7 @@ import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Notice } from '@/ui/Notice';
 import { useNarrow } from '@/ui/theme';
+import { ArchiveSheet } from '../archive/ArchiveSheet';
 import { importFrom } from '../import/importQueue';
 import { useLibrary } from '../LibraryContext';
 import { Page } from '../Page';
@@ -58,6 +60,7 @@ function Projects({ cards }: { cards: readonly ProjectCard[] }): ReactElement {
   const narrow = useNarrow();
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState<Project | null>(null);
+  const [backingUp, setBackingUp] = useState(false);
   const [playlistId, setPlaylistId] = useState<string | null>(null);
   const [playlistStep, setPlaylistStep] = useState<PlaylistStep | null>(null);
   const playlist = useStore(useLibrary().playlists, (all) => all.find(({ id }) => id === playlistId));
@@ -82,6 +85,12 @@ function Projects({ cards }: { cards: readonly ProjectCard[] }): ReactElement {
       tools={
         <>
           {!narrow && search}
+          <Button
+            name="Back up"
+            text={narrow ? undefined : 'Back up'}
+            icon={Archive}
+            onPress={() => setBackingUp(true)}
+          />
           <ImportButton />
         </>
       }
@@ -100,6 +109,7 @@ function Projects({ cards }: { cards: readonly ProjectCard[] }): ReactElement {
         </Notice>
       )}
       <StorageNote />
+      {backingUp && <ArchiveSheet project={null} onClose={() => setBackingUp(false)} />}
       {chosen && <ProjectSheet project={chosen} onClose={() => setChosen(null)} />}
       {playlist && playlistStep && (
         <PlaylistSheet playlist={playlist} firstStep={playlistStep} onClose={() => setPlaylistStep(null)} />

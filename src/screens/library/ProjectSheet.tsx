@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -11,6 +12,7 @@ import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { showError } from '@/ui/toast';
+import { ArchiveSheet } from '../archive/ArchiveSheet';
 import { counted } from '../import/mediaWords';
 import { useLibrary } from '../LibraryContext';
 import { NewPlaylistSheet } from './NewPlaylistSheet';
@@ -20,7 +22,7 @@ import { RenameSheet } from './RenameSheet';
 export function ProjectSheet({ project, onClose }: { project: Project; onClose(): void }): ReactElement {
   const library = useLibrary();
   const playlists = useStore(library.playlists);
-  const [step, setStep] = useState<'menu' | 'rename' | 'playlists' | 'newPlaylist' | 'delete'>('menu');
+  const [step, setStep] = useState<'menu' | 'rename' | 'playlists' | 'newPlaylist' | 'archive' | 'delete'>('menu');
 
   switch (step) {
     case 'rename':
@@ -42,6 +44,8 @@ export function ProjectSheet({ project, onClose }: { project: Project; onClose()
           onClose={onClose}
         />
       );
+    case 'archive':
+      return <ArchiveSheet project={project} onClose={onClose} />;
     case 'newPlaylist':
       return <NewPlaylistSheet firstIds={[project.id]} onClose={onClose} />;
     case 'playlists':
@@ -74,6 +78,12 @@ export function ProjectSheet({ project, onClose }: { project: Project; onClose()
               name="Add to playlist"
               icon={ListPlus}
               onPress={() => setStep(playlists.length > 0 ? 'playlists' : 'newPlaylist')}
+            />
+            <Row
+              name="Archive"
+              detail="Save it as one file, to keep or to move"
+              icon={Archive}
+              onPress={() => setStep('archive')}
             />
             <Row name="Delete" icon={Trash} danger onPress={() => setStep('delete')} />
           </View>

@@ -15,7 +15,7 @@ export function StorageNote(): ReactElement | null {
     <View style={styles.note}>
       <Info size={14} color={colors.secondary} />
       <Text variant="caption" tone="secondary" style={styles.text}>
-        This browser may clear the library when the disk runs low. Export Notes JSON to keep a copy of your notes.
+        This browser may clear the library when the disk runs low. Use Back up to keep a copy.
       </Text>
     </View>
   );

@@ -4,7 +4,7 @@ import { files } from '@/platform/files/files';
 import { sockets } from '@/platform/sockets/sockets';
 import { Transfer } from '@/transfer/transfer';
 import page from '../../../assets/generated/transferPage.json';
-import { enqueue } from '../import/importQueue';
+import { enqueueFolders } from '../import/importQueue';
 import { offers } from './offers';
 
 let transfer: Transfer | undefined;
@@ -19,6 +19,6 @@ export function transferOf(library: Library): Transfer {
     ensureSpace: library.ensureSpace,
     newId: randomUUID,
     randomBytes: (count) => getRandomValues(new Uint8Array(count)),
-    onReceived: enqueue,
+    onReceived: enqueueFolders,
   }));
 }

@@ -1,7 +1,7 @@
 // The script of the computer's page. It runs in that browser, not in the app.
 import { formatBytes } from '@/library/space';
 import { delay } from '@/media/waiting';
-import { droppedFiles } from '@/platform/files/droppedFiles.web';
+import { droppedFolders, inputFolders, type DroppedFolder } from '@/platform/files/droppedFiles.web';
 import { ApiError, apiWith, type Api } from './api';
 import { newRow } from './rows';
 import { sendFiles } from './send';
@@ -31,7 +31,8 @@ function explain(error: unknown): string {
 
 const hasEnded = (error: unknown): boolean => error instanceof ApiError && error.status === 410;
 
-async function upload(api: Api, files: readonly File[]): Promise<void> {
+async function upload(api: Api, folders: readonly DroppedFolder[]): Promise<void> {
+  const files = folders.flatMap((folder) => folder.files);
   if (files.length === 0) return;
   const size = files.reduce((sum, file) => sum + file.size, 0);
   const name = files.length === 1 ? files[0].name : `${files[0].name} and ${files.length - 1} more`;
@@ -41,7 +42,7 @@ async function upload(api: Api, files: readonly File[]): Promise<void> {
   byId('uploads').prepend(item);
   unfinished++;
   try {
-    await sendFiles(api, files, {
+    await sendFiles(api, folders, {
       signal: control.signal,
       onWaiting: () => (detail.textContent = 'Connection lost. Waiting to resume…'),
       onProgress(bytes) {
@@ -91,7 +92,7 @@ function takeFiles(api: Api): void {
     const input = byId<HTMLInputElement>(id);
     byId(`choose-${id}`).onclick = () => input.click();
     input.onchange = () => {
-      void upload(api, [...input.files!]);
+      void upload(api, inputFolders([...input.files!]));
       input.value = '';
     };
   }
@@ -104,8 +105,8 @@ function takeFiles(api: Api): void {
   document.ondrop = (event) => {
     event.preventDefault();
     hover(false);
-    droppedFiles(event.dataTransfer!).then(
-      (files) => upload(api, files),
+    droppedFolders(event.dataTransfer!).then(
+      (folders) => upload(api, folders),
       (error) => say(explain(error)),
     );
   };

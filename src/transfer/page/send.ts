@@ -1,4 +1,5 @@
 import { delay } from '@/media/waiting';
+import type { DroppedFolder } from '@/platform/files/droppedFiles.web';
 import { ApiError, type Api } from './api';
 
 const SLICE_BYTES = 8 * 2 ** 20;
@@ -55,8 +56,16 @@ async function sendFile(
 }
 
 /** Sends the files one slice at a time, and keeps trying for as long as only the connection is at fault. */
-export async function sendFiles(api: Api, files: readonly File[], sending: Sending): Promise<void> {
-  const list = files.map(({ name, size, lastModified }) => ({ name, size, modified: lastModified }));
+export async function sendFiles(api: Api, folders: readonly DroppedFolder[], sending: Sending): Promise<void> {
+  const files = folders.flatMap((folder) => folder.files);
+  // The number keeps two folders of one name apart.
+  const list = folders.flatMap((folder, number) =>
+    folder.files.map(({ name, size, lastModified }) => ({
+      name: folder.name ? `${number}/${folder.name}/${name}` : name,
+      size,
+      modified: lastModified,
+    })),
+  );
   const { uploads } = await api<{ uploads: Progress[] }>('POST', 'uploads', { body: JSON.stringify({ files: list }) });
   let sent = 0;
   try {

@@ -1,0 +1,129 @@
+import type { Page } from '@playwright/test';
+import { execFile } from 'node:child_process';
+import { createHash, randomBytes } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { promisify } from 'node:util';
+import { button, expect, fixture, stampOnStage, test as base } from './support/app';
+import { connect, enterPin, startTransfer } from './transferSteps';
+
+const test = base.extend<{ computer: Page }>({
+  async computer({ browser }, provide) {
+    const context = await browser.newContext();
+    await provide(await context.newPage());
+    await context.close();
+  },
+});
+// Sessions prefer one port, so one test's must not answer for another's.
+test.describe.configure({ mode: 'default' });
+
+const sha = (path: string) => createHash('sha256').update(readFileSync(path)).digest('hex');
+const curl = async (...args: string[]) =>
+  (await promisify(execFile)('curl', ['--silent', '--noproxy', '*', ...args])).stdout;
+const statusWith = async (url: string, pin: string) =>
+  (await curl('-i', '-H', `X-Pin: ${pin}`, `${url}/api/files`)).split(' ')[1];
+
+async function offerFromProject(page: Page, project: string, what: string) {
+  await page.getByRole('tab', { name: 'Transfer' }).click();
+  await button(page, 'Offer files').click();
+  await page.getByRole('dialog').getByRole('button', { name: project, exact: true }).click();
+  await button(page, what).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('11. five wrong PINs lock the session, and a new one has another PIN', async ({ page, computer }) => {
+  await page.goto('/');
+  const { url, pin } = await startTransfer(page);
+  expect(pin).toMatch(/^\d{4}$/);
+  const wrong = pin === '1111' ? '2222' : '1111';
+  expect(await statusWith(url, pin)).toBe('200');
+  expect(await Promise.all([1, 2, 3].map(() => statusWith(url, wrong)))).toEqual(['401', '401', '401']);
+  await computer.goto(url);
+  await enterPin(computer, wrong);
+  await expect(computer.getByRole('alert')).toHaveText('Wrong PIN. 1 try left.');
+  await enterPin(computer, wrong);
+  await expect(page.getByText('Session locked')).toBeVisible();
+  await enterPin(computer, pin);
+  await expect(computer.getByRole('alert')).toContainText('Locked after five wrong PINs');
+  expect(await statusWith(url, pin)).toBe('423');
+
+  const next = await startTransfer(page);
+  expect(next.pin).not.toBe(pin);
+  expect(await statusWith(next.url, next.pin)).toBe('200');
+  await button(page, 'Stop').click();
+  await expect.poll(() => curl(next.url).catch(({ code }) => code)).toBe(7);
+});
+
+test('a clip goes to the tablet through a cut connection, and comes back the same', async ({
+  page,
+  computer,
+}, info) => {
+  // Padded with a box that players skip, so that it takes three slices.
+  const [clip, padding] = [info.outputPath('<b>shot & "1".mp4'), randomBytes(20e6)];
+  padding.writeUInt32BE(padding.length);
+  padding.write('free', 4);
+  writeFileSync(clip, Buffer.concat([readFileSync(fixture('h264-23976.mp4')), padding]));
+  await page.goto('/');
+  const session = await startTransfer(page);
+  await connect(computer, session);
+
+  let slices = 0;
+  await computer.route('**/api/uploads/*', (route) =>
+    route.request().method() === 'PUT' && ++slices === 2 ? route.abort('connectionreset') : route.continue(),
+  );
+  await computer.locator('#files').setInputFiles(clip);
+  await expect(computer.getByText(/^Sent/)).toBeVisible();
+  expect(slices).toBe(4);
+  await button(page, 'Create project').click();
+  await expect.poll(() => stampOnStage(page)).toBe(0);
+  await button(page, 'Back').click();
+
+  expect(await curl('-H', `X-Pin: ${session.pin}`, `${session.url}/api/files`)).toBe('{"files":[]}');
+  await offerFromProject(page, '<b>shot & "1"', 'Media');
+  const [download] = await Promise.all([
+    computer.waitForEvent('download'),
+    button(computer, 'Download <b>shot & "1".mp4').click(),
+  ]);
+  expect(sha(await download.path())).toBe(sha(clip));
+  await expect(page.getByTestId('transfer-file').filter({ hasText: 'Sent' })).toBeVisible();
+});
+
+test('curl sends a clip, a folder arrives as one sequence, and a notes file goes to Merge', async ({
+  page,
+  computer,
+}, info) => {
+  await page.goto('/');
+  const session = await startTransfer(page);
+  await curl('-H', `X-Pin: ${session.pin}`, '-T', fixture('h264-23976.mp4'), `${session.url}/api/files/`);
+  await button(page, 'Create project').click();
+  await expect.poll(() => stampOnStage(page)).toBe(0);
+  await page.getByRole('textbox', { name: 'Note', exact: true }).fill('Hold longer');
+  await button(page, 'Back').click();
+
+  await connect(computer, session);
+  await offerFromProject(page, 'h264-23976', 'Notes file');
+  const [download] = await Promise.all([
+    computer.waitForEvent('download'),
+    computer.getByRole('button', { name: /^Download/ }).click(),
+  ]);
+  const notes = JSON.parse(readFileSync(await download.path(), 'utf8'));
+  expect(notes.notes).toMatchObject([{ text: 'Hold longer' }]);
+  notes.notes[0] = { ...notes.notes[0], id: 'another', text: 'Agreed' };
+  writeFileSync(info.outputPath('notes.json'), JSON.stringify(notes));
+  await computer.locator('#files').setInputFiles(info.outputPath('notes.json'));
+  await button(page, 'Confirm merge').click();
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await expect(page.getByTestId('project-card')).toContainText('2 open');
+
+  await computer.locator('#folder').setInputFiles(fixture('sequence-padded'));
+  await button(page, 'Create project').click();
+  await expect(page.getByTestId('frame-number')).toHaveText('1001');
+});
+
+test('without a network, Transfer says to connect', async ({ page }) => {
+  await page.route('**/transfer-relay', (route) => route.fulfill({ json: { address: null } }));
+  await page.goto('/transfer');
+  await expect(page.getByText('Connect to Wi-Fi')).toBeVisible();
+  await expect(button(page, 'Start')).toBeHidden();
+  await page.unrouteAll();
+  await expect(button(page, 'Start')).toBeVisible();
+});

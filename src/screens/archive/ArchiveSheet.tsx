@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Project } from '@/library/records';
+import type { LocalFile } from '@/platform/files/port';
+import { share } from '@/platform/share/share';
+import { Button } from '@/ui/Button';
+import { Row } from '@/ui/Row';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { storeFile } from '../export/deliver';
+import { useExporting } from '../export/useExporting';
+import { useLibrary } from '../LibraryContext';
+import { offerFile } from '../transfer/offers';
+import { archiveExport } from './archiveExport';
+import { WorkState } from './WorkState';
+
+/** Archives one project, or with null backs up them all. */
+export function ArchiveSheet({ project, onClose }: { project: Project | null; onClose(): void }): ReactElement {
+  const library = useLibrary();
+  const [withMedia, setWithMedia] = useState(true);
+  const work = useExporting();
+  const busy = work.progress !== null;
+
+  const make = (handOver: (file: LocalFile, mimeType: string) => void | Promise<void>): void =>
+    work.run(async (task) => {
+      const made = await archiveExport(library, project, withMedia, task);
+      await handOver(await storeFile(library, made, task.signal), made.mimeType);
+      onClose();
+    });
+
+  return (
+    <Sheet
+      title={project ? `Archive “${project.name}”` : 'Back up every project'}
+      onClose={onClose}
+      actions={
+        busy ? (
+          <Button name="Cancel" look="filled" onPress={work.cancel} />
+        ) : (
+          <>
+            <Button name="Offer over Wi-Fi" look="filled" onPress={() => make(offerFile)} />
+            <Button name="Save" look="primary" onPress={() => make(share.share)} />
+          </>
+        )
+      }
+    >
+      <Text tone="secondary">
+        One zip with every version, note, drawing and caption. Import it on any device to restore it.
+      </Text>
+      <View>
+        <Row
+          name="With media"
+          detail="Restores ready to review."
+          on={withMedia}
+          disabled={busy}
+          onPress={() => setWithMedia(true)}
+        />
+        <Row
+          name="Without media"
+          detail="Small. Each version asks for its file again."
+          on={!withMedia}
+          disabled={busy}
+          onPress={() => setWithMedia(false)}
+        />
+      </View>
+      <WorkState name="Writing the archive" work={work} />
+    </Sheet>
+  );
+}
