@@ -15,7 +15,7 @@ const HIGH_PASS = 0.95;
 /** In dB below full scale. Nothing quieter is speech. */
 const QUIETEST = -60;
 /** A shorter gap lies inside a phrase. */
-const PAUSE_HOPS = 12;
+const PAUSE_HOPS = 9;
 /** A shorter sound is a click. */
 const SYLLABLE_HOPS = 5;
 /** In dB. Speech swings by much more; a tone or a hiss, by less. */

@@ -42,7 +42,7 @@ const CHUNK_SEC = 29;
 const SHORTEST_CHUNK_SEC = 18;
 /** Where there is no pause, this much is heard twice. */
 const OVERLAP_SEC = 5;
-/** Quiet that is kept around speech. It must fit into the shortest pause between bursts. */
+/** Quiet that is kept around speech. A shorter gap may lie inside a word, so no chunk ends in one. */
 const MARGIN_SEC = 0.2;
 /** whisper.cpp skips anything shorter than a second. */
 const FEWEST_SAMPLES = 1.2 * SPEECH_RATE;
@@ -52,12 +52,12 @@ export const CHUNK_TIMEOUT_MS = 5 * 60_000;
 
 /** Where to end a full chunk so that no word is cut: in its last pause. Null when that comes too early. */
 function lastPause(bursts: readonly Burst[]): number | null {
-  const [before, last] = [bursts.at(-2), bursts.at(-1)];
   // Speech may begin in the last instants, too briefly to count as a burst.
-  const quietEnd = CHUNK_SEC - 2 * MARGIN_SEC;
-  if (!last || last.endSec < quietEnd - MARGIN_SEC) return quietEnd;
-  const pause = Math.max(last.startSec - MARGIN_SEC, ((before?.endSec ?? 0) + last.startSec) / 2);
-  return pause >= SHORTEST_CHUNK_SEC ? pause : null;
+  const pauses = [...bursts.map(({ startSec }) => startSec), CHUNK_SEC - MARGIN_SEC]
+    .map((endSec, position) => ({ startSec: bursts[position - 1]?.endSec ?? 0, endSec }))
+    .filter(({ startSec, endSec }) => endSec - startSec > MARGIN_SEC)
+    .map(({ startSec, endSec }) => Math.max(endSec - MARGIN_SEC, (startSec + endSec) / 2));
+  return pauses.filter((sec) => sec >= SHORTEST_CHUNK_SEC).at(-1) ?? null;
 }
 
 function inTime<T>(work: Promise<T>, signal: AbortSignal): Promise<T> {

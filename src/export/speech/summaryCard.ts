@@ -1,7 +1,6 @@
 import { Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 import type { Size } from '@/notes/geometry';
 import { paintImage } from '@/platform/pictures/paintImage';
-import type { Fonts } from '../pdf/pdfFont';
 import type { Panel } from '../pdf/storyboardPdf';
 import { letterStyle, Typesetter, type TextStyle } from '../pdf/typesetter';
 import type { Job, Shot } from '../report/report';
@@ -33,7 +32,7 @@ export function summaryText(shot: Shot, quotes: readonly Panel[]): string {
 export async function summaryCard(shot: Shot, quotes: readonly Panel[], job: Job): Promise<Card> {
   const { facts } = shot.asset;
   const size = scaled(facts, Math.min(STILL.width / facts.width, STILL.height / facts.height));
-  const type = new Typesetter({ regular: { glyphs: {} }, bold: { glyphs: {} } } as Fonts, job.lettering);
+  const type = new Typesetter(null, job.lettering);
   const strokes: ((canvas: SkCanvas) => void)[] = [];
 
   /** Returns where the text ends. */

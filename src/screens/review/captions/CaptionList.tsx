@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Caption } from '@/notes/speechRecords';
 import { captionOn, framesOf, lastBegun, searchCaptions } from '@/speech/transcript';
@@ -9,14 +9,11 @@ import { Text } from '@/ui/Text';
 import { colors, space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { useReview, useTimeline } from '../review';
+import { layOutRows, type RowLayout } from './rowLayout';
 import { speechDeskOf } from './speechDesk';
 import { useSpoken } from './spoken';
 
-/** Lets new rows be measured, and keeps the list still under a scrub. */
-const SETTLE_MS = 120;
-const VIEWABILITY = { itemVisiblePercentThreshold: 90 };
-
-function CaptionRow({ caption }: { caption: Caption }): ReactElement {
+function CaptionRow({ caption, row }: { caption: Caption; row: RowLayout }): ReactElement {
   const review = useReview();
   const timeline = useTimeline();
   const { captions, clock } = useSpoken();
@@ -27,7 +24,7 @@ function CaptionRow({ caption }: { caption: Caption }): ReactElement {
   const { first } = framesOf(caption, clock);
   const timecode = timeline.timecodeOf(first);
   return (
-    <View testID="caption-row" style={[styles.row, current && styles.current]}>
+    <View testID="caption-row" style={[styles.row, { height: row.length }, current && styles.current]}>
       <Touchable name={`${timecode} ${caption.text}`} style={styles.words} onPress={() => review.player.seek(first)}>
         <Text variant="number">
           {timeline.numberOf(first)}{' '}
@@ -35,7 +32,7 @@ function CaptionRow({ caption }: { caption: Caption }): ReactElement {
             {timecode}
           </Text>
         </Text>
-        <Text>{caption.text}</Text>
+        <Text numberOfLines={row.lines}>{caption.text}</Text>
       </Touchable>
       <Button
         name={`Edit caption at ${timecode}`}
@@ -49,54 +46,42 @@ function CaptionRow({ caption }: { caption: Caption }): ReactElement {
   );
 }
 
-const renderRow = ({ item }: { item: Caption }): ReactElement => <CaptionRow caption={item} />;
-
 /** Follows the playhead, unless it shows the results of a search. */
 export function CaptionList({ query }: { query: string }): ReactElement {
   const { player } = useReview();
   const { captions, clock } = useSpoken();
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(320);
   const listed = useMemo(() => searchCaptions(captions, query), [captions, query]);
+  const rows = useMemo(() => layOutRows(listed, width, fontScale), [listed, width, fontScale]);
   const position = useStore(player.state, ({ shown }) =>
     shown && query === '' ? lastBegun(captions, shown.index, clock) : -1,
   );
   const list = useRef<FlatList<Caption>>(null);
-  const inSight = useRef<unknown[]>([]);
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const view = useRef({ top: 0, height: 0 });
 
-  const { current: following } = useRef({
-    reveal(index: number): void {
-      timer.current = setTimeout(() => {
-        const wanted =
-          index >= 0 && index < (list.current?.props.data?.length ?? 0) && !inSight.current.includes(index);
-        if (wanted) list.current!.scrollToIndex({ index, animated: false });
-      }, SETTLE_MS);
-    },
-    onViewable({ viewableItems }: { viewableItems: { index: unknown }[] }): void {
-      inSight.current = viewableItems.map(({ index }) => index);
-    },
-  });
+  const { offset = -1, length = 0 } = rows[position] ?? {};
   useEffect(() => {
-    following.reveal(position);
-    return () => clearTimeout(timer.current);
-  }, [following, position]);
+    const { top, height } = view.current;
+    if (offset >= 0 && (offset < top || offset + length > top + height))
+      list.current?.scrollToOffset({ offset, animated: false });
+  }, [offset, length]);
 
   return (
     <FlatList
       ref={list}
       data={listed}
-      // A browser reports no layout for a row that has only moved, so such a row is made anew.
-      keyExtractor={({ id }, place) => `${place} ${id}`}
-      renderItem={renderRow}
+      extraData={rows}
+      renderItem={({ item, index }) => <CaptionRow caption={item} row={rows[index]} />}
+      getItemLayout={(_, index) => rows[index]}
       initialNumToRender={16}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
-      viewabilityConfig={VIEWABILITY}
-      onViewableItemsChanged={following.onViewable}
-      // The row is not laid out yet: go near it, then try again.
-      onScrollToIndexFailed={({ index, averageItemLength }) => {
-        list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
-        following.reveal(index);
+      onLayout={({ nativeEvent: { layout } }) => {
+        view.current.height = layout.height;
+        setWidth(layout.width);
       }}
+      onScroll={({ nativeEvent }) => (view.current.top = nativeEvent.contentOffset.y)}
       ListEmptyComponent={
         <Text tone="secondary" style={styles.empty}>
           No caption has these words.

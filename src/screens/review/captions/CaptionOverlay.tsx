@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { captionOn } from '@/speech/transcript';
 import { Text } from '@/ui/Text';
-import { space, useNarrow } from '@/ui/theme';
+import { space } from '@/ui/theme';
+import { useLayout } from '../layout/useLayout';
 import { useReview } from '../review';
 import { useSpoken } from './spoken';
 
 export function CaptionOverlay(): ReactElement | null {
   const { player, library } = useReview();
   const { captions, clock } = useSpoken();
-  const narrow = useNarrow();
+  const { narrow, short } = useLayout();
   const wanted = useStore(library.settings, ({ showCaptions }) => showCaptions);
   const text = useStore(player.state, ({ shown }) => shown && captionOn(captions, shown.index, clock)?.text);
   if (!wanted || !text) return null;
@@ -20,7 +21,7 @@ export function CaptionOverlay(): ReactElement | null {
         testID="caption-overlay"
         variant="label"
         numberOfLines={4}
-        style={[styles.caption, !narrow && styles.large]}
+        style={[styles.caption, !narrow && !short && styles.large]}
       >
         {text}
       </Text>

@@ -70,7 +70,7 @@ function SearchField({ query, onChange }: { query: string; onChange(query: strin
 export function CaptionsPanel({ squeezed }: { squeezed: boolean }): ReactElement {
   const review = useReview();
   const desk = speechDeskOf(review);
-  const { captions, cuts } = useSpoken();
+  const { captions } = useSpoken();
   const silences = useSpeechDesk(({ panel }) => panel === 'silences');
   const [query, setQuery] = useState<string | null>(null);
   const empty = captions.length === 0;
@@ -107,7 +107,7 @@ export function CaptionsPanel({ squeezed }: { squeezed: boolean }): ReactElement
             <Chip name="Transcript" on={!silences} onPress={() => desk.setState({ panel: 'transcript' })} />
             <Chip
               name="Silences"
-              text={`Silences ${cuts.length}`}
+
               on={silences}
               onPress={() => desk.setState({ panel: 'silences' })}
             />

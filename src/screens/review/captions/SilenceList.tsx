@@ -2,6 +2,7 @@ import FastForward from 'lucide-react-native/icons/fast-forward';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { counted } from '@/export/report/wording';
 import { SILENCE_SEC } from '@/speech/silences';
 import type { FrameRange } from '@/time/frames';
 import { Button } from '@/ui/Button';
@@ -33,9 +34,9 @@ export function SilenceList(): ReactElement {
       <FlatList
         data={cuts}
         keyExtractor={({ first }) => String(first)}
-        ListFooterComponent={
+        ListHeaderComponent={
           <Text variant="caption" tone="secondary" style={styles.total}>
-            Cutting them saves {cuts.reduce((sum, cut) => sum + secondsOf(cut), 0).toFixed(1)} s.
+            {counted(cuts.length, 'silence')}, in all {cuts.reduce((sum, cut) => sum + secondsOf(cut), 0).toFixed(1)} s
           </Text>
         }
         renderItem={({ item: cut }) => {

@@ -1,0 +1,210 @@
+import type { Page } from '@playwright/test';
+import { tinyModel } from '../src/speech/testing/tinyModel';
+import { button, expect, field, goToFrame, importClip, readPng, stampOnStage, stampsIn, test } from './support/app';
+import { download, saveExport } from './support/exports';
+import { readPdf } from './support/reportReaders';
+import { captionAction, captionRows, chooseModelFile, cuesIn, openCaptions } from './support/speech';
+
+/** What Whisper says of spoken.mp4: two segments that abut, and run through its silences. */
+const SEGMENTS = [
+  { t0: 0, t1: 7000, text: ' The camera should move to the left. Please make the light a little warmer.' },
+  { t0: 7000, t1: 12000, text: ' I like the color of the sky. We need more time for the music.' },
+];
+
+/** Takes the place of Whisper's worker. Each run reads `engine.answer` afresh; with null it never answers. */
+async function standIn(page: Page) {
+  const engine = { answer: { result: { language: 'en', segments: SEGMENTS } } as object | null };
+  await page.context().route('**/whisper/worker.js', (route) =>
+    route.fulfill({
+      headers: { 'Content-Type': 'text/javascript', 'Cross-Origin-Embedder-Policy': 'require-corp' },
+      body: `onmessage = ({ data }) => {
+        const answer = data.method === 'transcribeData' ? ${JSON.stringify(engine.answer)} : { result: { id: 1 } };
+        if (answer) postMessage({ type: 'response', ...answer });
+      };`,
+    }),
+  );
+  return engine;
+}
+
+/** A microphone that is silent until `say` is called, which returns once a phrase and a pause have been recorded. */
+async function fakeMicrophone(page: Page) {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      if (localStorage.deny) throw new DOMException('', 'NotAllowedError');
+      const context = new AudioContext();
+      const [tone, gain] = [new OscillatorNode(context), new GainNode(context, { gain: 0 })];
+      const out = tone.connect(gain).connect(context.createMediaStreamDestination()) as MediaStreamAudioDestinationNode;
+      tone.start();
+      addEventListener('say', () =>
+        gain.gain.setValueCurveAtTime([0, 0.5, 0.05, 0.5, 0.05, 0.5, 0], context.currentTime, 0.8),
+      );
+      return out.stream;
+    };
+  });
+  const recorded = async () => Number(/0:(\d\d)/.exec((await page.getByText(/^Recording 0:/).textContent())!)![1]);
+  return async function say() {
+    const before = await recorded();
+    await page.evaluate(() => dispatchEvent(new Event('say')));
+    await expect.poll(recorded, { intervals: [100] }).toBeGreaterThanOrEqual(before + 3);
+  };
+}
+
+const alert = (page: Page, text: string) => page.getByRole('alert').filter({ hasText: text });
+
+test('a clip is captioned, and its captions are used, cut and exported', async ({ page, context }) => {
+  const engine = await standIn(page);
+  const { answer } = engine;
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await importClip(page, 'spoken.mp4');
+  await openCaptions(page, tinyModel());
+
+  await test.step('cancel, failure, success', async () => {
+    engine.answer = null;
+    await button(page, 'Transcribe').click();
+    await expect(page.getByRole('progressbar', { name: 'Transcribing' })).toBeVisible();
+    await button(page, 'Cancel transcription').click();
+    engine.answer = { error: { message: 'Aborted(OOM)' } };
+    await button(page, 'Transcribe').click();
+    await expect(alert(page, 'Transcription failed')).toContainText('smaller model');
+    engine.answer = answer;
+    await button(page, 'Try again').click();
+    await expect(captionRows(page)).toHaveCount(4);
+  });
+
+  await test.step('search, jump, edit, make a note', async () => {
+    await button(page, 'Find in captions').click();
+    await field(page, 'Search captions').fill('SKY');
+    await captionRows(page).getByText('I like the color of the sky.').click();
+    await expect(captionRows(page)).toHaveCount(1);
+    await expect.poll(() => stampOnStage(page)).toBe(180);
+    await expect(page.getByTestId('caption-overlay')).toHaveText('I like the color of the sky.');
+    await button(page, 'Edit caption at 00:00:07:12').click();
+    await field(page, 'Caption').fill('I like the <deep> sky.');
+    await button(page, 'Make a note').click();
+    await button(page, 'Back to notes').click();
+    await expect(page.getByTestId('note-row')).toContainText([/180.*I like the <deep> sky\./]);
+    await goToFrame(page, 150);
+    await expect(page.getByTestId('caption-overlay')).toBeHidden();
+  });
+
+  await test.step('subtitles, after a restart', async () => {
+    await page.goto('/');
+    await page.getByTestId('project-card').click();
+    await button(page, 'Captions').click();
+    await button(page, 'Caption actions').click();
+    const cues = cuesIn((await download(page, 'Export SRT')).bytes);
+    expect(cues.map(({ startSec }) => Number(startSec.toFixed(1)))).toEqual([0.5, 2.6, 7.5, 10.5]);
+    await button(page, 'Caption actions').click();
+    expect(cuesIn((await download(page, 'Export WebVTT')).bytes)[2].text).toBe('I like the &lt;deep&gt; sky.');
+  });
+
+  await test.step('silences', async () => {
+    await button(page, 'Silences').click();
+    await expect(page.getByTestId('silence-row')).toHaveCount(2);
+    await expect(page.getByTestId('silence-marks')).toBeVisible();
+    const [first, last] = (await page.getByTestId('silence-row').first().getAttribute('aria-label'))!
+      .match(/\d+/g)!
+      .map(Number);
+    // Nothing is said from 4.52 s to 7.5 s, and a cut leaves 0.08 s at each side.
+    expect([first, last]).toEqual([111, 177]);
+    const edl = (await download(page, 'Export cut EDL')).bytes.toString();
+    const timecode = (index: number) => `00:00:0${Math.floor(index / 24)}:${String(index % 24).padStart(2, '0')}`;
+    expect(edl.match(/^\d{3} /gm)).toHaveLength(3);
+    expect(edl).toMatch(new RegExp(`^002 .* ${timecode(last + 1)} \\S+ ${timecode(first)} `, 'm'));
+
+    await button(page, 'Skip silences').click();
+    await goToFrame(page, first - 6);
+    const seen = page.getByTestId('frame-number').evaluate(
+      (readout, until) =>
+        new Promise<number[]>((resolve) => {
+          const numbers: number[] = [];
+          new MutationObserver(() => {
+            if (numbers[numbers.push(Number(readout.textContent)) - 1] > until) resolve(numbers);
+          }).observe(readout, { subtree: true, childList: true, characterData: true });
+        }),
+      last + 4,
+    );
+    await button(page, 'Play').click();
+    expect((await seen).filter((number) => number >= first && number <= last)).toEqual([]);
+  });
+
+  await test.step('summary card and still-cut PDF', async () => {
+    await button(page, 'Summary card').click();
+    const card = readPng((await download(page, 'Share image')).bytes);
+    await button(page, 'Copy text').click();
+    const quotes = [...(await page.evaluate(() => navigator.clipboard.readText())).matchAll(/Frame (\d+) +“(.*)”/g)];
+    expect(quotes).toHaveLength(3);
+    expect(stampsIn(card)).toEqual(quotes.map(([, frame]) => Number(frame)));
+    await button(page, 'Close').click();
+    await button(page, 'Transcript').click();
+    for (const [, , text] of quotes) await expect(captionRows(page).getByText(text)).toBeVisible();
+
+    await captionAction(page, 'Still-cut PDF');
+    const pdf = await readPdf(page, (await download(page, 'Save')).bytes);
+    expect(pdf.text).toMatch(/00:00:07:12 · Frame 180\s+I like the <deep> sky\./);
+    const frames = [...pdf.text.matchAll(/· Frame (\d+)/g)].map(([, frame]) => Number(frame));
+    expect([frames.length, new Set(pdf.pictures.flatMap(stampsIn))]).toEqual([4, new Set(frames)]);
+  });
+});
+
+test('talk becomes notes on the frames where it began, and a failed recording outlives the app', async ({ page }) => {
+  const engine = await standIn(page);
+  const say = await fakeMicrophone(page);
+  await importClip(page, 'h264-23976-v2.mp4');
+  await expect(button(page, 'Captions')).toBeHidden();
+  await button(page, 'Talk to notes').click();
+  await chooseModelFile(page, tinyModel());
+  await button(page, 'Done').click();
+
+  await page.evaluate(() => (localStorage.deny = 'yes'));
+  await button(page, 'Talk to notes').click();
+  await expect(page.getByRole('dialog', { name: 'The microphone is blocked' })).toContainText('site’s settings');
+  await button(page, 'Close').click();
+  await page.evaluate(() => localStorage.removeItem('deny'));
+
+  engine.answer = { error: { message: 'The engine broke.' } };
+  await goToFrame(page, 10);
+  await button(page, 'Talk to notes').click();
+  await say();
+  await goToFrame(page, 50);
+  await say();
+  await button(page, 'Stop recording').click();
+  await expect(alert(page, 'Transcription failed')).toContainText('The recording is kept');
+
+  engine.answer = { result: { segments: [{ t0: 0, t1: 60_000, text: ' Far too fast. Hold this pose.' }] } };
+  await page.goto('/');
+  await page.getByTestId('project-card').click();
+  await button(page, 'Transcribe recording').click();
+  await expect(page.getByTestId('note-row')).toHaveCount(2);
+  expect(JSON.parse((await saveExport(page, 'Notes JSON')).bytes.toString()).notes).toMatchObject([
+    { frame: 10, text: 'Far too fast.', source: 'voice' },
+    { frame: 50, text: 'Hold this pose.', source: 'voice' },
+  ]);
+  await page.goto('/');
+  await page.getByTestId('project-card').click();
+  await expect(page.getByTestId('note-row')).toHaveCount(2);
+  await expect(button(page, 'Transcribe recording')).toBeHidden();
+});
+
+test('Settings installs only a whole model, and deletes it', async ({ page }) => {
+  let body = tinyModel(100).subarray(0, -1);
+  await page.route('https://huggingface.co/**', (route) =>
+    route.fulfill({ body, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await button(page, 'Download better model').click();
+  await expect(alert(page, 'not a whole model')).toBeVisible();
+  await chooseModelFile(page, Buffer.from('Not a model at all'));
+  await expect(alert(page, 'not a Whisper model')).toBeVisible();
+
+  body = tinyModel(100);
+  await button(page, 'Download better model').click();
+  await expect(page.getByText('In use')).toBeVisible();
+  await button(page, 'Spoken language: Detect').click();
+  await field(page, 'Find a language').fill('jap');
+  await button(page, 'Japanese').click();
+  await expect(button(page, 'Spoken language: Japanese')).toBeVisible();
+  await button(page, 'Delete better model').click();
+  await expect(button(page, 'Download better model')).toBeVisible();
+});
