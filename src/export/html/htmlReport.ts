@@ -21,8 +21,10 @@ import type { Html } from './markup';
 /** The drawings are an image of their own, so that the page can hide them. */
 async function picturesOf(still: Still, job: Job): Promise<EntryPictures> {
   const { width, height, clean, overlay } = still;
-  const picture = await job.pictures.encode(clean, still, REPORT_JPEG);
-  const drawings = overlay && (await encodeImage(paintStill(still, 'none'), { format: 'png' }, job));
+  const [picture, drawings] = await Promise.all([
+    job.pictures.encode(clean, still, REPORT_JPEG),
+    overlay && encodeImage(paintStill(still, 'none'), { format: 'png' }, job),
+  ]);
   return { width, height, picture: toDataUri(picture), drawings: drawings && toDataUri(drawings) };
 }
 

@@ -93,9 +93,9 @@ export class PdfDocument {
   }
 
   /** A hairline sets a white picture off from the paper. */
-  picture(id: number, { x, y, width, height }: Rect): void {
-    this.page.fill({ x: x - 0.5, y: y - 0.5, width: width + 1, height: height + 1 }, COLORS.rule);
-    this.page.image(id, { x, y, width, height }, 'picture');
+  picture(id: number, box: Rect): void {
+    this.page.image(id, box, 'picture');
+    this.page.outline(box, COLORS.rule);
   }
 
   /** Sets a line against the side of its column from which it is read. */

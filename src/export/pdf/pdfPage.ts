@@ -33,6 +33,10 @@ export class PdfPage {
     this.operators.push(`${rgb(color)} rg ${numbers(x, this.height - y - height, width, height)} re f`);
   }
 
+  outline({ x, y, width, height }: Rect, color: string): void {
+    this.operators.push(`${rgb(color)} RG 0.5 w ${numbers(x, this.height - y - height, width, height)} re S`);
+  }
+
   disc(centre: ScreenPoint, r: number, color: string): void {
     const [x, y, h] = [centre.x, this.height - centre.y, r * HANDLE];
     const quarters = [

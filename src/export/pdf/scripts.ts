@@ -1,10 +1,11 @@
 import { isRightToLeft } from '@/platform/lettering/direction';
 
-/** Joins what follows to what came before: the zero-width joiner, and the viramas of the Indic scripts and Khmer. */
-const JOINER = '[\\u200d\\u094d\\u09cd\\u0acd\\u0b4d\\u0c4d\\u0ccd\\u0d4d\\u0dca\\u17d2]';
-/** Marks, skin tones and the tags of a flag. */
-const EXTENDER = '[\\p{M}\\u200c\\u200d\\u{1f3fb}-\\u{1f3ff}\\u{e0020}-\\u{e007f}]';
-const CLUSTER = new RegExp(`(?:[\\u{1f1e6}-\\u{1f1ff}]{2}|[^])(?:${JOINER}+[^ ]|${EXTENDER})*`, 'gu');
+/**
+ * A flag or any one character. Then whatever a zero-width joiner or an Indic virama ties to it, and its marks, skin
+ * tone and tags.
+ */
+const CLUSTER =
+  /(?:[\u{1f1e6}-\u{1f1ff}]{2}|[^])(?:[\u200d\u094d\u09cd\u0acd\u0b4d\u0c4d\u0ccd\u0d4d\u0dca\u17d2]+[^ ]|[\p{M}\u200c\u200d\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}])*/gu;
 
 /** Chinese, Japanese and emoji, which may break anywhere. */
 const UNSPACED = /^[\u2e80-\u9fff\uf900-\ufaff\uff00-\uffef\ud83c-\ud8bf]/;

@@ -1,5 +1,5 @@
 import type { Shot, ShotMedia } from '@/export/report/report';
-import { MissingMediaError, type OpenProject } from '@/library/openProject';
+import type { OpenProject } from '@/library/openProject';
 import type { Asset } from '@/library/records';
 import type { Clip } from '@/media/clip';
 import { Timeline } from '@/time/timeline';
@@ -7,10 +7,17 @@ import { assetOf, markupOf } from '../../review/review';
 import { overlaysOf } from '../../review/tools/overlays';
 
 function mediaOf(clip: Clip, { timing }: Asset): ShotMedia {
-  return { timeline: clip.timeline(timing), fullPicture: (index, signal) => clip.fullPicture(index, signal) };
+  return {
+    timeline: clip.timeline(timing),
+    fullPicture(index, signal) {
+      // Leaves the processor to the export: nothing is fetched ahead, and the background pass waits as for a user.
+      clip.prefetch({ full: [], preview: [] });
+      return clip.fullPicture(index, signal);
+    },
+  };
 }
 
-/** A version whose media has to be relinked still has its notes and drawings to show. */
+/** A version whose media is gone, or will not open, still has its notes and drawings to show. */
 function missingMedia({ timing, facts }: Asset, error: Error): ShotMedia {
   return { timeline: new Timeline(timing, facts.frameCount), fullPicture: () => Promise.reject(error) };
 }
@@ -26,13 +33,8 @@ export function shotOf(version: { project: OpenProject; assetId: string; clip?: 
     overlays: overlaysOf(project, asset.facts),
     async withMedia(read) {
       if (clip) return read(mediaOf(clip, asset));
-      let own: Clip;
-      try {
-        own = await project.openClip(asset.id);
-      } catch (error) {
-        if (error instanceof MissingMediaError) return read(missingMedia(asset, error));
-        throw error;
-      }
+      const own = await project.openClip(asset.id).catch((error: Error) => error);
+      if (!('close' in own)) return read(missingMedia(asset, own));
       await read(mediaOf(own, asset)).finally(() => own.close());
     },
   };
