@@ -16,6 +16,8 @@ export interface SheetProps {
   actions?: ReactNode;
   /** In points, on a window wider than a phone. */
   width?: number;
+  /** As tall as the window allows, for content that scrolls by itself. */
+  tall?: boolean;
   children: ReactNode;
 }
 
@@ -23,7 +25,7 @@ export interface SheetProps {
 export const openSheets = createStore<number>(() => 0);
 
 /** A dialog: centred on a tablet, rising from the bottom on a phone. It is open for as long as it is mounted. */
-export function Sheet({ title, onClose, actions, width = 480, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, actions, width = 480, tall, children }: SheetProps): ReactElement {
   const narrow = useNarrow();
   const insets = useSafeAreaInsets();
   useEffect(() => {
@@ -43,16 +45,26 @@ export function Sheet({ title, onClose, actions, width = 480, children }: SheetP
           style={[styles.backdrop, narrow ? styles.atBottom : styles.centred, { paddingTop: insets.top + space.m }]}
         >
           <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
-          <View style={[styles.sheet, narrow ? { ...styles.rising, paddingBottom: insets.bottom } : { width }]}>
+          <View
+            style={[
+              styles.sheet,
+              tall && styles.tall,
+              narrow ? { ...styles.rising, paddingBottom: insets.bottom } : { width },
+            ]}
+          >
             <View style={styles.header}>
               <Text variant="heading" role="heading" numberOfLines={2} style={styles.fill}>
                 {title}
               </Text>
               <Button name="Close" icon={X} shortcut="Escape" onPress={onClose} />
             </View>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            {tall ? (
+              <View style={styles.fill}>{children}</View>
+            ) : (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            )}
             {!!actions && <View style={styles.actions}>{actions}</View>}
           </View>
         </View>
@@ -76,6 +88,7 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.background,
   },
+  tall: { height: '100%' },
   rising: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.s, paddingLeft: space.l },
   content: { gap: space.l, paddingHorizontal: space.l, paddingBottom: space.l },

@@ -73,6 +73,7 @@ function itemsIn(directory: DataView): ZipItem[] {
     if (flags & 1) throw new DamagedError('It is protected by a password.');
     if (method !== 0 && method !== 8) throw new DamagedError('It is compressed by a method other than Deflate.');
     const extraStart = at + LENGTH.central + nameLength;
+    if (extraStart > directory.byteLength) throw new RangeError();
     const [size, packedSize, headerOffset] = sizesOf(directory, at, extraStart, extraStart + extraLength);
     const path = pathOf(directory, at + LENGTH.central, nameLength);
     items.push({
