@@ -53,7 +53,7 @@ test('two sequences are told apart, and unpadded numbers go by value', async ({ 
 test('each format is upright and undistorted, and a broken picture spoils no other', async ({ page }) => {
   await pickFiles(page, filesIn('sequence-mixed'));
   await button(page, 'Create project').click();
-  // WebP, a JPEG that EXIF turns, TIFF, a turned 16-bit TIFF, and a PNG of another shape.
+  // WebP, a JPEG that EXIF turns, a CMYK TIFF, a turned 16-bit TIFF, and a PNG of another shape.
   for (const number of [1, 2, 3, 4, 5]) {
     await expectShown(page, number);
     const { width, height } = stampBoxIn(await stagePicture(page));

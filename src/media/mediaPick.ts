@@ -21,7 +21,7 @@ export interface ClipRequest {
   /** By its position in the pick. It stays readable until the clip is closed. */
   openFile(position: number): Promise<LocalFile>;
   /** Sound that was attached to a sequence. It starts `offsetFrames` after the first frame, which may be negative. */
-  attachedAudio: { file: LocalFile; offsetFrames: number; rate?: Rate } | null;
+  attachedAudio: { file: LocalFile; offsetFrames: number; rate: Rate } | null;
   /** The version's stored folder, for what is derived from its media. */
   folder: string;
   assetId: string;

@@ -33,7 +33,7 @@ for (const n of [1001, 1002, 1003, 1006, 1007]) still(`sequence-gap/sh020.${n}.p
 still('sequence-mixed/mix_1.webp', 1);
 still('sequence-mixed/mix_2.jpg', 2, '-rotate -90');
 markAsTurned('sequence-mixed/mix_2.jpg');
-still('sequence-mixed/mix_3.tif', 3, '-type TrueColor -compress LZW');
+still('sequence-mixed/mix_3.tif', 3, '-colorspace CMYK -compress LZW');
 still('sequence-mixed/mix_4.TIFF', 4, '-type TrueColor -depth 16 -compress Zip -rotate 90 -orient LeftBottom');
 still('sequence-mixed/mix_5.png', 5, '', '240x300');
 writeFileSync('sequence-mixed/mix_6.png', 'not a picture');

@@ -13,7 +13,7 @@ export async function openAttachedSound(
   { files, audio }: Pick<MediaPorts, 'files' | 'audio'>,
 ): Promise<ClipSound | null> {
   if (!attachedAudio) return null;
-  const { file, offsetFrames, rate = { num: 24, den: 1 } } = attachedAudio;
+  const { file, offsetFrames, rate } = attachedAudio;
   // A waveform holds for one file, offset and rate alone.
   const waveformName = WAVEFORM + [await fingerprintOf(file), offsetFrames, rate.num, rate.den].join('_');
   for (const name of await files.list(folder)) {

@@ -10,7 +10,8 @@ import { Text } from '@/ui/Text';
 import { colors, space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { Thumbnail } from '../../import/Thumbnail';
-import { useDesk, useMarkup, useReview, useTimeline } from '../review';
+import { useNotesApartFromText } from '../notes/useNotesApartFromText';
+import { useDesk, useReview, useTimeline } from '../review';
 import { useStripOpen } from './stripState';
 
 /** In points. */
@@ -28,7 +29,9 @@ function Cell({ index, width, thumbnailOf }: CellProps): ReactElement {
   const number = useTimeline().numberOf(index);
   const current = useStore(player.state, ({ shown }) => shown?.index === index);
   const scope = useDesk((desk) => desk.scope);
-  const note = useMarkup().notes.find((one) => one.index <= index && index <= one.lastIndex && isInScope(one, scope));
+  const note = useNotesApartFromText().find(
+    (one) => one.index <= index && index <= one.lastIndex && isInScope(one, scope),
+  );
   const [jpeg, setJpeg] = useState<Uint8Array | null>(null);
   useEffect(() => {
     const control = new AbortController();

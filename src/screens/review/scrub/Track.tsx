@@ -6,7 +6,8 @@ import type { ClipSound } from '@/media/audio/clipSound';
 import { isInScope } from '@/notes/pins';
 import { LABEL_COLORS } from '@/notes/records';
 import { colors } from '@/ui/theme';
-import { useAsset, useMarkup, useReview } from '../review';
+import { useNotesApartFromText } from '../notes/useNotesApartFromText';
+import { useAsset, useReview } from '../review';
 import { Gaps } from './Gaps';
 import { noteTicks, rangeStretches, WAVE_PITCH, waveLevels, type Stretch } from './marks';
 import { framesOn, xOf, type Ruler } from './ruler';
@@ -81,7 +82,7 @@ function InOut({ ruler }: Props): ReactElement {
 }
 
 function Ticks({ ruler }: Props): ReactElement[] {
-  const { notes } = useMarkup();
+  const notes = useNotesApartFromText();
   const scope = useStore(useReview().desk, (desk) => desk.scope);
   const byFrame = useMemo(
     () => notes.filter((note) => isInScope(note, scope)).sort((a, b) => a.index - b.index),

@@ -65,7 +65,7 @@ export function Readout(): ReactElement {
   const Numbers = useReview().clip.facts.type === 'pdf' ? PageNumbers : FrameNumbers;
   return (
     <View style={styles.readout}>
-      <CommandButton command={screenCommands.goTo} style={StyleSheet.absoluteFill} />
+      <CommandButton command={screenCommands.goTo} text="" style={StyleSheet.absoluteFill} />
       <View style={styles.numbers}>
         <Numbers timeline={timeline} />
       </View>
