@@ -24,8 +24,8 @@ export function startClockRun(setup: RunSetup): () => void {
   const placeOf = (seconds: number): number => (stride > 1 ? Math.floor(seconds / spacing) * spacing : seconds);
   // With display frames to spare, a delay is made up a frame at a time. Without, only dropping one can.
   const mayDrop = pace / spacing > DISPLAY_HZ / 2;
-  // One decoder cannot keep up with several pictures at a time, nor a phone's with one.
-  const fromPreviews = setup.cues !== null || clip.systemPlayer !== null;
+  // Decoding leaves too little time for several pictures or a filter, and a phone's stills are slow in any case.
+  const fromPreviews = setup.cues !== null || setup.needsPixels || clip.systemPlayer !== null;
   let travelled = 0;
   let stalled = false;
   let lastTick: number | null = null;
