@@ -11,6 +11,7 @@ import { host } from '@/platform/host/host';
 import { pdf } from '@/platform/pdf/pdf';
 import { picker } from '@/platform/picker/picker';
 import { pictures } from '@/platform/pictures/pictures';
+import { pixels } from '@/platform/pixels/pixels';
 import { stills } from '@/platform/stills/stills';
 import { video } from '@/platform/video/video';
 import { showError } from '@/ui/toast';
@@ -22,7 +23,7 @@ export async function startLibrary(onWait: () => void): Promise<Library> {
   // A second attempt must not wait for the first one's claim.
   await (claim ??= host.claimLibrary(onWait));
   const previews = new PreviewStore(files);
-  const ports = { previews, files, video, stills, pdf, pictures, audio };
+  const ports = { previews, files, video, stills, pdf, pictures, pixels, audio };
   const store = await openRecordStore(database);
   try {
     const library = await openLibrary({

@@ -5,6 +5,7 @@ import type { FrameIndex, FrameRange } from '@/time/frames';
 import type { Timeline, Timing } from '@/time/timeline';
 import type { ClipSound } from './audio/clipSound';
 import type { MediaFacts } from './facts';
+import type { ClipFingerprints } from './fingerprints/clipFingerprints';
 
 export type Quality = 'preview' | 'full';
 
@@ -25,6 +26,7 @@ export interface Preparation {
 export interface Clip {
   readonly facts: MediaFacts;
   readonly preparation: StoreApi<Preparation>;
+  readonly fingerprints: ClipFingerprints;
   /** Null without audio. */
   readonly sound: ClipSound | null;
   readonly systemPlayer: SystemPlayer | null;

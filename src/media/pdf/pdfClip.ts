@@ -1,6 +1,7 @@
 import type { PdfDocument } from '@/platform/pdf/port';
 import type { FrameSource } from '@/platform/video/port';
 import type { Clip } from '../clip';
+import { FingerprintTaker } from '../fingerprints/fingerprintTaker';
 import type { ClipRequest } from '../mediaPick';
 import type { MediaPorts } from '../mediaPorts';
 import { previewsOneByOne } from '../previews/previewsOneByOne';
@@ -23,7 +24,8 @@ export function pagesOf(clip: Clip): Pages | null {
   return clip instanceof PdfClip ? clip.pages : null;
 }
 
-export async function openPdfClip({ facts, assetId, openFile }: ClipRequest, ports: MediaPorts): Promise<Clip> {
+export async function openPdfClip(request: ClipRequest, ports: MediaPorts): Promise<Clip> {
+  const { facts, assetId, openFile } = request;
   const shelf = await ports.previews.shelfOf(assetId);
   const pages = await ports.pdf.open(await openFile(0));
   const source: FrameSource = {
@@ -31,5 +33,6 @@ export async function openPdfClip({ facts, assetId, openFile }: ClipRequest, por
     previews: previewsOneByOne(facts, (index, frame, signal) => pages.jpeg({ index, frame }, signal)),
     close: pages.close,
   };
-  return new PdfClip({ facts, source, sound: null, shelf, pictures: ports.pictures }, pages);
+  const taker = new FingerprintTaker(request, ports);
+  return new PdfClip({ facts, source, sound: null, shelf, taker, pictures: ports.pictures }, pages);
 }

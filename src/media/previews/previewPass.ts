@@ -1,7 +1,12 @@
 import { createStore } from 'zustand/vanilla';
+import type { Task } from '@/platform/files/port';
+import type { Rgba } from '@/platform/pixels/port';
 import type { FrameSource } from '@/platform/video/port';
 import { clamp, type FrameIndex, type FrameRange } from '@/time/frames';
 import type { Preparation } from '../clip';
+import { SAMPLE_SIZE, type Fingerprints } from '../fingerprints/fingerprints';
+import type { FingerprintTaker } from '../fingerprints/fingerprintTaker';
+import { abortError } from '../waiting';
 import { CHUNK_FRAMES, chunkOf, packChunk } from './chunkFile';
 import type { PreviewShelf } from './previewShelf';
 
@@ -34,7 +39,10 @@ export function chunkOrder(focus: Focus, chunkCount: number, room: number): numb
   return [...new Set(order)].filter((chunk) => chunk >= 0 && chunk < chunkCount).slice(0, room);
 }
 
-/** Fills a shelf in the background. What is on the shelf is its only progress, so it resumes after a restart. */
+/**
+ * Fills a shelf in the background, and has every frame's fingerprint taken, also where the shelf has no room for its
+ * preview. What is stored is its only progress, so it resumes after a restart.
+ */
 export class PreviewPass {
   readonly state = createStore<Preparation>(() => ({ ready: [], progress: null }));
   private focus: Focus = { playhead: 0, annotated: [] };
@@ -42,11 +50,14 @@ export class PreviewPass {
   private readonly skipped = new Set<number>();
   private readonly control = new AbortController();
   private running: Promise<void> | null = null;
+  /** Whether the clip was steered since the pass last found no more previews to make. */
+  private previewsWanted = false;
   private readonly chunkCount: number;
 
   constructor(
     private readonly source: FrameSource,
     private readonly shelf: PreviewShelf,
+    private readonly taker: FingerprintTaker,
     private readonly frameCount: number,
     private readonly turn: () => Promise<void>,
   ) {
@@ -58,22 +69,78 @@ export class PreviewPass {
 
   steer(focus: Partial<Focus>): void {
     this.focus = { ...this.focus, ...focus };
-    if (this.running || this.control.signal.aborted || this.shelf.chunks.size === this.chunkCount) return;
-    this.running = this.run()
-      // Previews are a cache: storage that fails only leaves the decoder with more to do.
-      .catch(() => undefined)
-      .then(() => {
-        this.running = null;
-        this.state.setState({ progress: null });
-      });
+    this.previewsWanted = this.shelf.chunks.size < this.chunkCount;
+    this.start();
+  }
+
+  /** A clip that was never steered makes no previews on the way, which would push out those of the clips in use. */
+  wholeFingerprints({ signal, onProgress }: Task = {}): Promise<Fingerprints> {
+    const { state } = this.taker;
+    const signals = [this.control.signal, signal];
+    return new Promise((resolve, reject) => {
+      const check = (): void => {
+        const { progress, whole } = state.getState();
+        onProgress?.(progress);
+        const cancelled = signals.some((each) => each?.aborted);
+        if (!whole && !cancelled) return;
+        unsubscribe();
+        for (const each of signals) each?.removeEventListener('abort', check);
+        if (whole && !signal?.aborted) resolve(whole);
+        else reject(abortError());
+      };
+      const unsubscribe = state.subscribe(check);
+      for (const each of signals) each?.addEventListener('abort', check);
+      check();
+      if (!signal?.aborted) this.start();
+    });
   }
 
   async stop(): Promise<void> {
     this.control.abort();
     await this.running;
+    await this.taker.idle;
+  }
+
+  private start(): void {
+    if (this.previewsWanted || !this.taker.state.getState().whole) this.running ??= this.run();
   }
 
   private async run(): Promise<void> {
+    const { taker, control } = this;
+    await taker.load();
+    while (!control.signal.aborted && (this.previewsWanted || taker.lacking.size > 0)) {
+      if (this.previewsWanted) {
+        // Previews are a cache: storage that fails only leaves the decoder with more to do.
+        await this.fillShelf().catch(() => undefined);
+        this.previewsWanted = false;
+        this.state.setState({ progress: null });
+      }
+      const chunk = taker.lacking.values().next().value;
+      if (chunk !== undefined) await this.make(chunk, SIDE.smallest);
+    }
+    this.running = null;
+  }
+
+  /** The chunk's previews; null if the source fails. Fingerprints that it lacks are taken from them. */
+  private async make(chunk: number, longestSide: number): Promise<Uint8Array[] | null> {
+    const { taker, turn } = this;
+    const { signal } = this.control;
+    if (signal.aborted) return null;
+    const range = this.rangeOf(chunk);
+    if (!taker.lacking.has(chunk)) return this.source.previews({ range, longestSide, turn }, signal).catch(() => null);
+    const first = taker.startFor(range, longestSide);
+    const samples: Rgba[] = [];
+    const sampling = {
+      size: SAMPLE_SIZE,
+      take: (index: FrameIndex, sample: Rgba) => (samples[index - first] = sample),
+    };
+    const request = { range: { ...range, first }, longestSide, turn, sampling };
+    const jpegs = await this.source.previews(request, signal).catch(() => null);
+    if (!signal.aborted) await taker.accept({ range, side: longestSide, jpegs, samples, turn, signal });
+    return jpegs && jpegs.slice(range.first - first);
+  }
+
+  private async fillShelf(): Promise<void> {
     const { shelf, control } = this;
     const budget = (await shelf.budget.bytes()) * PLANNED_SHARE;
     const side = Math.round(
@@ -90,8 +157,7 @@ export class PreviewPass {
       if (missing.length === 0) return;
       this.state.setState({ progress: 1 - missing.length / wanted.length });
       const [chunk] = missing;
-      const request = { range: this.rangeOf(chunk), longestSide: side, turn: this.turn };
-      const jpegs = await this.source.previews(request, control.signal).catch(() => null);
+      const jpegs = await this.make(chunk, side);
       if (!jpegs) this.skipped.add(chunk);
       else if (!control.signal.aborted && !(await this.store(chunk, packChunk(jpegs), new Set(wanted)))) return;
     }

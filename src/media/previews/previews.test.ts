@@ -7,13 +7,13 @@ afterEach(() => jest.useRealTimers());
 
 test('the pass begins at the playhead and the notes, and resumes after a restart', async () => {
   const { files } = memoryDisk(1e12);
-  const first = await fakeClip({ previews: new PreviewStore(files) });
+  const first = await fakeClip({ previews: new PreviewStore(files), files });
   first.clip.prepare({ playhead: 250, annotated: [10] });
   await pass(90);
   expect(first.previewed).toEqual([192, 240, 288, 0]);
   await Promise.all([first.clip.close(), pass(100)]);
 
-  const second = await fakeClip({ previews: new PreviewStore(files) });
+  const second = await fakeClip({ previews: new PreviewStore(files), files });
   second.clip.prepare({ playhead: 0 });
   await pass(1000);
   expect(second.previewed).toEqual([48, 96, 144, 336, 384, 432, 480]);

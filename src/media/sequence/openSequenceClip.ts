@@ -2,6 +2,7 @@ import type { LocalFile } from '@/platform/files/port';
 import type { FrameSource } from '@/platform/video/port';
 import type { FrameIndex } from '@/time/frames';
 import type { Clip } from '../clip';
+import { FingerprintTaker } from '../fingerprints/fingerprintTaker';
 import type { ClipRequest } from '../mediaPick';
 import type { MediaPorts } from '../mediaPorts';
 import { previewsOneByOne } from '../previews/previewsOneByOne';
@@ -41,5 +42,6 @@ export async function openSequenceClip(request: ClipRequest, ports: MediaPorts):
   };
   const shelf = await ports.previews.shelfOf(request.assetId);
   const sound = await openAttachedSound(request, ports);
-  return new SequenceClip({ facts, source, sound, shelf, pictures }, positionOf);
+  const taker = new FingerprintTaker(request, ports);
+  return new SequenceClip({ facts, source, sound, shelf, taker, pictures }, positionOf);
 }

@@ -3,6 +3,9 @@ import { countedPicture } from '@/platform/pictures/countedPicture';
 import type { Picture } from '@/platform/pictures/port';
 import type { FrameSource } from '@/platform/video/port';
 import type { MediaFacts } from '../facts';
+import { FingerprintTaker } from '../fingerprints/fingerprintTaker';
+import type { MediaPorts } from '../mediaPorts';
+import { CHUNK_FRAMES, chunkOf } from '../previews/chunkFile';
 import { PreviewStore } from '../previews/previewStore';
 import { TieredClip } from '../tiers/tieredClip';
 import { delay, throwIfAborted } from '../waiting';
@@ -36,6 +39,7 @@ export async function fakeClip({
   assetId = 'a',
   damaged = -1,
   previews = new PreviewStore(memoryDisk(1e12).files),
+  files = memoryDisk(1e12).files,
 } = {}) {
   const live = new Map<Picture['image'], number>();
   const picture = (index: number, width: number, height: number) => {
@@ -51,10 +55,14 @@ export async function fakeClip({
       if (index === damaged) throw new Error('Its data is damaged.');
       return picture(index, 1920, 1080);
     },
-    async previews({ range, turn }) {
+    async previews({ range, turn, sampling }) {
       await turn();
       await delay(20);
-      previewed.push(range.first);
+      if (range.first <= damaged && damaged <= range.last) throw new Error('Its data is damaged.');
+      previewed.push(chunkOf(range.last) * CHUNK_FRAMES);
+      for (let index = range.first; sampling && index <= range.last; index++) {
+        sampling.take(index, new Uint8Array(sampling.size.width * sampling.size.height * 4).fill(index % 250));
+      }
       return Array.from(
         { length: range.last - range.first + 1 },
         (_, i) => new Uint8Array(new Uint32Array(12_000).fill(range.first + i).buffer),
@@ -62,8 +70,10 @@ export async function fakeClip({
     },
     close: () => undefined,
   };
+  const facts = { frameCount, width: 1920, height: 1080, detectedRate: { num: 24, den: 1 } } as MediaFacts;
   const clip = new TieredClip({
-    facts: { frameCount, width: 1920, height: 1080, detectedRate: { num: 24, den: 1 } } as MediaFacts,
+    facts,
+    taker: new FingerprintTaker({ facts, folder: assetId }, { files } as MediaPorts),
     source,
     sound: null,
     shelf: await previews.shelfOf(assetId),

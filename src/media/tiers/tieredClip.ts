@@ -6,6 +6,8 @@ import { Timeline, type Timing } from '@/time/timeline';
 import type { ClipSound } from '../audio/clipSound';
 import type { Clip, Frame, Preparation, Quality } from '../clip';
 import type { MediaFacts } from '../facts';
+import type { ClipFingerprints } from '../fingerprints/clipFingerprints';
+import type { FingerprintTaker } from '../fingerprints/fingerprintTaker';
 import { inForeground } from '../foreground';
 import { PreviewPass, type Focus } from '../previews/previewPass';
 import type { PreviewShelf } from '../previews/previewShelf';
@@ -24,6 +26,7 @@ export interface ClipParts {
   source: FrameSource;
   sound: ClipSound | null;
   shelf: PreviewShelf;
+  taker: FingerprintTaker;
   pictures: PicturesPort;
 }
 
@@ -33,6 +36,7 @@ export class TieredClip implements Clip {
   readonly sound: ClipSound | null;
   readonly systemPlayer: SystemPlayer | null;
   readonly preparation: StoreApi<Preparation>;
+  readonly fingerprints: ClipFingerprints;
   private readonly memory = new MemoryTier(MEMORY_BUDGET_BYTES);
   private readonly failures = new Map<FrameIndex, string>();
   private readonly timelines = new WeakMap<Timing, Timeline>();
@@ -41,12 +45,13 @@ export class TieredClip implements Clip {
   private lastAskedAt = 0;
 
   constructor(private readonly parts: ClipParts) {
-    const { facts, source, shelf, pictures } = parts;
+    const { facts, source, shelf, taker, pictures } = parts;
     this.facts = facts;
     this.sound = parts.sound;
     this.systemPlayer = source.systemPlayer ?? null;
-    this.pass = new PreviewPass(source, shelf, facts.frameCount, () => this.quiet());
+    this.pass = new PreviewPass(source, shelf, taker, facts.frameCount, () => this.quiet());
     this.preparation = this.pass.state;
+    this.fingerprints = { state: taker.state, whole: (task) => this.pass.wholeFingerprints(task) };
     this.lanes = {
       full: new FetchLane({
         load: (index, signal) => source.picture(index, signal),

@@ -1,10 +1,12 @@
 import type { AudioPort } from '@/platform/audio/port';
 import type { FilesPort, LocalFile } from '@/platform/files/port';
 import type { PicturesPort } from '@/platform/pictures/port';
+import type { PixelsPort } from '@/platform/pixels/port';
 import type { VideoPort } from '@/platform/video/port';
 import { openClipSound } from '../audio/openClipSound';
 import type { Clip } from '../clip';
 import type { MediaFacts } from '../facts';
+import { FingerprintTaker } from '../fingerprints/fingerprintTaker';
 import type { PreviewStore } from '../previews/previewStore';
 import { TieredClip } from '../tiers/tieredClip';
 import { positionsOf } from './buildFrameTable';
@@ -15,13 +17,14 @@ export interface VideoClipOptions {
   file: LocalFile;
   facts: MediaFacts;
   table: Uint8Array;
-  /** The version's stored folder, which takes the waveform. */
+  /** The version's stored folder, which takes the waveform and the fingerprints. */
   folder: string;
   assetId: string;
   previews: PreviewStore;
   files: FilesPort;
   video: VideoPort;
   pictures: PicturesPort;
+  pixels: PixelsPort;
   audio: AudioPort;
 }
 
@@ -37,5 +40,6 @@ export async function openVideoClip(options: VideoClipOptions): Promise<Clip> {
     ? await openClipSound({ file, originSeconds, durationSeconds, waveformPath, files, audio })
     : null;
   const positions = facts.variableRate && facts.detectedRate ? positionsOf(table, facts.detectedRate) : undefined;
-  return new TieredClip({ facts, positions, source, sound, shelf, pictures: options.pictures });
+  const taker = new FingerprintTaker(options, options);
+  return new TieredClip({ facts, positions, source, sound, shelf, taker, pictures: options.pictures });
 }

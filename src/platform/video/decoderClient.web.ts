@@ -1,8 +1,8 @@
-import type { Answer, FrameOrder, OpenOrder, Order } from './worker/messages';
+import type { Answer, FrameOrder, OpenOrder, Order, Preview } from './worker/messages';
 
 interface Pending {
   id: number;
-  resolve(result: ImageBitmap | Uint8Array): void;
+  resolve(result: ImageBitmap | Preview): void;
   reject(error: unknown): void;
   turn?(): Promise<void>;
 }
@@ -19,7 +19,7 @@ export class DecoderClient {
     frame: Omit<FrameOrder, 'type' | 'id'>,
     signal: AbortSignal,
     turn?: Pending['turn'],
-  ): Promise<ImageBitmap | Uint8Array> {
+  ): Promise<ImageBitmap | Preview> {
     signal.throwIfAborted();
     const id = ++this.lastId;
     const cancel = (): void => {

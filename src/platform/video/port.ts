@@ -3,6 +3,7 @@ import type { FrameIndex, FrameRange } from '@/time/frames';
 import type { FrameTable } from '@/time/frameTable';
 import type { LocalFile } from '../files/port';
 import type { Picture } from '../pictures/port';
+import type { Rgba } from '../pixels/port';
 
 /** The phone's own player, which plays forward with sound in a view of its own and gives no pixels. */
 export interface SystemPlayer {
@@ -22,6 +23,8 @@ export interface PreviewRequest {
   longestSide: number;
   /** Resolves when background work may go on. Await it between frames. */
   turn(): Promise<void>;
+  /** A source that has a frame's pixels at hand gives them too, stretched to `size`, which saves decoding its JPEG. */
+  sampling?: { size: Size; take(index: FrameIndex, sample: Rgba): void };
 }
 
 /** Index in, picture out. Video, sequences and PDFs each have one. */

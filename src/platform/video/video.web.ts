@@ -1,6 +1,7 @@
 import { bitmapPicture } from '../pictures/pictures.web';
 import { DecoderClient } from './decoderClient.web';
 import type { VideoPort } from './port';
+import type { Preview } from './worker/messages';
 
 const HISTORY_BYTES = 160 * 2 ** 20;
 /** The preview worker gives its memory back once the pass has ended. */
@@ -16,12 +17,15 @@ export const video: VideoPort = {
     return {
       picture: async (index, signal) =>
         bitmapPicture((await forPictures.order({ time: packetTimes[index] }, signal)) as ImageBitmap),
-      async previews({ range, longestSide, turn }, signal) {
+      async previews({ range, longestSide, turn, sampling }, signal) {
         clearTimeout(idleTimer);
         try {
           const jpegs: Uint8Array[] = [];
-          for (const time of packetTimes.subarray(range.first, range.last + 1)) {
-            jpegs.push((await forPreviews.order({ time, previewSide: longestSide }, signal, turn)) as Uint8Array);
+          for (let index = range.first; index <= range.last; index++) {
+            const order = { time: packetTimes[index], previewSide: longestSide, sampleSize: sampling?.size };
+            const { jpeg, sample } = (await forPreviews.order(order, signal, turn)) as Preview;
+            jpegs.push(jpeg);
+            if (sample) sampling?.take(index, sample);
           }
           return jpegs;
         } finally {

@@ -12,7 +12,7 @@ function answer(message: Answer, transfer: Transferable[] = []): void {
   postMessage(message, { transfer });
 }
 
-async function fulfil({ id, time, previewSide }: FrameOrder): Promise<void> {
+async function fulfil({ id, time, previewSide, sampleSize }: FrameOrder): Promise<void> {
   const turn = async (): Promise<void> => {
     if (previewSide && id > cancelledId) {
       answer({ type: 'turn', id });
@@ -24,8 +24,10 @@ async function fulfil({ id, time, previewSide }: FrameOrder): Promise<void> {
     await turn();
     const { decode, uprighter } = await track;
     const decoded = await decode({ time, turn });
-    const result = await (previewSide ? uprighter.jpeg(decoded, previewSide) : uprighter.bitmap(decoded));
-    answer({ type: 'done', id, result }, [result instanceof ImageBitmap ? result : result.buffer]);
+    const result = await (previewSide
+      ? uprighter.preview(decoded, previewSide, sampleSize)
+      : uprighter.bitmap(decoded));
+    answer({ type: 'done', id, result }, [result instanceof ImageBitmap ? result : result.jpeg.buffer]);
   } catch (error) {
     answer({ type: 'failed', id, reason: (error as Error).message });
   }

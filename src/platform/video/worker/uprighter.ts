@@ -1,4 +1,8 @@
 import type { Size } from '@/notes/geometry';
+import { canvasBytes } from '../../pictures/canvasBytes';
+import { canvasPixels } from '../../pixels/canvasPixels';
+import { WHOLE_PICTURE } from '../../pixels/port';
+import type { Preview } from './messages';
 import { toRgba, type Planes } from './planes';
 
 const JPEG_QUALITY = 0.7;
@@ -28,15 +32,13 @@ export class Uprighter {
     return this.draw(stored, this.turned(stored)).transferToImageBitmap();
   }
 
-  async jpeg(decoded: Planes | ImageBitmap, longestSide: number): Promise<Uint8Array> {
+  async preview(decoded: Planes | ImageBitmap, longestSide: number, sampleSize?: Size): Promise<Preview> {
     const { width, height } = this.size;
     const scale = Math.min(1, longestSide / Math.max(width, height));
     const size = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
-    const blob = await this.draw(await this.storedBitmap(decoded), size).convertToBlob({
-      type: 'image/jpeg',
-      quality: JPEG_QUALITY,
-    });
-    return new Uint8Array(await blob.arrayBuffer());
+    const canvas = this.draw(await this.storedBitmap(decoded), size);
+    const sample = sampleSize && canvasPixels(canvas, WHOLE_PICTURE, sampleSize);
+    return { jpeg: await canvasBytes(canvas, { format: 'jpeg', quality: JPEG_QUALITY }), sample };
   }
 
   private async storedBitmap(decoded: Planes | ImageBitmap): Promise<ImageBitmap> {
