@@ -9,6 +9,8 @@ export interface CompareSetup {
   mode: CompareMode;
   /** B's index is A's plus this. */
   offset: number;
+  /** B's frame is the one that has A's picture, and the offset is set aside. */
+  matchCuts?: boolean;
   /** 0–1, across the stage. */
   wipePos: number;
   /** Multiplies the difference. A whole number. */

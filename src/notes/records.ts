@@ -8,6 +8,19 @@ export const LABEL_COLORS: readonly string[] = ['#F2555A', '#F5C542', '#46C37B',
 /** In code points. */
 export const NOTE_TEXT_LIMIT = 2000;
 
+/** How a note's picture fares in another version. */
+export type Verdict = 'changed' | 'unchanged' | 'removed' | 'unsure';
+
+export interface CarriedFrom {
+  /** The record with which its chain of carries began. */
+  firstId: string;
+  /** The version that it was copied from, which may since have been removed, and its frame there. */
+  assetId: string;
+  index: FrameIndex;
+  /** 'removed' and 'unsure' mean that the user chose its frame; null, that the pictures were not compared. */
+  verdict: Verdict | null;
+}
+
 /** Where a copied record came from, so that copying it again adds nothing. */
 export interface Origin {
   via: 'merge' | 'carry';
@@ -15,6 +28,8 @@ export interface Origin {
   id: string;
   /** A hash of its content as it arrived. */
   fingerprint: string;
+  /** Set by a carry. */
+  from?: CarriedFrom;
 }
 
 interface VersionRecord {

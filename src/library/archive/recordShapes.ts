@@ -13,8 +13,14 @@ const rate = type({ num: count, den: count });
 
 const inProject = type({ id, projectId: id, createdAt: date });
 const inVersion = inProject.merge({ assetId: id });
+const carriedFrom = type({
+  firstId: 'string',
+  assetId: id,
+  index,
+  verdict: "'changed' | 'unchanged' | 'removed' | 'unsure' | null",
+});
 const mark = inVersion.merge({
-  origin: type({ via: "'merge' | 'carry'", id: 'string', fingerprint: 'string' }).or('null'),
+  origin: type({ via: "'merge' | 'carry'", id: 'string', fingerprint: 'string', 'from?': carriedFrom }).or('null'),
 });
 
 const project = inProject.merge({
@@ -31,6 +37,7 @@ const project = inProject.merge({
     offset: 'number.integer',
     wipePos: '0 <= number <= 1',
     gain: count,
+    'matchCuts?': 'boolean',
   }).or('null'),
 });
 

@@ -1,8 +1,9 @@
 import { capturePng } from '../../export/capture';
 import { captionCommands } from '../captions/captionCommands';
 import { compareCommands } from '../compare/compareCommands';
+import { exposureCommands } from '../exposure/exposureCommands';
 import { stageCommands } from '../stage/stageCommands';
-import { toolCommands } from '../tools/toolCommands';
+import { arcCommands, toolCommands } from '../tools/toolCommands';
 import { versionCommands } from '../versions/versionCommands';
 import type { Command } from './command';
 import { labelCommands, noteCommands } from './noteCommands';
@@ -12,7 +13,8 @@ import { transportCommands } from './transportCommands';
 /** Every command of Review, under the headings of the list of keys. */
 export const commandTable: Readonly<Record<string, readonly Command[]>> = {
   Transport: Object.values({ ...transportCommands, ...versionCommands }),
-  Tools: Object.values(toolCommands),
+  'Exposure sheet': Object.values(exposureCommands),
+  Tools: [...Object.values(toolCommands), arcCommands.track],
   Notes: [...Object.values(noteCommands), ...labelCommands, ...Object.values<Command>(captionCommands)],
   Picture: [...Object.values(stageCommands), ...Object.values<Command>(compareCommands), capturePng],
   Screen: Object.values(screenCommands),

@@ -13,7 +13,8 @@ import { CommandButton } from '../commands/CommandButton';
 import { useLayout } from '../layout/useLayout';
 import { useAsset, useReview } from '../review';
 import { compareCommands } from './compareCommands';
-import { changeCompare, useAssetB } from './comparing';
+import { changeCompare, matchesCuts, useAssetB } from './comparing';
+import { MatchControls } from './MatchControls';
 import { isRefused, OFFSET_RULE, OffsetField, type Draft } from './OffsetField';
 
 const GAINS = [1, 4, 16, 64];
@@ -30,6 +31,7 @@ function Controls({ setup, assetB }: { setup: CompareSetup; assetB: Asset }): Re
   const notice = rateNotice(useAsset(), assetB);
   const [draft, setDraft] = useState<Draft>(null);
   const { side, stacked, wipe, difference, flip, earlier, later } = compareCommands;
+  const matching = useStore(review.stage.state, matchesCuts);
   const nudger = (command: Command): ReactElement | null =>
     short ? null : <CommandButton command={command} onPressIn={() => setDraft(null)} />;
   if (squeezed && draft === null) return null;
@@ -47,20 +49,23 @@ function Controls({ setup, assetB }: { setup: CompareSetup; assetB: Asset }): Re
           <CommandButton
             key={command.name}
             command={command}
-            {...(!compactTransport && { icon: undefined, text: command === flip ? 'Flip' : command.name })}
+            text={compactTransport || !command.isOn!(review) ? undefined : command === flip ? 'Flip' : command.name}
           />
         ))}
       </View>
-      <View style={styles.group}>
-        {!short && (
-          <Text aria-hidden variant="caption" tone="secondary" style={styles.label}>
-            B offset
-          </Text>
-        )}
-        {nudger(earlier)}
-        <OffsetField offset={setup.offset} draft={draft} onDraft={setDraft} />
-        {nudger(later)}
-      </View>
+      {!matching && (
+        <View style={styles.group}>
+          {!short && (
+            <Text aria-hidden variant="caption" tone="secondary" style={styles.label}>
+              B offset
+            </Text>
+          )}
+          {nudger(earlier)}
+          <OffsetField offset={setup.offset} draft={draft} onDraft={setDraft} />
+          {nudger(later)}
+        </View>
+      )}
+      <MatchControls withPrevious={matching || !compactTransport} />
       {setup.mode === 'diff' && (
         <Chip
           name="Gain"

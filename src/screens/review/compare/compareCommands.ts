@@ -1,4 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CircleArrowLeft from 'lucide-react-native/icons/circle-arrow-left';
+import CircleArrowRight from 'lucide-react-native/icons/circle-arrow-right';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Diff from 'lucide-react-native/icons/diff';
 import Minus from 'lucide-react-native/icons/minus';
@@ -6,8 +8,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import Rows2 from 'lucide-react-native/icons/rows-2';
 import SquareSplitHorizontal from 'lucide-react-native/icons/square-split-horizontal';
 import { OFFSET_LIMIT, type CompareMode } from '@/notes/compareSetup';
+import { showMessage } from '@/ui/toast';
 import type { Command } from '../commands/command';
-import { changeCompare, rememberedSetup } from './comparing';
+import { jump } from '../commands/jump';
+import { changeCompare, matchesCuts, rememberedSetup } from './comparing';
 
 function choosing(mode: CompareMode): Pick<Command, 'run' | 'isOn'> {
   return {
@@ -22,8 +26,27 @@ function nudging(step: number): Pick<Command, 'run' | 'isEnabled' | 'repeats'> {
     run: (review) => changeCompare(review, { offset: review.stage.state.getState().compare!.offset + step }),
     isEnabled({ stage }) {
       const { compare } = stage.state.getState();
-      return compare !== null && Math.abs(compare.offset + step) <= OFFSET_LIMIT;
+      return (
+        compare !== null && !matchesCuts(stage.state.getState()) && Math.abs(compare.offset + step) <= OFFSET_LIMIT
+      );
     },
+  };
+}
+
+function toChange(direction: 1 | -1): Pick<Command, 'run' | 'isEnabled'> {
+  return {
+    run(review) {
+      const { changes } = review.stage.state.getState().matchingB!.match!;
+      if (changes.length === 0) showMessage('No picture of A is changed or new.');
+      else
+        jump(
+          review,
+          changes.map(({ first }) => first),
+          direction,
+          'change',
+        );
+    },
+    isEnabled: ({ stage }) => !!stage.state.getState().matchingB?.match,
   };
 }
 
@@ -32,7 +55,11 @@ export const compareCommands = {
     name: 'Compare',
     icon: Columns2,
     keys: ['Shift+C'],
-    run: (review) => review.stage.state.setState(({ compare }) => ({ compare: compare ? null : rememberedSetup(review), flipped: false })),
+    run: (review) =>
+      review.stage.state.setState(({ compare }) => ({
+        compare: compare ? null : rememberedSetup(review),
+        flipped: false,
+      })),
     isOn: ({ stage }) => stage.state.getState().compare !== null,
   },
   side: { name: 'Side by side', icon: Columns2, ...choosing('side') },
@@ -51,4 +78,11 @@ export const compareCommands = {
   },
   earlier: { name: 'B one frame earlier', icon: Minus, keys: ['['], ...nudging(-1) },
   later: { name: 'B one frame later', icon: Plus, keys: [']'], ...nudging(1) },
+  matchCuts: {
+    name: 'Match cuts',
+    run: (review) => changeCompare(review, { matchCuts: !matchesCuts(review.stage.state.getState()) }),
+    isOn: ({ stage }) => matchesCuts(stage.state.getState()),
+  },
+  previousChange: { name: 'Previous change', icon: CircleArrowLeft, keys: ['Shift+N'], ...toChange(-1) },
+  nextChange: { name: 'Next change', icon: CircleArrowRight, keys: ['N'], ...toChange(1) },
 } satisfies Record<string, Command>;

@@ -1,29 +1,25 @@
-import { MissingMediaError } from '@/library/openProject';
-import { messageOf, showError } from '@/ui/toast';
 import type { Review } from '../review';
 import { watch } from '../session/watch';
+import { followMatch } from '../versions/match';
+import { borrowClip, whyNotOpened } from '../versions/otherClips';
 
-const MISSING = 'This version’s media is missing. Switch to it to relink it.';
-
-/** Puts the version's clip on the stage as B, and returns the function that takes it off. */
-function openB({ project, stage, clip, assetId }: Review, assetBId: string | undefined): () => void {
+/** Puts the version's clip on the stage as B, and matches it with A. Returns the function that takes it off. */
+function openB(review: Review, assetBId: string | undefined): () => void {
+  const { stage, clip, assetId } = review;
   // A clip that is compared with itself shares its pictures.
-  stage.state.setState({ clipB: assetBId === assetId ? clip : null, problemB: null });
+  stage.state.setState({ clipB: assetBId === assetId ? clip : null, problemB: null, matchingB: null });
   if (assetBId === undefined || assetBId === assetId) return () => {};
   let wanted = true;
-  const opening = project.openClip(assetBId).then(
-    (clipB) => {
-      if (wanted) stage.state.setState({ clipB });
-      return clipB;
-    },
-    (error: unknown) => {
-      if (wanted) stage.state.setState({ problemB: error instanceof MissingMediaError ? MISSING : messageOf(error) });
-    },
+  const loan = borrowClip(review, assetBId);
+  loan.value.then(
+    (clipB) => wanted && stage.state.setState({ clipB }),
+    (error: unknown) => wanted && stage.state.setState({ problemB: whyNotOpened(review, assetBId, error) }),
   );
+  const stopMatching = followMatch(review, assetBId, (matchingB) => stage.state.setState({ matchingB }));
   return () => {
     wanted = false;
-    // By then the player has been told to do without it.
-    opening.then((clipB) => clipB?.close()).catch(showError);
+    stopMatching();
+    loan.release();
   };
 }
 

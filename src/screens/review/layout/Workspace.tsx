@@ -10,6 +10,7 @@ import { CommandButton } from '../commands/CommandButton';
 import { screenCommands } from '../commands/screenCommands';
 import { useCommandKeys } from '../commands/useCommandKeys';
 import { CompareBar } from '../compare/CompareBar';
+import { ExposureBar } from '../exposure/ExposureBar';
 import { NotesPanel } from '../notes/NotesPanel';
 import { useDesk, useReview } from '../review';
 import { ScrubBar } from '../scrub/ScrubBar';
@@ -17,6 +18,7 @@ import { OpenSheet } from '../sheets/OpenSheet';
 import { Stage } from '../stage/Stage';
 import { isCrowded } from '../stage/stageControl';
 import { ViewBar } from '../stage/ViewBar';
+import { TrackingBar } from '../tools/TrackingBar';
 import { Transport } from '../transport/Transport';
 import { Header } from './Header';
 import { Notices } from './Notices';
@@ -53,11 +55,13 @@ export function Workspace(): ReactElement {
                 <CaptionOverlay />
               </View>
               {!fullScreen && <CompareBar />}
+              <TrackingBar />
               {fullScreen && (
                 <CommandButton command={screenCommands.leaveFullScreen} look="filled" style={styles.corner} />
               )}
             </View>
             <View style={squeezed && styles.hidden}>
+              {!fullScreen && <ExposureBar />}
               <ScrubBar />
               <Transport compact={compactTransport} />
               {!fullScreen && narrow && <ToolRow />}

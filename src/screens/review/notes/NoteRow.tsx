@@ -16,6 +16,7 @@ import { Swipe } from '@/ui/Swipe';
 import { Text } from '@/ui/Text';
 import { ICON, TOUCH_TARGET, colors, space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import { OriginLine } from '../carry/NoteOrigin';
 import { markupOf, useDesk, useReview, useTimeline } from '../review';
 import { deleteNote } from './deleteNote';
 import { NoteSummary } from './NoteSummary';
@@ -98,6 +99,7 @@ export function NoteRow({ note }: { note: Note }): ReactElement {
             timecode={unit === 'frame' && note.lastIndex === note.index ? timeline.timecodeOf(note.index) : undefined}
             reserved={2 * TOUCH_TARGET - 26}
           >
+            <OriginLine note={note} />
             <Thread note={note} />
           </NoteSummary>
         </Touchable>

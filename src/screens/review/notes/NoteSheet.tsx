@@ -9,6 +9,7 @@ import { LABELS } from '@/notes/records';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
+import { OriginRow } from '../carry/NoteOrigin';
 import { useDesk, useMarkup, useReview } from '../review';
 import type { SheetProps } from '../sheets/sheetProps';
 import { deleteNote } from './deleteNote';
@@ -70,6 +71,7 @@ export function NoteSheet({ onClose }: SheetProps): ReactElement | null {
           {byline(note)}
         </Text>
       </View>
+      <OriginRow note={note} onLeave={() => closeAnd()} />
       <Replies note={note} draft={draft} onDraft={setDraft} onSend={send} />
       <RangeFields key={`${note.index} ${note.lastIndex}`} note={note} />
       <View style={styles.line}>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CarryOffer } from '../carry/CarryOffer';
 import { useDesk } from '../review';
 import { ChoiceBar } from './ChoiceBar';
 import { NamePrompt } from './NamePrompt';
@@ -13,6 +14,7 @@ function Listed(props: { choosing: boolean; onSearchFocus(focused: boolean): voi
   return (
     <>
       <PanelHeader listing={listing} onSearchFocus={props.onSearchFocus} />
+      <CarryOffer />
       <NoteList {...listing} />
       {props.choosing && <ChoiceBar listed={listing.listed} />}
     </>

@@ -5,7 +5,7 @@ import type { Rect } from '@/notes/frameRect';
 import { overlap } from '@/notes/placing';
 import { Text } from '@/ui/Text';
 import { colors, space } from '@/ui/theme';
-import { useAssetB } from '../compare/comparing';
+import { matchedCuts, useAssetB } from '../compare/comparing';
 import { useAsset, useReview } from '../review';
 import { shownB } from './drawStage';
 import { panesOf, pictureFrame } from './panes';
@@ -60,9 +60,15 @@ function Tags({ state, problemB }: { state: StageState; problemB: Problem }): Re
         const box = overlap(pictureFrame(state, pane), pane.visible);
         if (!asset || !box) return null;
         const number = part?.picture ? ` · ${asset.timing.startFrame + part.index}` : '';
+        const guessed = pane.side === 'b' && shown && matchedCuts(state)?.placeOf(shown.index).status === 'unsure';
         const atEnd = pane.side === 'b' && state.compare?.mode === 'wipe';
         return (
-          <Tag key={pane.side} box={box} text={`${pane.side.toUpperCase()} ${asset.name}${number}`} atEnd={atEnd} />
+          <Tag
+            key={pane.side}
+            box={box}
+            text={`${pane.side.toUpperCase()} ${asset.name}${number}${guessed ? ' · unsure' : ''}`}
+            atEnd={atEnd}
+          />
         );
       })}
     </>
@@ -74,7 +80,11 @@ export function PaneNotices(): ReactElement {
   const { stage, player } = useReview();
   const state = useStore(stage.state);
   const problemA = useStore(player.state, ({ shown }) => shown?.problem);
-  const inB = useStore(player.state, ({ shown }) => shownB(shown, state)?.problem);
+  const inB = useStore(player.state, ({ shown }) => {
+    const isNew = shown && matchedCuts(state)?.placeOf(shown.index).status === 'removed';
+    const problem = shownB(shown, state)?.problem;
+    return problem && isNew ? 'No frame: this picture is new' : problem;
+  });
   const problemB = state.problemB ?? inB;
   return (
     <>

@@ -9,6 +9,7 @@ import { Chip } from '@/ui/Chip';
 import { LabelledSlider } from '@/ui/LabelledSlider';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
+import { hasExposure } from '../exposure/followExposure';
 import { useLayout } from '../layout/useLayout';
 import { useReview } from '../review';
 import { useSliderKeys } from './useSliderKeys';
@@ -21,6 +22,7 @@ interface Props {
 }
 
 function OnionOptions({ view, change }: Props): ReactElement {
+  const timed = hasExposure(useReview());
   return (
     <Box style={styles.wrapping}>
       {[1, 2, 3].map((reach) => (
@@ -31,6 +33,13 @@ function OnionOptions({ view, change }: Props): ReactElement {
           onPress={() => change({ onionReach: reach })}
         />
       ))}
+      {timed && (
+        <Chip
+          name="By drawing"
+          on={view.onionByDrawing}
+          onPress={() => change({ onionByDrawing: !view.onionByDrawing })}
+        />
+      )}
       <Text variant="caption" tone="secondary">
         Past is red, future green
       </Text>

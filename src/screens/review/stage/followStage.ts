@@ -1,28 +1,39 @@
 import type { Cue, PlayerOptions } from '@/media/playback/playerState';
 import { indexInB } from '@/notes/compareSetup';
 import { lookOf } from '@/render/look';
+import type { FrameIndex } from '@/time/frames';
+import { matchedCuts } from '../compare/comparing';
 import { keepBOpen } from '../compare/keepBOpen';
+import { followExposure } from '../exposure/followExposure';
 import { followSharpPage } from '../pages/sharpPage';
 import { watch } from '../session/watch';
 import type { Review } from '../review';
-import { onionNeighbours } from './onion';
+import { onionNeighbours, onionReachOf } from './onion';
 import { filtersOf } from './view';
 
-/** A difference has no onion skin. */
-function onionReachOf({ stage }: Review): number {
-  const { view, compare } = stage.state.getState();
-  return view.onion && compare?.mode !== 'diff' ? view.onionReach : 0;
+/** Lies outside every clip. */
+const NO_FRAME = -1;
+
+function onionDrawingsOf({ stage }: Review): readonly FrameIndex[] | undefined {
+  const { view, exposureSheet } = stage.state.getState();
+  return view.onion && view.onionByDrawing ? exposureSheet?.drawings : undefined;
 }
 
 function cuesOf(review: Review): PlayerOptions['cues'] {
   const { clip } = review;
   const { compare, clipB } = review.stage.state.getState();
-  const reach = onionReachOf(review);
+  const reach = onionReachOf(review.stage.state.getState());
   if (!compare && reach === 0) return null;
+  const [drawings, cuts] = [onionDrawingsOf(review), matchedCuts(review.stage.state.getState())];
+  function frameOfB(index: FrameIndex): FrameIndex {
+    if (!cuts) return indexInB(index, compare!);
+    const place = cuts.placeOf(index);
+    return place.status === 'removed' ? NO_FRAME : place.index;
+  }
   return (index) => {
-    const neighbours = onionNeighbours(index, reach, clip.facts.frameCount);
+    const neighbours = onionNeighbours(index, reach, clip.facts.frameCount, drawings);
     const ghosts = neighbours.map((neighbour): Cue => ({ role: neighbour.place, clip, index: neighbour.index }));
-    return compare && clipB ? [{ role: 'b', clip: clipB, index: indexInB(index, compare) }, ...ghosts] : ghosts;
+    return compare && clipB ? [{ role: 'b', clip: clipB, index: frameOfB(index) }, ...ghosts] : ghosts;
   };
 }
 
@@ -33,8 +44,8 @@ export function followStage(review: Review): () => void {
     watch(
       [stage.state],
       () => {
-        const { compare, clipB } = stage.state.getState();
-        return [onionReachOf(review), compare?.offset, clipB];
+        const state = stage.state.getState();
+        return [onionReachOf(state), onionDrawingsOf(review), state.compare?.offset, matchedCuts(state), state.clipB];
       },
       () => player.configure({ cues: cuesOf(review) }),
     ),
@@ -44,6 +55,7 @@ export function followStage(review: Review): () => void {
       () => player.configure({ needsPixels: lookOf(filtersOf(stage.state.getState().view)) !== null }),
     ),
     keepBOpen(review),
+    followExposure(review),
     followSharpPage(review, (patch) => stage.state.setState({ patch })),
   ];
   return () => stops.forEach((stop) => stop());

@@ -4,6 +4,7 @@ import type { Pinch } from '@/notes/tools/pointers';
 import { ghostStyle } from '@/render/look';
 import type { FrameIndex } from '@/time/frames';
 import type { Review } from '../review';
+import { onionNeighbours, onionReachOf } from './onion';
 import { paneAt, panesOf } from './panes';
 import { pinched } from './viewport';
 
@@ -34,8 +35,12 @@ export interface Ghost {
   opacity: number;
 }
 
-/** The frames that onion skin shows around the shown one. */
-export function ghostsOf({ player }: Review): Ghost[] {
-  const companions = player.state.getState().shown?.companions ?? [];
-  return companions.flatMap(({ role, index }) => (role === 'b' ? [] : [{ index, ...ghostStyle(role) }]));
+/** The frames whose marks onion skin shows: those of its pictures, and the nearest ones even within a hold. */
+export function ghostsOf({ player, stage, clip }: Review): Ghost[] {
+  const { shown } = player.state.getState();
+  if (!shown) return [];
+  const pictured = shown.companions.flatMap(({ role, index }) => (role === 'b' ? [] : [{ place: role, index }]));
+  const nearest = onionNeighbours(shown.index, onionReachOf(stage.state.getState()), clip.facts.frameCount);
+  const places = new Map([...nearest, ...pictured].map(({ index, place }) => [index, place]));
+  return [...places].map(([index, place]) => ({ index, ...ghostStyle(place) }));
 }

@@ -1,8 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ExposureSheet } from '@/analysis/exposureSheet';
 import type { Clip } from '@/media/clip';
 import type { CompareSetup } from '@/notes/compareSetup';
 import type { PicturePoint } from '@/notes/geometry';
 import type { SharpPatch } from '../pages/sharpPage';
+import type { Matching } from '../versions/match';
 import { paneLayout, type Side } from './panes';
 import { PLAIN_VIEW, type Switch, type View } from './view';
 import type { Layout, Viewport } from './viewport';
@@ -24,6 +26,10 @@ export interface StageState {
   clipB: Clip | null;
   /** Why B did not open, for the user. */
   problemB: string | null;
+  /** Null unless B is another version. */
+  matchingB: Matching | null;
+  /** Null until every frame has been seen, and for pages. */
+  exposureSheet: ExposureSheet | null;
   /** Stands in for a PDF's page while that is zoomed. Lent until it is replaced. */
   patch: SharpPatch | null;
 }
@@ -34,7 +40,7 @@ export function shownOptions({ view, options }: StageState): Switch | null {
 
 /** Whether bars beside the picture are taking some of its height. */
 export function isCrowded(state: StageState): boolean {
-  return state.compare !== null || shownOptions(state) !== null;
+  return state.compare !== null || state.view.timing || shownOptions(state) !== null;
 }
 
 export interface StageControl {
@@ -55,6 +61,8 @@ export function createStageControl(): StageControl {
     flipped: false,
     clipB: null,
     problemB: null,
+    matchingB: null,
+    exposureSheet: null,
     patch: null,
   }));
   return {

@@ -4,8 +4,10 @@ import type { Channel, Filters } from '@/render/look';
 /** How the picture is shown. It is never stored or exported. A switch that is off keeps its values. */
 export interface View {
   onion: boolean;
-  /** In frames, either way. */
+  /** Either way. */
   onionReach: number;
+  /** Whether the reach counts drawings, once those are known, and not frames. */
+  onionByDrawing: boolean;
   grayscale: boolean;
   silhouette: boolean;
   /** 0–255. */
@@ -19,6 +21,8 @@ export interface View {
   guided: boolean;
   guides: Guides;
   readout: boolean;
+  /** Whether the exposure sheet is open. */
+  timing: boolean;
 }
 
 export type Switch = { [Key in keyof View]: View[Key] extends boolean ? Key : never }[keyof View];
@@ -30,6 +34,7 @@ export const UNGRADED = { exposure: 0, gamma: 1, channel: null } as const;
 export const PLAIN_VIEW: View = {
   onion: false,
   onionReach: 1,
+  onionByDrawing: true,
   grayscale: false,
   silhouette: false,
   threshold: 128,
@@ -39,6 +44,7 @@ export const PLAIN_VIEW: View = {
   guided: false,
   guides: { thirds: true, centre: true, action: true, title: true, mask: null },
   readout: false,
+  timing: false,
 };
 
 export function filtersOf(view: View): Filters {

@@ -12,6 +12,7 @@ import { Slider } from '@/ui/Slider';
 import { Text } from '@/ui/Text';
 import { colors, radius, space, useNarrow } from '@/ui/theme';
 import { CommandButton, useReviewValue } from '../commands/CommandButton';
+import { useLayout } from '../layout/useLayout';
 import { useTyping } from '../notes/useTyping';
 import { markupOf, useDesk, useReview } from '../review';
 import { selectedMark } from './shownMarks';
@@ -69,12 +70,16 @@ function Opacity({ image }: { image: Drawing }): ReactElement {
 
 export function SelectionActions({ mark }: { mark: Drawing | Arc }): ReactElement {
   const { tools } = useReview();
+  const { compactTransport } = useLayout();
   return (
     <View role="group" aria-label="Selection" style={styles.actions}>
       {mark.kind === 'arc' ? (
         <>
-          <CommandButton command={arcCommands.startAnother} />
-          <CommandButton command={arcCommands.removePoint} />
+          <CommandButton command={arcCommands.track} />
+          <CommandButton command={arcCommands.chart} />
+          {[arcCommands.startAnother, arcCommands.removePoint].map((command) => (
+            <CommandButton key={command.name} command={command} {...(!compactTransport && { icon: undefined })} />
+          ))}
           <CommandButton command={arcCommands.remove} />
         </>
       ) : (

@@ -1,3 +1,4 @@
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Copy from 'lucide-react-native/icons/copy';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -7,6 +8,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MousePointer2 from 'lucide-react-native/icons/mouse-pointer-2';
 import MoveUpRight from 'lucide-react-native/icons/move-up-right';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import Plus from 'lucide-react-native/icons/plus';
+import Ruler from 'lucide-react-native/icons/ruler';
 import Spline from 'lucide-react-native/icons/spline';
 import Square from 'lucide-react-native/icons/square';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -20,6 +23,7 @@ import type { Review } from '../review';
 import { copyFrame, pasteImage } from './clipboardActions';
 import { selectedMark } from './shownMarks';
 import type { ToolName } from './toolState';
+import { trackArc } from './tracking';
 
 /** An arc stays selected between Select and Arc, so that an old one can be carried on. */
 function choosing(tool: ToolName): Pick<Command, 'run' | 'isOn'> {
@@ -100,7 +104,22 @@ export const toolCommands = {
 } satisfies Record<string, Command>;
 
 export const arcCommands = {
-  removePoint: { name: 'Remove point', run: removePoint, isEnabled: (review) => pointInHand(review) !== undefined },
+  track: {
+    name: 'Track',
+    keys: ['Shift+T'],
+    run(review) {
+      const { arc, point } = pointInHand(review)!;
+      return trackArc(review, arc, point);
+    },
+    isEnabled: (review) => !review.tools.getState().tracking && pointInHand(review) !== undefined,
+  },
+  chart: { name: 'Spacing chart', icon: Ruler, run: opens('spacingChart', { pausing: true }) },
+  removePoint: {
+    name: 'Remove point',
+    icon: CircleMinus,
+    run: removePoint,
+    isEnabled: (review) => pointInHand(review) !== undefined,
+  },
   remove: { name: 'Delete arc', icon: Trash2, run: deleteSelected, isEnabled: hasSelection },
-  startAnother: { name: 'New arc', run: ({ tools }) => tools.setState({ tool: 'arc', selection: null }) },
+  startAnother: { name: 'New arc', icon: Plus, run: ({ tools }) => tools.setState({ tool: 'arc', selection: null }) },
 } satisfies Record<string, Command>;

@@ -10,6 +10,7 @@ import { useReviewValue } from '../commands/CommandButton';
 import { useReview } from '../review';
 import type { SheetProps } from '../sheets/sheetProps';
 import { chooseLabelInk, chooseNeutralInk, chooseWidth, inkColorOf } from './ink';
+import { SpacingChartSheet } from './SpacingChartSheet';
 import { WIDTHS } from './toolState';
 
 const NEUTRAL_INKS = { White: '#FFFFFF', Black: '#000000' };
@@ -75,7 +76,7 @@ function InkSheet({ onClose }: SheetProps): ReactElement {
   );
 }
 
-export const toolSheets = { ink: InkSheet };
+export const toolSheets = { ink: InkSheet, spacingChart: SpacingChartSheet };
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-between' },

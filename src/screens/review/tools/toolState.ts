@@ -15,13 +15,24 @@ export interface ToolState {
   selection: Selection | null;
   /** The text label whose words are being typed. It is stored once it has any. */
   label: Drawing | null;
+  /** Set while a point is being tracked; `fraction` is 0–1. */
+  tracking: { fraction: number; cancel(): void } | null;
+  /** Where the last tracking lost its point, for the user. */
+  trackingLoss: string | null;
 }
 
 /** The next shot or version opens with the same tool in hand. */
 let inHand: Pick<ToolState, 'tool' | 'width'> = { tool: 'select', width: WIDTHS.Medium };
 
 export function createToolState(): StoreApi<ToolState> {
-  const state = createStore<ToolState>(() => ({ ...inHand, neutralInk: null, selection: null, label: null }));
+  const state = createStore<ToolState>(() => ({
+    ...inHand,
+    neutralInk: null,
+    selection: null,
+    label: null,
+    tracking: null,
+    trackingLoss: null,
+  }));
   state.subscribe(({ tool, width }) => (inHand = { tool, width }));
   return state;
 }

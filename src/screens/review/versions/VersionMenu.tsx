@@ -18,6 +18,7 @@ import { importFrom, type ImportSource } from '../../import/importQueue';
 import { counted } from '../../import/mediaWords';
 import { RenameSheet } from '../../library/RenameSheet';
 import { useLibrary } from '../../LibraryContext';
+import { carryCommand } from '../carry/carryCommand';
 import { useSitting } from '../session/sitting';
 import { AudioSheet } from './AudioSheet';
 import { ShotList } from './ShotList';
@@ -26,11 +27,13 @@ import { ShotRows } from './ShotRows';
 interface Props {
   project: OpenProject;
   withShots: boolean;
+  /** Left out where the version's media is not open. */
+  onCarry?(): void;
   onClose(): void;
 }
 
 /** A project's versions. It turns into the form or the question that was chosen. */
-export function VersionMenu({ project: open, withShots, onClose }: Props): ReactElement {
+export function VersionMenu({ project: open, withShots, onCarry, onClose }: Props): ReactElement {
   const library = useLibrary();
   const sitting = useSitting();
   const { project, assets, markup } = useStore(open.state);
@@ -97,6 +100,7 @@ export function VersionMenu({ project: open, withShots, onClose }: Props): React
         ))}
       </View>
       <View style={styles.actions}>
+        {onCarry && assets.length > 1 && <Row name={carryCommand.name} icon={carryCommand.icon} onPress={onCarry} />}
         <Row name="Add version" icon={Plus} onPress={() => add('files')} />
         <Row name="Add from a folder" icon={FolderOpen} onPress={() => add('folder')} />
         <Row name="Add from Photos" icon={Images} onPress={() => add('photos')} />

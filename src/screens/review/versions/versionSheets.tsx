@@ -1,4 +1,7 @@
 import type { ReactElement } from 'react';
+import { carryCommand } from '../carry/carryCommand';
+import { CarrySheet } from '../carry/CarrySheet';
+import { runCommand } from '../commands/CommandButton';
 import { useReview } from '../review';
 import type { SheetProps } from '../sheets/sheetProps';
 import { useRoomForShots } from './ShotButtons';
@@ -6,11 +9,19 @@ import { ShotList } from './ShotList';
 import { VersionMenu } from './VersionMenu';
 
 function VersionsSheet({ onClose }: SheetProps): ReactElement {
-  return <VersionMenu project={useReview().project} withShots={!useRoomForShots()} onClose={onClose} />;
+  const review = useReview();
+  return (
+    <VersionMenu
+      project={review.project}
+      withShots={!useRoomForShots()}
+      onCarry={() => runCommand(carryCommand, review)}
+      onClose={onClose}
+    />
+  );
 }
 
 function ShotsSheet({ onClose }: SheetProps): ReactElement {
   return <ShotList project={useReview().project} onClose={onClose} />;
 }
 
-export const versionSheets = { versions: VersionsSheet, shots: ShotsSheet };
+export const versionSheets = { versions: VersionsSheet, shots: ShotsSheet, carry: CarrySheet };

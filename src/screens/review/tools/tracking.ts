@@ -1,0 +1,53 @@
+import { trackPoint, type Track } from '@/analysis/trackPoint';
+import { withPoints } from '@/notes/arcs';
+import type { Arc, ArcPoint } from '@/notes/records';
+import { putting } from '@/notes/tools/presses';
+import { pixels } from '@/platform/pixels/pixels';
+import type { FrameRange } from '@/time/frames';
+import { showMessage } from '@/ui/toast';
+import { counted } from '../../import/mediaWords';
+import { assetOf, markupOf, timelineOf, type Review } from '../review';
+
+/** From an arc's first point both ways; from a later one only onwards, so that what was put right stays right. */
+function rangeToTrack(review: Review, arc: Arc, { index }: ArcPoint): FrameRange {
+  const { inIndex, outIndex } = assetOf(review);
+  const [first, last] = [inIndex ?? 0, outIndex ?? timelineOf(review).lastIndex];
+  if (index < first || index > last) throw new Error('This point is outside In–Out. Move those, or clear them.');
+  return { first: index === arc.points[0].index ? first : index, last };
+}
+
+function lossIn(review: Review, { lostBefore, lostAfter }: Track): string | null {
+  const numberOf = (index: number): number => timelineOf(review).numberOf(index);
+  const places = [
+    lostAfter !== null && `on frame ${numberOf(lostAfter)}`,
+    lostBefore !== null && `on frame ${numberOf(lostBefore)} going back`,
+  ].filter(Boolean);
+  return places.length > 0 ? `Lost the point ${places.join(', and ')}. Tap it there and Track again.` : null;
+}
+
+/** Follows a point of an arc through In–Out, and adds the result to the arc as one step of Undo. */
+export async function trackArc(review: Review, arc: Arc, point: ArcPoint): Promise<void> {
+  const { tools, project, player, clip } = review;
+  const range = rangeToTrack(review, arc, point);
+  const control = new AbortController();
+  const cancel = (): void => control.abort();
+  const onProgress = (fraction: number): void => tools.setState({ tracking: { fraction, cancel } });
+  player.pause();
+  tools.setState({ trackingLoss: null });
+  onProgress(0);
+  const track = await trackPoint(clip, point, range, pixels, { signal: control.signal, onProgress }).finally(() =>
+    tools.setState({ tracking: null }),
+  );
+  if (track.featureless)
+    throw new Error('There is nothing to follow at this point. Put it on a mark, a corner or a small shape.');
+  // It may have been edited, or deleted, meanwhile.
+  const current = markupOf(review).arcs.find(({ id }) => id === arc.id);
+  if (!current) return;
+  const byHand = current.points.filter((own) => !arc.points.includes(own));
+  project.apply(putting(withPoints(current, [...track.points, ...byHand])));
+
+  const trackingLoss = lossIn(review, track);
+  if (trackingLoss === null) return showMessage(`Tracked ${counted(track.points.length, 'frame')}.`);
+  tools.setState({ trackingLoss, tool: 'arc', selection: { id: arc.id } });
+  player.seek(track.lostAfter ?? track.lostBefore!);
+}
