@@ -94,7 +94,8 @@ function beepWav(): Buffer {
 
 test('attached audio lies at its offset, in the waveform and in what a step plays', async ({ page }, info) => {
   await page.addInitScript(() => {
-    const levels: number[] = ((window as any).levels = []);
+    const levels: number[] = [];
+    Object.assign(window, { levels });
     const { start } = AudioBufferSourceNode.prototype;
     AudioBufferSourceNode.prototype.start = function (...cue) {
       levels.push(
@@ -121,7 +122,7 @@ test('attached audio lies at its offset, in the waveform and in what a step play
   await expect.poll(loudEdges).toEqual([6, 7]);
 
   await goToFrame(page, 1005);
-  const heard = () => page.evaluate(() => (window as any).levels.map((level: number) => level > 0.05));
+  const heard = () => page.evaluate('levels.map((level) => level > 0.05)');
   for (const expected of [[false], [false, true], [false, true, false]]) {
     await next(page);
     await expect.poll(heard).toEqual(expected);

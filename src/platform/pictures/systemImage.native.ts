@@ -7,7 +7,7 @@ type Source = Parameters<typeof ImageManipulator.manipulate>[0];
 /** Lends the upright image, which the system decodes and resizes off the JavaScript thread. */
 export async function withSystemImage<T>(
   source: Source,
-  use: (image: ImageRef) => Promise<T>,
+  borrow: (image: ImageRef) => Promise<T>,
   size?: Size,
 ): Promise<T> {
   const context = ImageManipulator.manipulate(source);
@@ -15,7 +15,7 @@ export async function withSystemImage<T>(
   try {
     if (size) context.resize(size);
     image = await context.renderAsync();
-    return await use(image);
+    return await borrow(image);
   } finally {
     image?.release();
     context.release();
