@@ -1,3 +1,4 @@
+import { fromBase64, toBase64 } from './base64';
 import type { Size } from './geometry';
 
 export interface EmbeddedImage {
@@ -7,18 +8,13 @@ export interface EmbeddedImage {
 
 /** A small file can declare a picture that no device could hold in memory. */
 const MEGAPIXEL_LIMIT = 100;
-/** Few enough to pass as arguments, and a multiple of 3, so that the pieces' base64 joins up. */
-const PIECE_BYTES = 3 * 4096;
 
 function formatOf(bytes: Uint8Array): EmbeddedImage['format'] {
   return bytes[0] === 0xff ? 'jpeg' : 'png';
 }
 
 export function toDataUri(bytes: Uint8Array): string {
-  const pieces = [`data:image/${formatOf(bytes)};base64,`];
-  for (let start = 0; start < bytes.length; start += PIECE_BYTES)
-    pieces.push(btoa(String.fromCharCode(...bytes.subarray(start, start + PIECE_BYTES))));
-  return pieces.join('');
+  return `data:image/${formatOf(bytes)};base64,${toBase64(bytes)}`;
 }
 
 /** From the header of a PNG or a JPEG. Throws for other bytes. */
@@ -35,9 +31,7 @@ function declaredSize(bytes: Uint8Array): Size {
 /** The image, or the end of a sentence that says what is wrong with it. */
 export function fromDataUri(uri: string): EmbeddedImage | string {
   try {
-    const binary = atob(uri.slice(uri.indexOf(',') + 1));
-    const bytes = new Uint8Array(binary.length);
-    for (let i = 0; i < bytes.length; i++) bytes[i] = binary.charCodeAt(i);
+    const bytes = fromBase64(uri.slice(uri.indexOf(',') + 1));
     const { width, height } = declaredSize(bytes);
     if (width * height > MEGAPIXEL_LIMIT * 1e6) return `must be at most ${MEGAPIXEL_LIMIT} megapixels`;
     return { format: formatOf(bytes), bytes };

@@ -1,4 +1,4 @@
-import { strToU8 } from 'fflate';
+import { fromBase64 } from '@/notes/base64';
 import { hex16, ref, utf16Hex, type PdfFile } from './pdfFile';
 
 /** A TrueType font as scripts/prepare/reportFonts.mjs leaves it. Metrics are in thousandths of the font size. */
@@ -67,7 +67,7 @@ export class PdfFont {
     const glyphMap = new DataView(new ArrayBuffer(2 * (characters.length + 1)));
     characters.forEach((character, at) => glyphMap.setUint16(2 * (at + 1), (glyphs[character] ?? glyphs[' ']!)[0]));
     const widths = characters.map((character) => glyphs[character]?.[1] ?? BLANK_ADVANCE);
-    const outlines = file.stream(`/Filter /FlateDecode /Length1 ${fileLength}`, strToU8(atob(deflatedFile), true));
+    const outlines = file.stream(`/Filter /FlateDecode /Length1 ${fileLength}`, fromBase64(deflatedFile));
     const descriptor = file.object(
       `<< /Type /FontDescriptor /FontName /${name} /Flags 4 /FontBBox [${box.join(' ')}] /ItalicAngle 0 /StemV 80
 /Ascent ${ascent} /Descent ${descent} /CapHeight 730 /FontFile2 ${ref(outlines)} >>`,

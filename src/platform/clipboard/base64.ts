@@ -1,17 +1,1 @@
-/** In bytes: few enough to pass as a call's arguments. */
-const CHUNK = 8192;
-
-export function toBase64(bytes: Uint8Array): string {
-  let binary = '';
-  for (let at = 0; at < bytes.length; at += CHUNK)
-    binary += Reflect.apply(String.fromCharCode, null, bytes.subarray(at, at + CHUNK));
-  return btoa(binary);
-}
-
-/** Line breaks, which Android adds, are passed over. */
-export function fromBase64(base64: string): Uint8Array {
-  const binary = atob(base64.replace(/\s/g, ''));
-  const bytes = new Uint8Array(binary.length);
-  for (let i = 0; i < bytes.length; i++) bytes[i] = binary.charCodeAt(i);
-  return bytes;
-}
+export { fromBase64, toBase64 } from '@/notes/base64';

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { Image, StyleSheet, View, type ViewProps } from 'react-native';
-import { toBase64 } from '@/platform/clipboard/base64';
+import { toBase64 } from '@/notes/base64';
 import { colors } from '@/ui/theme';
 
 /** The whole picture, in a 16:9 box. */
