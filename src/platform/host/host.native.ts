@@ -1,5 +1,5 @@
 import { Directory, Paths } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { filesRoot } from '../files/files.native';
 import type { HostPort } from './port';
 
@@ -21,5 +21,11 @@ export const host: HostPort = {
     // Android's manifest switches backups off.
     if (Platform.OS === 'ios') await keepOutOfICloud();
     return true;
+  },
+
+  onMemoryShort(release) {
+    // Only iOS warns. Both systems end the largest apps in the background first.
+    AppState.addEventListener('memoryWarning', release);
+    AppState.addEventListener('change', (state) => state === 'background' && release());
   },
 };

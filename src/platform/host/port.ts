@@ -6,4 +6,6 @@ export interface HostPort {
   protectStorage(): Promise<boolean>;
   /** Has the user confirm closing the app while `hasUnsavedWork`, where the host allows that. */
   guardClosing?(hasUnsavedWork: () => boolean): void;
+  /** Calls `release` whenever the system wants memory back, where it says so. */
+  onMemoryShort?(release: () => void): void;
 }
