@@ -68,7 +68,7 @@ test('a project and a whole library move to another device, and overwrite nothin
   await expect(cards(other)).toHaveCount(3);
   await cards(other).filter({ hasText: 'h264-23976' }).filter({ hasNotText: 'restored' }).click();
   await expect(other.getByTestId('note-row')).toContainText('Ease out 手');
-  await expect.poll(async () => Buffer.compare((await stagePicture(other)).data, before.data)).toBe(0);
+  await expect.poll(async () => Buffer.compare((await stagePicture(other)).rgb, before.rgb)).toBe(0);
 
   await button(other, 'Back').click();
   await cards(other).filter({ hasText: '(restored)' }).click();

@@ -1,16 +1,29 @@
 // Listens on the local network for the app, which as a page cannot, for as long as its WebSocket is open.
 //
-// Binary messages, in both directions, are a connection's 32-bit id and then its bytes. Text messages are JSON:
-//   from the app   { type: 'read' | 'close', id }; each read is answered by one binary message, or by 'ended'
+// A binary message from the app is a connection's 32-bit id and then bytes to write. Text messages are JSON:
+//   from the app   { type: 'read' | 'close', id }; each read is answered by 'arrived' or 'ended'
 //   to the app     { type: 'listening', port }, { type: 'failed', reason }, { type: 'opened', id, peer },
-//                  { type: 'written' | 'ended' | 'closed', id }
+//                  { type: 'arrived', id, path }, { type: 'written' | 'ended' | 'closed', id }
+// The app fetches what has arrived from its secret path, once. A browser with its developer tools attached copies every
+// WebSocket message to them, which makes an upload many times slower.
+import { randomUUID } from 'node:crypto';
 import { createServer } from 'node:net';
 
 export const RELAY_PATH = '/transfer-relay';
 
+/** The bytes that wait to be fetched, by path. @type {Map<string, Buffer>} */
+const arrivals = new Map();
+
+/** @param {string} path */
+export function takeArrival(path) {
+  const bytes = arrivals.get(path);
+  arrivals.delete(path);
+  return bytes;
+}
+
 const ID_BYTES = 4;
 /** Of unread bytes on one connection, beyond which the sender waits. */
-const UNREAD_LIMIT = 2 * 2 ** 20;
+const UNREAD_LIMIT = 8 * 2 ** 20;
 /** The app has a lower limit of its own. This one holds while its page is too busy to apply that. */
 const CONNECTION_LIMIT = 128;
 
@@ -23,6 +36,7 @@ export function relay(app, address, port) {
   /** @type {Map<number, { socket: import('node:net').Socket, chunks: AsyncIterator<Buffer> }>} */
   const connections = new Map();
   const server = createServer({ highWaterMark: UNREAD_LIMIT, noDelay: true, allowHalfOpen: true });
+  const pathPrefix = `${RELAY_PATH}/${randomUUID()}/`;
   let lastId = 0;
   /** @param {object} event */
   const tell = (event) => app.send(JSON.stringify(event));
@@ -40,10 +54,10 @@ export function relay(app, address, port) {
       ?.chunks.next()
       .catch(() => null);
     if (!chunk || chunk.done) return tell({ type: 'ended', id });
-    const head = Buffer.alloc(ID_BYTES);
-    head.writeUInt32BE(id);
-    app.send(head, { fin: false });
-    app.send(chunk.value);
+    if (app.readyState !== app.OPEN) return;
+    const path = `${pathPrefix}${randomUUID()}`;
+    arrivals.set(path, chunk.value);
+    tell({ type: 'arrived', id, path });
   }
 
   /** @param {Buffer} message @param {boolean} isBinary */
@@ -87,6 +101,7 @@ export function relay(app, address, port) {
   app.on('close', () => {
     server.close();
     for (const { socket } of connections.values()) socket.destroy();
+    for (const path of arrivals.keys()) if (path.startsWith(pathPrefix)) arrivals.delete(path);
   });
 
   if (address === null) fail(new Error('this computer is not on a local network.'));

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import sirv from 'sirv';
 import { WebSocketServer } from 'ws';
-import { RELAY_PATH, relay } from './relay.mjs';
+import { RELAY_PATH, relay, takeArrival } from './relay.mjs';
 
 const LOOPBACK = '127.0.0.1';
 
@@ -34,6 +34,14 @@ export async function serveApp(folder, port, transferAddress = () => null) {
     if (host === home.host && request.url === RELAY_PATH) {
       response.writeHead(200, { 'Content-Type': 'application/json', 'Cache-Control': 'no-store' });
       response.end(JSON.stringify({ address: transferAddress() }));
+    } else if (host === home.host && request.url?.startsWith(RELAY_PATH)) {
+      const bytes = takeArrival(request.url);
+      const headers = {
+        'Content-Type': 'application/octet-stream',
+        'Content-Length': bytes?.length ?? 0,
+        'Cache-Control': 'no-store',
+      };
+      response.writeHead(bytes ? 200 : 404, headers).end(bytes);
     } else if (host === home.host) {
       serveFile(request, response);
     } else if (host === home.host.replace('localhost', LOOPBACK) && request.url?.startsWith('/')) {

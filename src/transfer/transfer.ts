@@ -110,9 +110,11 @@ export class Transfer {
           this.session.setState({ phase: 'failed', reason: 'The session was cut off. Start it again.' }, true);
         }),
     };
-    const listener = await services.sockets
-      .listen(request)
-      .catch(() => services.sockets.listen({ ...request, port: 0 }));
+    const listener = await services.sockets.listen(request).catch((error) => {
+      // Asking twice would make Android's refusal permanent.
+      if (error instanceof LocalNetworkDeniedError) throw error;
+      return services.sockets.listen({ ...request, port: 0 });
+    });
     site.host = `${address}:${listener.port}`;
     this.running = { listener, server, inbox: site.inbox };
     return { phase: 'listening', address, url: `http://${site.host}`, pin, wrongPins: 0 };

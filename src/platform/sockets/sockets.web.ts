@@ -9,10 +9,11 @@ type Event =
   | { type: 'listening'; port: number }
   | { type: 'failed'; reason: string }
   | { type: 'opened'; id: number; peer: string }
+  | { type: 'arrived'; id: number; path: string }
   | { type: 'written' | 'ended' | 'closed'; id: number };
 
 class RelayedConnection implements Connection {
-  onRead?: (chunk: Uint8Array | null) => void;
+  onRead?: (chunk: Promise<Uint8Array | null> | null) => void;
   onWritten?: (error?: Error) => void;
   private open = true;
 
@@ -51,6 +52,16 @@ class RelayedConnection implements Connection {
   }
 }
 
+/** Null where that fails, which ends the connection as a dropped one would. */
+async function fetchArrival(path: string): Promise<Uint8Array | null> {
+  try {
+    const response = await fetch(path, { cache: 'no-store' });
+    return response.ok ? new Uint8Array(await response.arrayBuffer()) : null;
+  } catch {
+    return null;
+  }
+}
+
 export const sockets: SocketsPort = {
   async localAddress() {
     try {
@@ -66,7 +77,6 @@ export const sockets: SocketsPort = {
       const relay = new WebSocket(`ws://${location.host}${RELAY_PATH}?port=${port}`);
       const connections = new Map<number, RelayedConnection>();
       let listening = false;
-      relay.binaryType = 'arraybuffer';
 
       function close(): void {
         listening = false;
@@ -84,6 +94,11 @@ export const sockets: SocketsPort = {
           case 'opened':
             connections.set(event.id, new RelayedConnection(relay, event.id, event.peer));
             return onConnection(connections.get(event.id)!);
+          case 'arrived': {
+            // Fetched even for a connection that has closed, since the launcher keeps it until then.
+            const chunk = fetchArrival(event.path);
+            return connections.get(event.id)?.onRead?.(chunk);
+          }
           case 'written':
             return connections.get(event.id)?.onWritten?.();
           case 'ended':
@@ -94,10 +109,7 @@ export const sockets: SocketsPort = {
         }
       }
 
-      relay.onmessage = ({ data }: MessageEvent<string | ArrayBuffer>) => {
-        if (typeof data === 'string') handle(JSON.parse(data));
-        else connections.get(new DataView(data).getUint32(0))?.onRead?.(new Uint8Array(data, ID_BYTES));
-      };
+      relay.onmessage = ({ data }: MessageEvent<string>) => handle(JSON.parse(data));
       relay.onclose = () => {
         reject(listenError('the launcher did not answer.'));
         if (listening) onLost();
