@@ -39,6 +39,8 @@ function remarkOn(proposal: Proposal, from: Asset, to: Asset): string {
   const unit = unitOf(to);
   const guessed = verdict === 'unsure' || verdict === 'removed';
   if (!carried && !guessed) return `Skipped. It stays on ${from.name}.`;
+  if (!carried && framesLost > 0)
+    return `Its ${unit}s are no longer all together. Stays on ${from.name} unless you confirm.`;
   if (!carried)
     return `Stays on ${from.name} unless you ${verdict === 'unsure' ? 'confirm or ' : ''}choose its ${unit}.`;
   const first = to.timing.startFrame + placeOf(proposal);

@@ -3,7 +3,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { OpenProject } from '@/library/openProject';
 import type { Asset } from '@/library/records';
 import type { Clip } from '@/media/clip';
-import { throwIfAborted } from '@/media/waiting';
+import { delay, throwIfAborted } from '@/media/waiting';
 import type { Markup } from '@/notes/records';
 import { scaledBy } from '@/platform/pictures/fitting';
 import { paintImage } from '@/platform/pictures/paintImage';
@@ -32,6 +32,14 @@ interface Props {
   markedIndex: FrameIndex;
 }
 
+let lastTurn = Promise.resolve();
+
+/** A screenful of rows asks at once. Painting one picture a task keeps the list scrolling. */
+async function takeTurn(signal: AbortSignal): Promise<void> {
+  await (lastTurn = lastTurn.then(() => (signal.aborted ? undefined : delay(0))));
+  throwIfAborted(signal);
+}
+
 async function render(
   project: OpenProject,
   clip: Clip,
@@ -46,7 +54,7 @@ async function render(
   let overlay;
   try {
     const marks = (overlay = await overlaysOf(project, facts)(markup, markedIndex, 'all'));
-    throwIfAborted(signal);
+    await takeTurn(signal);
     const image = paintImage(size, (canvas) => {
       const zoom = density * PIN_SCALE;
       const frame = { x: 0, y: 0, width: size.width / zoom, height: size.height / zoom };

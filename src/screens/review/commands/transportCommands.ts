@@ -11,9 +11,9 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import X from 'lucide-react-native/icons/x';
 import { annotatedFrames } from '@/notes/noteRules';
-import { showMessage } from '@/ui/toast';
 import { assetOf, changeAsset, markupOf, timelineOf, type Review } from '../review';
 import type { Command } from './command';
+import { jump } from './jump';
 
 export const PACES: readonly number[] = [0.25, 0.5, 1, 1.5, 2, 4];
 
@@ -43,13 +43,8 @@ function stepBy(delta: number): Pick<Command, 'repeats' | 'run'> {
 }
 
 function jumpToAnnotated(review: Review, direction: Direction): void {
-  // From the target, so that quick presses add up while a picture is still on its way.
-  const { target } = review.player.state.getState();
   const frames = annotatedFrames(markupOf(review), review.desk.getState().scope);
-  const found = frames.filter((index) => (index - target) * direction > 0).at(direction > 0 ? 0 : -1);
-  if (found === undefined)
-    showMessage(`No annotated ${plays(review) ? 'frame' : 'page'} ${direction > 0 ? 'after' : 'before'} this one.`);
-  else review.player.seek(found);
+  jump(review, frames, direction, `annotated ${plays(review) ? 'frame' : 'page'}`);
 }
 
 function mark(end: 'inIndex' | 'outIndex'): Command['run'] {

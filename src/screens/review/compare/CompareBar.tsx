@@ -53,6 +53,7 @@ function Controls({ setup, assetB }: { setup: CompareSetup; assetB: Asset }): Re
           />
         ))}
       </View>
+      <MatchControls />
       {!matching && (
         <View style={styles.group}>
           {!short && (
@@ -65,7 +66,6 @@ function Controls({ setup, assetB }: { setup: CompareSetup; assetB: Asset }): Re
           {nudger(later)}
         </View>
       )}
-      <MatchControls withPrevious={matching || !compactTransport} />
       {setup.mode === 'diff' && (
         <Chip
           name="Gain"

@@ -6,20 +6,22 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { CommandButton, runCommand } from '../commands/CommandButton';
+import { useLayout } from '../layout/useLayout';
 import { useReview } from '../review';
 import { compareCommands } from './compareCommands';
 import { matchesCuts } from './comparing';
 
-/** Nothing while a version is compared with itself. */
-export function MatchControls({ withPrevious }: { withPrevious: boolean }): ReactElement | null {
+/** Nothing while a version is compared with itself. A phone on its side has the switch in the list of versions. */
+export function MatchControls(): ReactElement | null {
   const review = useReview();
   const matching = useStore(review.stage.state, ({ matchingB }) => matchingB);
   const on = useStore(review.stage.state, matchesCuts);
-  if (!matching) return null;
+  const { short, compactTransport } = useLayout();
+  if (!matching || (short && !on)) return null;
   const { matchCuts, previousChange, nextChange } = compareCommands;
   return (
     <View style={styles.group}>
-      <Chip name={matchCuts.name} on={on} onPress={() => runCommand(matchCuts, review)} />
+      {!short && <Chip name={matchCuts.name} on={on} onPress={() => runCommand(matchCuts, review)} />}
       {on && !matching.match ? (
         <View style={styles.waiting}>
           <Text variant="caption" tone="secondary" numberOfLines={2}>
@@ -29,7 +31,7 @@ export function MatchControls({ withPrevious }: { withPrevious: boolean }): Reac
         </View>
       ) : (
         <>
-          {withPrevious && <CommandButton command={previousChange} />}
+          {(on || !compactTransport) && <CommandButton command={previousChange} />}
           <CommandButton command={nextChange} />
         </>
       )}

@@ -3,14 +3,18 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
+import { useLayout } from '../layout/useLayout';
 import { useReview } from '../review';
+import { CommandRows } from '../sheets/CommandRows';
 import type { SheetProps } from '../sheets/sheetProps';
+import { compareCommands } from './compareCommands';
 import { changeCompare, useAssetB } from './comparing';
 
 export function VersionBSheet({ onClose }: SheetProps): ReactElement {
   const review = useReview();
   const assets = useStore(review.project.state, (state) => state.assets);
   const chosen = useAssetB();
+  const { short } = useLayout();
   return (
     <Sheet title="Compare with" width={400} onClose={onClose}>
       <View>
@@ -27,6 +31,9 @@ export function VersionBSheet({ onClose }: SheetProps): ReactElement {
           />
         ))}
       </View>
+      {short && chosen?.id !== review.assetId && (
+        <CommandRows commands={[compareCommands.matchCuts]} onClose={onClose} />
+      )}
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Defs, Path, Pattern } from 'react-native-svg';
 import type { FrameRange } from '@/time/frames';
 import { colors } from '@/ui/theme';
+import { blocks } from './blocks';
 import { rangeStretches } from './marks';
 import type { Ruler } from './ruler';
 
@@ -19,12 +20,7 @@ interface Props {
 
 /** Hatches a sequence's missing frames. It is grey, since colour means a label. */
 export function Gaps({ ruler, gaps, top, bottom }: Props): ReactElement {
-  const outline = rangeStretches(ruler, gaps)
-    .map(
-      ([from, to]) =>
-        `M${from.toFixed(1)} ${top}H${Math.max(to, from + NARROWEST).toFixed(1)}V${bottom}H${from.toFixed(1)}z`,
-    )
-    .join('');
+  const outline = blocks(rangeStretches(ruler, gaps), top, bottom, NARROWEST);
   return (
     <>
       <Defs>

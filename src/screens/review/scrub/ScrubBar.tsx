@@ -9,6 +9,8 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 import { colors, space, TOUCH_TARGET } from '@/ui/theme';
 import { SilenceMarks } from '../captions/SilenceMarks';
+import { ChangeStrip } from '../compare/ChangeStrip';
+import { ExposureMarks } from '../exposure/ExposureMarks';
 import { PageStrip } from '../pages/PageStrip';
 import { useReview, useShownIndex, useTimeline } from '../review';
 import { Handle } from './Handle';
@@ -93,6 +95,8 @@ function Bar(): ReactElement {
           <PointerArea pointers={control.pointers} onWheel={control.onWheel} cursor="pointer">
             <Track ruler={ruler} />
             <SilenceMarks ruler={ruler} />
+            <ExposureMarks ruler={ruler} />
+            <ChangeStrip ruler={ruler} />
             {isZoomed(ruler) && <Ends ruler={ruler} />}
             <Handle ruler={control.ruler} />
           </PointerArea>

@@ -6,6 +6,7 @@ import type { Asset } from '@/library/records';
 import type { Clip } from '@/media/clip';
 import { createPlayer } from '@/media/playback/player';
 import { annotatedFrames } from '@/notes/noteRules';
+import { onInterruption } from '@/platform/audio/interruptions';
 import type { FrameIndex, FrameRange } from '@/time/frames';
 import { FRESH_DESK, type Desk } from '../desk';
 import { followWriting } from '../notes/writing';
@@ -70,6 +71,10 @@ function rememberPlayhead(review: Review): Stop {
   };
 }
 
+function pauseForCalls({ player }: Review): Stop {
+  return onInterruption(() => player.state.getState().speed !== 0 && player.pause());
+}
+
 /** Joins a clip, its player and its records. `stop` closes the player, and leaves the clip and the project open. */
 export function startReview(
   library: Library,
@@ -90,8 +95,8 @@ export function startReview(
     stage: createStageControl(),
     tools: createToolState(),
   };
-  const stops = [configurePlayer, prepareAnnotated, rememberPlayhead, followWriting, followStage].map((start) =>
-    start(review),
+  const stops = [configurePlayer, prepareAnnotated, rememberPlayhead, pauseForCalls, followWriting, followStage].map(
+    (start) => start(review),
   );
   clip.sound?.prepareWaveform();
   return {

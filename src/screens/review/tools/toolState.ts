@@ -33,6 +33,11 @@ export function createToolState(): StoreApi<ToolState> {
     tracking: null,
     trackingLoss: null,
   }));
+  state.subscribe(({ selection, trackingLoss }, before) => {
+    // The notice is about the arc that was selected.
+    if (trackingLoss && trackingLoss === before.trackingLoss && selection?.id !== before.selection?.id)
+      state.setState({ trackingLoss: null });
+  });
   state.subscribe(({ tool, width }) => (inHand = { tool, width }));
   return state;
 }

@@ -16,13 +16,20 @@ function rangeToTrack(review: Review, arc: Arc, { index }: ArcPoint): FrameRange
   return { first: index === arc.points[0].index ? first : index, last };
 }
 
-function lossIn(review: Review, { lostBefore, lostAfter }: Track): string | null {
-  const numberOf = (index: number): number => timelineOf(review).numberOf(index);
-  const places = [
-    lostAfter !== null && `on frame ${numberOf(lostAfter)}`,
-    lostBefore !== null && `on frame ${numberOf(lostBefore)} going back`,
-  ].filter(Boolean);
-  return places.length > 0 ? `Lost the point ${places.join(', and ')}. Tap it there and Track again.` : null;
+/** Says where the point was lost, and goes there unless a cut explains it. */
+function reportLoss(review: Review, arc: Arc, { lostBefore, lostAfter }: Track): void {
+  const shots = review.stage.state.getState().exposureSheet?.shots ?? [];
+  const losses = [
+    ...(lostAfter === null ? [] : [{ index: lostAfter, way: '', atCut: shots.includes(lostAfter) }]),
+    ...(lostBefore === null ? [] : [{ index: lostBefore, way: ' going back', atCut: shots.includes(lostBefore + 1) }]),
+  ];
+  const places = losses.map(
+    ({ index, way, atCut }) => `${atCut ? 'at the cut ' : ''}on frame ${timelineOf(review).numberOf(index)}${way}`,
+  );
+  const toMend = losses.find(({ atCut }) => !atCut);
+  const trackingLoss = `Lost the point ${places.join(', and ')}.${toMend ? ' Tap it and Track again.' : ''}`;
+  review.tools.setState({ trackingLoss, tool: 'arc', selection: { id: arc.id } });
+  if (toMend) review.player.seek(toMend.index);
 }
 
 /** Follows a point of an arc through In–Out, and adds the result to the arc as one step of Undo. */
@@ -46,8 +53,6 @@ export async function trackArc(review: Review, arc: Arc, point: ArcPoint): Promi
   const byHand = current.points.filter((own) => !arc.points.includes(own));
   project.apply(putting(withPoints(current, [...track.points, ...byHand])));
 
-  const trackingLoss = lossIn(review, track);
-  if (trackingLoss === null) return showMessage(`Tracked ${counted(track.points.length, 'frame')}.`);
-  tools.setState({ trackingLoss, tool: 'arc', selection: { id: arc.id } });
-  player.seek(track.lostAfter ?? track.lostBefore!);
+  if (track.lostAfter !== null || track.lostBefore !== null) reportLoss(review, arc, track);
+  else showMessage(`Tracked ${counted(track.points.length, 'frame')}.`);
 }
