@@ -5,6 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="dark" />
     <meta name="theme-color" content="#161616" />
+    <link rel="manifest" href="/manifest.json" />
     <title>Frame Review</title>
     <style>
       html,

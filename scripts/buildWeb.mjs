@@ -4,9 +4,17 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { prepareAssets } from './prepareAssets.mjs';
-import { ROOT, expo } from './run.mjs';
+import { ROOT, expo, run } from './run.mjs';
 
-const FILES = ['app.json', 'index.ts', 'package-lock.json', 'public/index.html', 'tsconfig.json'];
+const FILES = [
+  'app.json',
+  'index.ts',
+  'package-lock.json',
+  'public/index.html',
+  'public/manifest.json',
+  'scripts/buildServiceWorker.mjs',
+  'tsconfig.json',
+];
 const FOLDERS = ['assets', 'patches', 'scripts/prepare', 'src'];
 const BUILT_FROM = join(ROOT, 'dist/.sources');
 
@@ -31,5 +39,6 @@ if (!current && !process.env.APP_DIST) {
   rmSync(BUILT_FROM, { force: true });
   await prepareAssets();
   expo(['export', '--platform', 'web', '--output-dir', 'dist']);
+  run(process.execPath, ['scripts/buildServiceWorker.mjs', 'dist']);
   writeFileSync(BUILT_FROM, sources);
 }

@@ -1,10 +1,11 @@
 import { loadAsync } from 'expo-font';
 import { createStore } from 'zustand/vanilla';
 import type { Library } from '@/library/library';
+import { offline } from '@/platform/offline/offline';
 import { store } from '@/platform/store/store';
 import { watchPurchases } from '@/pro/purchases';
 import { fontFiles } from '@/ui/fontFiles';
-import { messageOf } from '@/ui/toast';
+import { messageOf, showMessage } from '@/ui/toast';
 import { startLibrary } from './startLibrary';
 
 export type StartUp =
@@ -19,6 +20,9 @@ export async function start(): Promise<void> {
   try {
     await loadAsync(fontFiles);
     const library = await startLibrary(() => enter({ phase: 'openElsewhere' }));
+    await offline.keepInstalled((run) =>
+      showMessage('A new version of Frame Review is ready.', { name: 'Restart', run }),
+    );
     watchPurchases(store, library);
     enter({ phase: 'ready', library });
   } catch (error) {
