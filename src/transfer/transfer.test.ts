@@ -1,3 +1,4 @@
+import '@/platform/host/testing/phoneOs';
 import fc from 'fast-check';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';

@@ -1,4 +1,6 @@
-import { AudioContext, decodeAudioData } from 'react-native-audio-api';
+import { Platform } from 'react-native';
+import { AudioContext, AudioManager, decodeAudioData } from 'react-native-audio-api';
+import { reportInterruption } from './interruptions';
 import { OUTPUT_RATE, type AudioPort } from './port';
 import { createOutput, samplesOf } from './webAudioApi';
 
@@ -7,6 +9,16 @@ const LATENCY = 0.03;
 
 /** The decoder's thread reads through a bare pointer, so the collector must be kept off these. */
 const beingDecoded = new Set<ArrayBuffer>();
+
+// On Android this would take the audio focus, which the system player needs; that player reports calls there.
+if (Platform.OS === 'ios') {
+  AudioManager.observeAudioInterruptions(true);
+  AudioManager.addSystemEventListener('interruption', ({ type }) => type === 'began' && reportInterruption());
+  AudioManager.addSystemEventListener(
+    'routeChange',
+    ({ reason }) => reason === 'OldDeviceUnavailable' && reportInterruption(),
+  );
+}
 
 export const audio: AudioPort = {
   async decode(file, sampleRate) {

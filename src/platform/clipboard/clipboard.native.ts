@@ -1,5 +1,5 @@
 import { getImageAsync, setImageAsync, setStringAsync } from 'expo-clipboard';
-import { fromBase64, toBase64 } from './base64';
+import { fromBase64, toBase64 } from '@/notes/base64';
 import type { ClipboardPort } from './port';
 
 /** Images cross to the native side as base64, and come back as data addresses. */

@@ -5,10 +5,21 @@ import { PARTIAL_FOLDER, type FilesPort, type FileWriter } from './port';
 import { writeWhole } from './writeWhole';
 
 const PROGRESS_INTERVAL_MS = 250;
+/** For what others write between the check and the write. */
+const SPARE_BYTES = 8 * 2 ** 20;
 
 export const filesRoot = new Directory(Paths.document, 'library');
 
-const fileAt = (path: string): File => new File(filesRoot, path);
+/** The library would leave brackets in a name as they are, and Android refuses such a URI. */
+const uriOf = (path: string): string =>
+  [filesRoot.uri.replace(/\/$/, ''), ...path.split('/').map(encodeURIComponent)].join('/');
+
+const fileAt = (path: string): File => new File(uriOf(path));
+
+/** On iOS, appending to a full disk raises an exception that ends the app. */
+function checkRoomFor(bytes: number): void {
+  if (Paths.availableDiskSpace < bytes + SPARE_BYTES) throw new Error('There is no space left on this device.');
+}
 
 function makeFolderFor(file: File): File {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
@@ -19,10 +30,11 @@ function newWriter(path: string): FileWriter & { partial: File } {
   const partial = makeFolderFor(fileAt(`${PARTIAL_FOLDER}/${randomUUID()}`));
   return {
     partial,
-    append: (data) =>
-      'base64' in data
-        ? partial.write(data.base64, { encoding: 'base64', append: true })
-        : partial.write(data, { append: true }),
+    async append(data) {
+      checkRoomFor('base64' in data ? data.base64.length : data.length);
+      if ('base64' in data) await partial.write(data.base64, { encoding: 'base64', append: true });
+      else await partial.write(data, { append: true });
+    },
     async finish() {
       if (!partial.exists) partial.create();
       await partial.move(makeFolderFor(fileAt(path)), { overwrite: true });
@@ -59,12 +71,12 @@ export const files: FilesPort = {
     }),
 
   async remove(path) {
-    const folder = new Directory(filesRoot, path);
+    const folder = new Directory(uriOf(path));
     deleteIfPresent(folder.exists ? folder : fileAt(path));
   },
 
   async list(path) {
-    const folder = new Directory(filesRoot, path);
+    const folder = new Directory(uriOf(path));
     return folder.exists ? folder.list().map(({ name }) => name) : [];
   },
 

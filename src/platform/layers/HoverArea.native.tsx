@@ -7,7 +7,7 @@ import type { HoverAreaProps } from './picturePort';
 export function HoverArea({ onPoint, children }: HoverAreaProps): ReactElement {
   const hover = useHoverGesture({
     enabled: onPoint !== null,
-    runOnJS: true,
+    disableReanimated: true,
     onUpdate: ({ x, y }) => onPoint?.({ x, y }),
   });
   return (

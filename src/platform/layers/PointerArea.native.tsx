@@ -1,26 +1,46 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, PointerType, usePanGesture } from 'react-native-gesture-handler';
-import { findPen } from './penFinder';
+import {
+  GestureDetector,
+  PointerType,
+  usePanGesture,
+  useSimultaneousGestures,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
+import { findPen, type Recogniser } from './penFinder';
 import type { PointerAreaProps } from './port';
 
-/** The pan claims the touches from the views around it, and reads the pen; its own averaged position is not used. */
-export function PointerArea({ pointers, children }: PointerAreaProps): ReactElement {
-  const touches = useMemo(() => findPen(pointers, Date.now), [pointers]);
-  const gesture = usePanGesture({
-    runOnJS: true,
+const KINDS: Partial<Record<PointerType, 'pen' | 'mouse'>> = {
+  [PointerType.STYLUS]: 'pen',
+  [PointerType.MOUSE]: 'mouse',
+};
+
+/** A pan claims the touches from the views around it, and reads the pen; its own averaged position is not used. */
+function panFor(to: Recogniser): PanGestureConfig {
+  return {
+    disableReanimated: true,
     minDistance: 0,
     // A touch event's own `pointerType` is the previous gesture's on Android.
-    onTouchesDown: ({ changedTouches }) => changedTouches.forEach(({ id, x, y }) => touches.down(id, { x, y })),
-    onTouchesMove: ({ changedTouches }) => changedTouches.forEach(({ id, x, y }) => touches.move(id, { x, y })),
-    onTouchesUp: ({ changedTouches }) => changedTouches.forEach(({ id, x, y }) => touches.up(id, { x, y })),
-    onTouchesCancel: ({ changedTouches }) => changedTouches.forEach(({ id }) => touches.cancel(id)),
-    onBegin({ pointerType }) {
-      if (pointerType === PointerType.STYLUS) touches.began('pen');
-      if (pointerType === PointerType.MOUSE) touches.began('mouse');
+    onTouchesDown: ({ changedTouches }) => changedTouches.forEach(({ id, x, y }) => to.down(id, { x, y })),
+    onTouchesMove: ({ changedTouches }) => changedTouches.forEach(({ id, x, y }) => to.move(id, { x, y })),
+    onTouchesUp: ({ changedTouches }) => changedTouches.forEach(({ id, x, y }) => to.up(id, { x, y })),
+    onTouchesCancel: ({ changedTouches }) => changedTouches.forEach(({ id }) => to.cancel(id)),
+    onBegin({ pointerType, stylusData }) {
+      if (stylusData) to.pressed(stylusData.pressure);
+      to.began(KINDS[pointerType]);
     },
-    onUpdate: ({ stylusData }) => stylusData && touches.pressed(stylusData.pressure),
-  });
+    onUpdate: ({ stylusData }) => stylusData && to.pressed(stylusData.pressure),
+  };
+}
+
+export function PointerArea({ pointers, children }: PointerAreaProps): ReactElement {
+  const [enabled, setEnabled] = useState(false);
+  const { first, late } = useMemo(() => findPen(pointers, Date.now, setEnabled), [pointers]);
+  // A new config would be sent to a recogniser in mid-stroke.
+  const gesture = useSimultaneousGestures(
+    usePanGesture(useMemo(() => panFor(first), [first])),
+    usePanGesture(useMemo(() => ({ ...panFor(late), enabled }), [late, enabled])),
+  );
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>

@@ -1,11 +1,15 @@
+import '../host/testing/phoneOs';
 import { AudioManager, AudioRecorder } from 'react-native-audio-api';
 import { microphone } from './microphone.native';
 import { MicrophoneDeniedError } from './port';
 
-// The tests are compiled for the web, which renames this import.
-jest.mock('react-native-web/dist/exports/Linking', () => ({}));
 jest.mock('react-native-audio-api', () => ({
-  AudioManager: { requestRecordingPermissions: jest.fn(), setAudioSessionOptions: jest.fn() },
+  AudioManager: {
+    addSystemEventListener: jest.fn(() => ({ remove() {} })),
+    checkRecordingPermissions: async () => 'Undetermined',
+    requestRecordingPermissions: jest.fn(),
+    setAudioSessionOptions: jest.fn(),
+  },
   AudioRecorder: jest.fn(),
 }));
 
@@ -28,6 +32,15 @@ test('records mono beside playback, and gives the session back', async () => {
   expect([onSamples.mock.lastCall[0][0], category()]).toEqual([0.5, 'playAndRecord']);
   await stop();
   expect([recorder.stop.mock.calls.length, category()]).toEqual([1, 'playback']);
+});
+
+test('a call counts as losing the microphone', async () => {
+  const onLost = jest.fn();
+  device('Granted');
+  await microphone.listen(16000, { onLost });
+  const [, interrupt] = AudioManager.addSystemEventListener.mock.lastCall;
+  for (const type of ['began', 'ended']) interrupt({ type });
+  expect(onLost).toHaveBeenCalledTimes(1);
 });
 
 test('tells a refusal from a fault', async () => {

@@ -4,7 +4,11 @@ import { MicrophoneDeniedError, PIECE_SECONDS, type MicrophonePort } from './por
 
 export const microphone: MicrophonePort = {
   async listen(sampleRate, { onSamples, onLost }) {
-    if ((await AudioManager.requestRecordingPermissions()) !== 'Granted') throw new MicrophoneDeniedError();
+    // On Android even a granted request covers the app for a moment, which pauses playback.
+    const granted =
+      (await AudioManager.checkRecordingPermissions()) === 'Granted' ||
+      (await AudioManager.requestRecordingPermissions()) === 'Granted';
+    if (!granted) throw new MicrophoneDeniedError();
     // On iOS, expo-video leaves this category alone when it plays, and replaces any other, which ends a recording.
     AudioManager.setAudioSessionOptions({
       iosCategory: 'playAndRecord',
@@ -12,7 +16,10 @@ export const microphone: MicrophonePort = {
       iosOptions: ['defaultToSpeaker', 'allowBluetoothHFP'],
     });
     const recorder = new AudioRecorder();
+    // A call stops the samples on iOS, and raises no error.
+    const calls = AudioManager.addSystemEventListener('interruption', ({ type }) => type === 'began' && onLost());
     const stop = async (): Promise<void> => {
+      calls.remove();
       await recorder.stop();
       recorder.clearOnAudioReady();
       recorder.clearOnError();

@@ -1,5 +1,6 @@
-import { fromBase64 } from '../clipboard/base64';
+import { fromBase64 } from '@/notes/base64';
 import { readerPage } from '../hiddenPage/readerPage.native';
+import { acrossBackground } from '../host/appLife.native';
 import { base64Picture } from '../pictures/pictures.native';
 import { PREVIEW_ENCODING, type Encoding } from '../pictures/port';
 import type { PageView, PdfPort } from './port';
@@ -14,7 +15,8 @@ export const pdf: PdfPort = {
         .call('closePdf', lent)
         .catch(console.warn)
         .finally(() => readerPage.takeBack(lent));
-    async function draw(view: PageView, encoding: Encoding, signal: AbortSignal): Promise<string> {
+    const draw: typeof drawOnce = (...request) => acrossBackground(() => drawOnce(...request));
+    async function drawOnce(view: PageView, encoding: Encoding, signal: AbortSignal): Promise<string> {
       if (signal.aborted) throw new Error('The request was cancelled.');
       const ticket = ++lastTicket;
       const cancel = (): void => void readerPage.call('cancel', ticket).catch(console.warn);
@@ -25,8 +27,8 @@ export const pdf: PdfPort = {
     }
     try {
       return {
-        pageCount: await readerPage.call('pageCount', lent),
-        pageSize: (index) => readerPage.call('pageSize', lent, index),
+        pageCount: await acrossBackground(() => readerPage.call('pageCount', lent)),
+        pageSize: (index) => acrossBackground(() => readerPage.call('pageSize', lent, index)),
         picture: async (view, signal) => base64Picture(await draw(view, { format: 'png' }, signal)),
         jpeg: async (view, signal) => fromBase64(await draw(view, PREVIEW_ENCODING, signal)),
         close,

@@ -1,3 +1,4 @@
+import { Platform } from '../host/testing/phoneOs';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { Directory, File, Paths, sandbox } from '../files/testing/expoFileSystem';
@@ -8,8 +9,7 @@ jest.mock('expo-file-system', () => jest.requireActual('../files/testing/expoFil
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
-// Tests are compiled as for the web, which redirects imports from react-native.
-jest.mock('react-native-web/dist/exports/Platform', () => ({ OS: 'ios' }));
+Platform.OS = 'android';
 afterAll(() => sandbox.delete());
 
 test('the pickers’ copies keep their names for the user, and go when discarded or swept', async () => {
@@ -18,10 +18,12 @@ test('the pickers’ copies keep their names for the user, and go when discarded
   getDocumentAsync.mockResolvedValue({ assets: [{ uri: copies[0].uri, name: copies[0].name }] });
   launchImageLibrary.mockResolvedValue({ assets: [{ uri: copies[1].uri, fileName: copies[1].name }] });
 
+  const spare = new File(Paths.cache, 'rn_image_picker_lib_temp_1.mov');
+  await spare.write(Uint8Array.of(7));
   const picked = [...(await picker.pickFiles()), ...(await picker.pickPhotos())];
   expect(picked.map(({ name, size }) => [name, size])).toEqual(copies.map(({ name }) => [name, 1]));
   expect(picked[0].location).toMatch(/picked.[\w-]+\.mov$/);
-  expect(copies.map(({ exists }) => exists)).toEqual([false, false]);
+  expect([...copies, spare].map(({ exists }) => exists)).toEqual([false, false, false]);
 
   picker.discard(picked[0]);
   expect(picked.map(({ location }) => new File(location).exists)).toEqual([false, true]);

@@ -1,33 +1,21 @@
-import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { launchImageLibrary, type Asset } from 'react-native-image-picker';
-import { deleteIfPresent, diskFile } from '../files/diskFile.native';
-import type { LocalFile } from '../files/port';
+import { deleteIfPresent } from '../files/diskFile.native';
+import { dropSpareCopies, gather, sweepCopies } from './copies.native';
 import { isUsersOwn, pickFolder } from './folders.native';
+import { watchOpenedFiles } from './openedFiles.native';
 import { PhotosDeniedError, type PickerPort } from './port';
 
-const picked = new Directory(Paths.cache, 'picked');
-
-/**
- * Each picker leaves its copy in a temporary folder of its own. Gathering them lets one sweep find them all, and a
- * generated name suits Android's video decoder, which does not percent-decode paths.
- */
-async function gather(uri: string, name?: string): Promise<LocalFile> {
-  const copy = new File(uri);
-  const shownName = name ?? copy.name;
-  const gathered = new File(picked, randomUUID() + (/\.\w+$/.exec(shownName)?.[0] ?? ''));
-  picked.create({ idempotent: true });
-  await copy.move(gathered);
-  return diskFile(gathered, shownName);
-}
+/** iOS reports a pick while the picker is still sliding away, and shows no sheet that opens meanwhile. */
+const CLOSING_MS = 500;
 
 export const picker: PickerPort = {
   async pickFiles() {
     // iOS hands over a copy already; Android, without this, the user's own document.
     const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: Platform.OS === 'android' });
-    return Promise.all((assets ?? []).map(({ uri, name }) => gather(uri, name)));
+    return Promise.all((assets ?? []).map(({ uri, name }) => gather(new File(uri), name)));
   },
 
   pickFolder,
@@ -39,19 +27,22 @@ export const picker: PickerPort = {
       // Any other mode may transcode, which changes the frames.
       assetRepresentationMode: 'current',
     });
+    if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, CLOSING_MS));
     if (errorCode === 'permission') throw new PhotosDeniedError();
     if (errorCode) throw new Error(`Photos could not hand over the media: ${errorMessage ?? errorCode}`);
     // iOS gives stills random names, and Android a database's ids, so they are numbered in the order of the pick.
     let stills = 0;
     const nameOf = ({ type, fileName }: Asset): string | undefined =>
       type?.startsWith('image/') ? `Photo ${++stills}.${type.slice('image/'.length)}` : fileName;
-    return Promise.all((assets ?? []).flatMap((asset) => (asset.uri ? [gather(asset.uri, nameOf(asset))] : [])));
+    const copies = (assets ?? []).flatMap((asset) => (asset.uri ? [gather(new File(asset.uri), nameOf(asset))] : []));
+    return Promise.all(copies).finally(dropSpareCopies);
   },
+
+  watchDrops: watchOpenedFiles,
 
   discard(file) {
     if (file.discard) file.discard();
     else if (!isUsersOwn(file)) deleteIfPresent(new File(file.location as string));
   },
-  // The second folder holds what Android's picker was still copying when the app was ended.
-  sweep: () => [picked, new Directory(Paths.cache, 'DocumentPicker')].forEach(deleteIfPresent),
+  sweep: sweepCopies,
 };

@@ -29,7 +29,7 @@ export interface PickerPort {
   pickFolder(): Promise<PickedFolder[]>;
   /** Videos and stills. Rejects with `PhotosDeniedError` when access is refused. */
   pickPhotos(): Promise<LocalFile[]>;
-  /** Reports files dragged over the window, where there is one. Returns a function that stops it. */
+  /** Reports files dragged over the window, or opened with the app on a phone. Returns a function that stops it. */
   watchDrops?(listener: DropListener): () => void;
   /** Removes the copy that picking or a transfer made, if there is one. The user's own file is never touched. */
   discard(file: LocalFile): void;

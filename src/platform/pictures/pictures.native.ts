@@ -15,7 +15,9 @@ function encodedPicture(data: SkData): Picture {
 export const base64Picture = (text: string): Picture => encodedPicture(Skia.Data.fromBase64(text));
 
 export const pictures: PicturesPort = {
-  decode: async (bytes) => encodedPicture(Skia.Data.fromBytes(bytes)),
+  // Skia takes a view's whole buffer, whatever its offset and length.
+  decode: async (bytes) =>
+    encodedPicture(Skia.Data.fromBytes(bytes.length === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes))),
 
   async encode(source, size, encoding) {
     const image = 'retain' in source ? source.image() : source;

@@ -1,11 +1,14 @@
 import { getIpAddressAsync, getNetworkStateAsync, NetworkStateType } from 'expo-network';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import TcpSocket from 'react-native-tcp-socket';
-import { toBase64 } from '../clipboard/base64';
+import { toBase64 } from '@/notes/base64';
 import { listenError } from './listenError';
-import type { Connection, SocketsPort } from './port';
+import { LocalNetworkDeniedError, type Connection, type Listener, type ListenRequest, type SocketsPort } from './port';
 
 /** Beyond this many unread bytes, the sender is made to wait. */
 const UNREAD_LIMIT = 2 ** 20;
+/** The API level from which the local network takes a permission. */
+const ANDROID_17 = 37;
 
 /** The library is patched to pass base64 through as the native side sends and takes it. */
 function connectionOf(socket: TcpSocket.Socket): Connection {
@@ -57,6 +60,46 @@ function connectionOf(socket: TcpSocket.Socket): Connection {
   };
 }
 
+function listen({ address, port, onConnection, onLost }: ListenRequest): Promise<Listener> {
+  return new Promise((resolve, reject) => {
+    const server = TcpSocket.createServer((socket) => onConnection(connectionOf(socket)));
+    let listening = false;
+    // The native side sends a string, whatever the types say.
+    server.on('error', (error) => (listening ? onLost() : reject(listenError(String(error)))));
+    server.listen({ host: address, port, reuseAddress: true }, () => {
+      listening = true;
+      resolve({ port: server.address()!.port, close: () => void server.close() });
+    });
+  });
+}
+
+/** Without the permission, Android lets the app listen and then drops every connection. iOS needs none to listen. */
+async function askForLocalNetwork(): Promise<void> {
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_17) return;
+  const permission = PermissionsAndroid.PERMISSIONS.ACCESS_LOCAL_NETWORK;
+  if ((await PermissionsAndroid.request(permission)) !== 'granted') throw new LocalNetworkDeniedError();
+}
+
+/** iOS may reclaim a suspended app's listening socket without a word, so it is closed first and opened again after. */
+function keptAcrossBackground(first: Listener, request: ListenRequest): Listener {
+  let open: Promise<Listener | void> | null = Promise.resolve(first);
+  function shut(): void {
+    void open?.then((listener) => listener?.close());
+    open = null;
+  }
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'background') shut();
+    if (state === 'active') open ??= listen({ ...request, port: first.port }).catch(request.onLost);
+  });
+  return {
+    port: first.port,
+    close() {
+      subscription.remove();
+      shut();
+    },
+  };
+}
+
 export const sockets: SocketsPort = {
   async localAddress() {
     const { type } = await getNetworkStateAsync();
@@ -65,15 +108,9 @@ export const sockets: SocketsPort = {
     return address === '0.0.0.0' ? null : address;
   },
 
-  listen: ({ address, port, onConnection, onLost }) =>
-    new Promise((resolve, reject) => {
-      const server = TcpSocket.createServer((socket) => onConnection(connectionOf(socket)));
-      let listening = false;
-      // The native side sends a string, whatever the types say.
-      server.on('error', (error) => (listening ? onLost() : reject(listenError(String(error)))));
-      server.listen({ host: address, port, reuseAddress: true }, () => {
-        listening = true;
-        resolve({ port: server.address()!.port, close: () => void server.close() });
-      });
-    }),
+  async listen(request) {
+    await askForLocalNetwork();
+    const listener = await listen(request);
+    return Platform.OS === 'ios' ? keptAcrossBackground(listener, request) : listener;
+  },
 };

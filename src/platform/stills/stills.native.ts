@@ -3,6 +3,7 @@ import { SaveFormat } from 'expo-image-manipulator';
 import type { Size } from '@/notes/geometry';
 import type { LocalFile } from '../files/port';
 import { readerPage } from '../hiddenPage/readerPage.native';
+import { acrossBackground } from '../host/appLife.native';
 import { countedPicture } from '../pictures/countedPicture';
 import { fittedIn, sameSize, scaledBy } from '../pictures/fitting';
 import { paintImage } from '../pictures/paintImage';
@@ -26,7 +27,9 @@ function throughSystem(file: LocalFile, frame?: Size): Promise<Uint8Array> {
 /** Hermes would take seconds over a TIFF, and hold the screen meanwhile. */
 async function throughHiddenPage(file: LocalFile): Promise<Picture> {
   const lent = readerPage.lend(file);
-  return base64Picture(await readerPage.call('drawTiff', lent).finally(() => readerPage.takeBack(lent)));
+  return base64Picture(
+    await acrossBackground(() => readerPage.call('drawTiff', lent)).finally(() => readerPage.takeBack(lent)),
+  );
 }
 
 /** Skia honours EXIF itself, but lacks HEIC and TIFF, and would shrink a large picture on the JavaScript thread. */

@@ -1,3 +1,4 @@
+import { moveAppTo } from '../host/testing/phoneOs';
 import { initWhisper } from 'whisper.rn/index';
 import { OutOfMemoryError } from './port';
 import { whisper } from './whisper.native';
@@ -33,6 +34,19 @@ test('closing stops the run, and frees the model only once that has ended', asyn
   end({ segments: [], isAborted: true });
   await settle();
   expect(release).toHaveBeenCalledTimes(1);
+});
+
+test('a run that fails in the background is made again on a fresh model, once the app is back', async () => {
+  const release = jest.fn();
+  const contextFor = (run) => ({ release, transcribeData: () => ({ promise: run() }) });
+  initWhisper
+    .mockResolvedValueOnce(contextFor(async () => (moveAppTo('background'), Promise.reject(new Error('Code: -6')))))
+    .mockResolvedValueOnce(contextFor(async () => ({ language: 'en', segments: [] })));
+  const hearing = whisper.open(model).hear(new Int16Array(2), 'en');
+  await settle();
+  expect(release).not.toHaveBeenCalled();
+  moveAppTo('active');
+  expect([await hearing, release.mock.calls.length]).toEqual([{ language: 'en', segments: [] }, 1]);
 });
 
 test('a model that does not load counts as out of memory', async () => {
