@@ -8,8 +8,9 @@ import { sortFiles } from '@/media/sortFiles';
 import type { LocalFile } from '@/platform/files/port';
 import type { AudioChoice, Library, MediaStatus, NewVersion } from './library';
 import { MissingMediaError } from './openProject';
-import { assetFolder, audioPath, copyingPath, tablePath, thumbnailPath } from './paths';
+import { assetFolder, audioPath, copyingPath, missingPath, tablePath, thumbnailPath } from './paths';
 import type { Asset, AttachedAudio } from './records';
+import { removeMarks } from './recovery';
 import type { LibraryServices } from './services';
 import { ensureSpace } from './space';
 import { bytesOf, copyMedia, openStoredMedia } from './storedMedia';
@@ -49,15 +50,22 @@ export class MediaShelf {
   }
 
   /** Counts what running copies have yet to write as taken. */
-  ensureSpace(bytes: number): Promise<void> {
+  async ensureSpace(bytes: number): Promise<void> {
     let promised = 0;
     for (const [assetId, { pick }] of this.sources)
       promised += bytesOf(pick) * (1 - Number(this.status.getState()[assetId]));
-    return ensureSpace(bytes + promised, this.services.files, this.services.previews);
+    await ensureSpace(bytes + promised, this.services.files, this.services.previews);
   }
 
   setStatus(assetId: string, status: MediaStatus | undefined): void {
     this.status.setState({ [assetId]: status });
+  }
+
+  /** The mark tells the next start that the version is to be kept, and to say so on its card. */
+  async markMissing(assetId: string): Promise<void> {
+    this.setStatus(assetId, 'missing');
+    // Without the mark, opening the version finds out again.
+    await this.services.files.write(missingPath(assetId), new Uint8Array()).catch(() => {});
   }
 
   /** Writes all that must be there before a new version's record is, and returns that record. */
@@ -115,12 +123,13 @@ export class MediaShelf {
       .then(
         async () => {
           // A mark that stays costs start-up one look at the media.
-          await files.remove(copyingPath(asset.id)).catch(() => {});
+          await removeMarks(files, asset.id).catch(() => {});
           finish(undefined);
         },
-        (cause: Error) => {
+        async (cause: Error) => {
+          if (signal.aborted) return finish('missing');
+          await this.markMissing(asset.id);
           finish('missing');
-          if (signal.aborted) return;
           const message = `“${pick.name}” could not be copied into the library, and will need relinking. ${cause.message}`;
           onError(new Error(message, { cause }));
         },
@@ -171,6 +180,7 @@ export class MediaShelf {
     let taken = new Set<LocalFile>();
     try {
       const { pick, probed } = await this.findMedia(asset, picked);
+      await this.markMissing(asset.id);
       await this.makeWay(asset, pick, probed);
       this.startCopy(asset, { pick });
       taken = new Set(pick.files);
@@ -184,7 +194,8 @@ export class MediaShelf {
     const own = [...this.activities].filter(({ assetId }) => assetId === asset.id);
     await Promise.allSettled(own.map((activity) => activity.stop()));
     this.setStatus(asset.id, undefined);
-    for (const path of [assetFolder(asset), copyingPath(asset.id)]) await this.services.files.remove(path);
+    await this.services.files.remove(assetFolder(asset));
+    await removeMarks(this.services.files, asset.id);
     await this.services.previews.remove(asset.id);
   }
 
@@ -215,7 +226,7 @@ export class MediaShelf {
       : await openStoredMedia(files, asset);
     const table = await this.read(tablePath(asset));
     if (!openFile || !table) {
-      if (!pick) this.setStatus(asset.id, 'missing');
+      if (!pick) await this.markMissing(asset.id);
       throw new MissingMediaError(`“${asset.fileName}” is not in the library.`);
     }
     return this.services.openClip({

@@ -1,8 +1,9 @@
 import { createStore } from 'zustand/vanilla';
-import { changesOf, type Changes } from '@/notes/edit';
+import { changesOf } from '@/notes/edit';
 import type { Author } from '@/notes/records';
 import { restoreArchive, type RestoreServices } from './archive/restoreArchive';
 import type { Library, ProjectCard } from './library';
+import { makingRoom } from './makingRoom';
 import { MediaShelf } from './mediaShelf';
 import { newAsset, newProject } from './newRecords';
 import { exportsFolder, projectFolder, thumbnailPath } from './paths';
@@ -10,12 +11,13 @@ import { openPlaylists } from './playlists';
 import { viewOf } from './projectView';
 import type { Asset, LibraryRecord, Project } from './records';
 import { readContents } from './recovery';
+import { Saver } from './saver';
 import type { LibraryServices } from './services';
 import { Sessions } from './sessions';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
 import { takeTurns } from './storage/inTurn';
 import { bytesOf } from './storedMedia';
-import { sweepOrphans, sweepProject, sweepProjects } from './sweep';
+import { sweepOrphans, sweepProject, sweepProjects, sweepScratch } from './sweep';
 import { versionActions } from './versions';
 
 function cardOf(project: Project, assets: readonly Asset[], unsaved = false): ProjectCard {
@@ -34,14 +36,22 @@ function lastEditedFirst(cards: ProjectCard[]): ProjectCard[] {
   );
 }
 
-export async function openLibrary(services: LibraryServices): Promise<Library> {
-  const { store, files, newId, now } = services;
-  const { contents, missing } = await readContents(services);
-  const [storedSettings] = await store.ofKind('settings');
-  // Leftovers only take up space, so they are no reason to keep the user from their notes.
-  await sweepOrphans(services, contents).catch(services.onError);
+export async function openLibrary(ports: LibraryServices): Promise<Library> {
+  const services = makingRoom(ports);
+  const { store, files, newId, now, onError } = services;
+  const { write } = store;
+  const [{ contents, missing }, [storedSettings], storedPlaylists] = await Promise.all([
+    readContents(services),
+    store.ofKind('settings'),
+    store.ofKind('playlist'),
+    // Leftovers only take up space, so they are no reason to keep the user from their notes.
+    sweepScratch(services).catch(onError),
+  ]);
+  /** A new project or version waits for this, or its files would be taken for orphans. */
+  const swept = sweepOrphans(services, contents).catch(onError);
 
   const settings = createStore<Settings>(() => ({ ...DEFAULT_SETTINGS, ...storedSettings }));
+  const settingsSaver = new Saver(write, () => {});
   const cards = createStore<readonly ProjectCard[]>(() =>
     lastEditedFirst(contents.map(({ project, assets }) => cardOf(project, assets))),
   );
@@ -49,7 +59,7 @@ export async function openLibrary(services: LibraryServices): Promise<Library> {
     cards.setState(lastEditedFirst(change(cards.getState())), true);
 
   const media = new MediaShelf(services);
-  for (const { id } of missing) media.setStatus(id, 'missing');
+  for (const id of missing) media.setStatus(id, 'missing');
 
   const author: Author = {
     newId,
@@ -59,21 +69,12 @@ export async function openLibrary(services: LibraryServices): Promise<Library> {
     },
   };
 
-  /** The disk may be full of previews, which give way to the next attempt. */
-  async function write(changes: Changes<LibraryRecord>): Promise<void> {
-    try {
-      await store.write(changes);
-    } catch (error) {
-      await media.ensureSpace(0);
-      throw error;
-    }
-  }
-
   const sessions = new Sessions(
     store,
     { author, media, files, write },
     {
-      onLoad: (projectId, records) => sweepProject(files, projectId, records).catch(services.onError),
+      onError,
+      onFirstLoad: (projectId, records) => sweepProject(files, projectId, records).catch(onError),
       onChange({ project, assets, saving }) {
         const card = cardOf(project, assets, saving === 'failed');
         changeCards((all) => all.map((other) => (other.project.id === project.id ? card : other)));
@@ -81,13 +82,8 @@ export async function openLibrary(services: LibraryServices): Promise<Library> {
     },
   );
   const projectIds = new Set(contents.map(({ project }) => project.id));
-  const { forgetProject, addPlaylists, ...playlists } = openPlaylists(
-    await store.ofKind('playlist'),
-    projectIds,
-    author,
-    write,
-  );
-  sweepProjects(files, contents, sessions).catch(services.onError);
+  const { forgetProject, addPlaylists, ...playlists } = openPlaylists(storedPlaylists, projectIds, author, write);
+  swept.then(() => sweepProjects(files, contents, sessions)).catch(onError);
 
   const restoring: RestoreServices = {
     files,
@@ -95,11 +91,11 @@ export async function openLibrary(services: LibraryServices): Promise<Library> {
     holdsAny: store.holdsAny,
     ensureSpace: (bytes) => media.ensureSpace(bytes),
     async adopt(projects, lists) {
+      for (const assetId of projects.flatMap(({ withoutMedia }) => withoutMedia)) await media.markMissing(assetId);
       await addPlaylists(
         lists,
         projects.flatMap(({ records }) => records),
       );
-      for (const assetId of projects.flatMap(({ withoutMedia }) => withoutMedia)) media.setStatus(assetId, 'missing');
       const views = projects.map(({ records }) => viewOf(records));
       changeCards((all) => [...views.map(({ project, assets }) => cardOf(project, assets)), ...all]);
     },
@@ -108,19 +104,20 @@ export async function openLibrary(services: LibraryServices): Promise<Library> {
 
   return {
     ...playlists,
-    ...versionActions({ store, sessions, media, author }),
+    ...versionActions({ sessions, media, author, swept }),
     cards,
     settings,
     mediaStatus: media.status,
     openProject: (projectId) => sessions.open(projectId),
-    restore: (archive, task) => restoreInTurn(() => restoreArchive(archive, task, restoring)),
+    restore: (archive, task) => restoreInTurn(() => swept.then(() => restoreArchive(archive, task, restoring))),
     readThumbnail: (asset) => media.read(thumbnailPath(asset)),
     ensureSpace: (bytes) => media.ensureSpace(bytes),
-    hasUnsavedWork: () => sessions.hasUnsavedEdits || media.isCopying,
+    hasUnsavedWork: () => sessions.hasUnsavedEdits || media.isCopying || settingsSaver.status !== 'saved',
 
     updateSettings(changes) {
       settings.setState(changes);
-      return write(new Map([['settings', { ...settings.getState(), kind: 'settings', id: 'settings' }]]));
+      settingsSaver.add(new Map([['settings', { ...settings.getState(), kind: 'settings', id: 'settings' }]]));
+      return settingsSaver.flush();
     },
 
     async inspect(pick, signal) {
@@ -130,6 +127,7 @@ export async function openLibrary(services: LibraryServices): Promise<Library> {
     },
 
     async createProject(request) {
+      await swept;
       const bare = newAsset(request, { projectId: newId(), siblings: [] }, author);
       const project = newProject(request.name, bare);
       try {
@@ -150,10 +148,9 @@ export async function openLibrary(services: LibraryServices): Promise<Library> {
 
     // Records go first: files that outlive them are swept at the next start.
     async deleteProject(projectId) {
-      const assets = await sessions.using(projectId, async ({ state }) => state.getState().assets);
-      await sessions.erase(projectId);
+      const assets = await sessions.erase(projectId);
       changeCards((all) => all.filter(({ project }) => project.id !== projectId));
-      await forgetProject(projectId).catch(services.onError);
+      await forgetProject(projectId).catch(onError);
       for (const asset of assets) await media.remove(asset);
       for (const folder of [projectFolder(projectId), exportsFolder(projectId)]) await files.remove(folder);
     },

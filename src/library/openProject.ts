@@ -52,6 +52,6 @@ export interface OpenProject {
   readImage(name: string): Promise<Uint8Array | null>;
   /** For a version with no clip at hand. Only one whose rate varies has its media opened. */
   timelineOf(assetId: string): Promise<Timeline>;
-  /** Each `openProject` is paired with one `close`. Unsaved edits outlive it. */
+  /** Each `openProject` is paired with one `close`. Unsaved edits outlive it, and a later `apply` still counts. */
   close(): void;
 }

@@ -5,6 +5,8 @@ export const EXPORTS_FOLDER = 'exports';
 export const IMAGES_NAME = 'images';
 /** Holds an empty file for each version whose copy has not ended, so that start-up need look at no others. */
 export const COPYING_FOLDER = 'copying';
+/** Holds an empty file for each version that waits to be relinked. */
+export const MISSING_FOLDER = 'missing';
 
 type AssetKey = Pick<Asset, 'id' | 'projectId'>;
 
@@ -16,6 +18,7 @@ export const tablePath = (asset: AssetKey): string => `${assetFolder(asset)}/fra
 export const thumbnailPath = (asset: AssetKey): string => `${assetFolder(asset)}/thumbnail.jpg`;
 
 export const copyingPath = (assetId: string): string => `${COPYING_FOLDER}/${assetId}`;
+export const missingPath = (assetId: string): string => `${MISSING_FOLDER}/${assetId}`;
 export const audioPath = (asset: AssetKey, storedName: string): string => `${assetFolder(asset)}/${storedName}`;
 
 export const picturePath = (asset: AssetKey, position: number, extension: string): string =>

@@ -44,6 +44,7 @@ export class ProjectSession implements OpenProject {
   private readonly saver: Saver<ProjectRecord>;
   private view: ProjectView;
   private erased = false;
+  private successor: OpenProject['apply'] | null = null;
 
   constructor(
     private readonly projectId: string,
@@ -63,7 +64,9 @@ export class ProjectSession implements OpenProject {
     }));
   }
 
-  apply(edit: Edit<ProjectRecord>, { undoable = true, mergeKey }: ApplyOptions = {}): void {
+  apply(edit: Edit<ProjectRecord>, options: ApplyOptions = {}): void {
+    if (this.successor) return this.successor(edit, options);
+    const { undoable = true, mergeKey } = options;
     const changes = effectiveChanges(this.records, changesOf(this.withoutStrays(edit)));
     if (changes.size === 0) return;
     const inverse = this.commit(changes);
@@ -115,6 +118,12 @@ export class ProjectSession implements OpenProject {
 
   close(): void {
     this.services.onClose();
+  }
+
+  /** Once it has left memory, its records go stale. An edit that comes late, from a toast say, goes to `apply`. */
+  retire(apply: OpenProject['apply']): void {
+    this.successor = apply;
+    this.history.clear();
   }
 
   /** Runs `erase`, which removes the stored records. No later edit can bring any of them back. */

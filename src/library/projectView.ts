@@ -76,6 +76,14 @@ export function viewOf(records: readonly ProjectRecord[]): ProjectView {
   return viewAfter({ project, assets: [], markup: {}, speech: [] }, [], records);
 }
 
+/** The opposite of `viewOf`. */
+export function recordsOf({ project, assets, markup, speech }: ProjectView): ProjectRecord[] {
+  const marks = Object.values(markup).flatMap(({ notes, replies, drawings, arcs }) =>
+    [notes, replies, drawings, arcs].flat(),
+  );
+  return [project, ...assets, ...marks, ...speech];
+}
+
 /** The project's record as an edit at that time leaves it. */
 export function editedProject(project: Project, records: Iterable<ProjectRecord>, updatedAt: string): Project {
   const counts = { open: 0, resolved: 0 };

@@ -1,7 +1,7 @@
 import type { Edit } from '@/notes/records';
-import type { OpenProject, ProjectState } from './openProject';
+import type { ApplyOptions, ProjectState } from './openProject';
 import { ProjectSession, type SessionServices } from './projectSession';
-import type { ProjectRecord } from './records';
+import type { Asset, ProjectRecord } from './records';
 import { eraseRecords } from './recovery';
 import type { RecordStore } from './storage/recordStore';
 
@@ -14,14 +14,16 @@ interface Entry {
 }
 
 interface SessionListener {
-  /** Awaited before anyone can edit the project. */
-  onLoad(projectId: string, records: readonly ProjectRecord[]): Promise<void>;
+  /** Awaited before anyone can edit the project, once in a run of the app. */
+  onFirstLoad(projectId: string, records: readonly ProjectRecord[]): Promise<void>;
   onChange(state: ProjectState): void;
+  onError(error: unknown): void;
 }
 
 /** The projects in memory. Each stays until its last user has closed it and its edits are on disk. */
 export class Sessions {
   private readonly entries = new Map<string, Entry>();
+  private readonly loadedBefore = new Set<string>();
 
   constructor(
     private readonly store: RecordStore,
@@ -33,13 +35,13 @@ export class Sessions {
     return [...this.entries.values()].some(({ session }) => session && session.state.getState().saving !== 'saved');
   }
 
-  open(projectId: string): Promise<OpenProject> {
+  open(projectId: string): Promise<ProjectSession> {
     const entry = this.entries.get(projectId) ?? this.load(projectId);
     entry.users++;
     return entry.loading;
   }
 
-  async using<T>(projectId: string, work: (project: OpenProject) => Promise<T>): Promise<T> {
+  async using<T>(projectId: string, work: (project: ProjectSession) => Promise<T>): Promise<T> {
     const project = await this.open(projectId);
     return work(project).finally(() => project.close());
   }
@@ -52,18 +54,27 @@ export class Sessions {
     });
   }
 
-  /** Removes the project's records, with any edits that are still waiting. */
-  async erase(projectId: string): Promise<void> {
-    const erase = (): Promise<void> => eraseRecords(this.store, projectId);
-    const session = await this.entries.get(projectId)?.loading;
-    await (session ? session.erase(erase) : erase());
-    this.entries.delete(projectId);
+  /** Removes the project's records, with any edits that are still waiting. Resolves to the versions that it had. */
+  erase(projectId: string): Promise<readonly Asset[]> {
+    return this.using(projectId, async (session) => {
+      await session.erase(() => eraseRecords(this.store, projectId));
+      this.entries.delete(projectId);
+      return session.state.getState().assets;
+    });
+  }
+
+  private applyLate(projectId: string, edit: Edit<ProjectRecord>, options?: ApplyOptions): void {
+    this.using(projectId, async (project) => project.apply(edit, options)).catch((error) => {
+      if (!(error instanceof NoSuchProjectError)) this.listener.onError(error);
+    });
   }
 
   private load(projectId: string): Entry {
     const dropIfIdle = (): void => {
-      if (this.entries.get(projectId) !== entry) return;
-      if (entry.users === 0 && entry.session?.state.getState().saving === 'saved') this.entries.delete(projectId);
+      const { session, users } = entry;
+      if (this.entries.get(projectId) !== entry || users > 0 || session?.state.getState().saving !== 'saved') return;
+      this.entries.delete(projectId);
+      session.retire((edit, options) => this.applyLate(projectId, edit, options));
     };
     const onClose = (): void => {
       entry.users--;
@@ -72,7 +83,8 @@ export class Sessions {
     const loading = this.store.ofProject(projectId).then(async (records) => {
       if (!records.some(({ kind }) => kind === 'project'))
         throw new NoSuchProjectError('This project is not in the library.');
-      await this.listener.onLoad(projectId, records);
+      if (!this.loadedBefore.has(projectId)) await this.listener.onFirstLoad(projectId, records);
+      this.loadedBefore.add(projectId);
       const session = new ProjectSession(projectId, records, { ...this.services, onClose });
       session.state.subscribe((state) => {
         this.listener.onChange(state);

@@ -10,17 +10,18 @@ export function formatBytes(bytes: number): string {
   return `${Number((bytes / size).toFixed(1))} ${unit}`;
 }
 
+/** Resolves to whether previews had to go. */
 export async function ensureSpace(
   bytes: number,
   files: FilesPort,
   previews: Pick<PreviewStore, 'evict'>,
-): Promise<void> {
+): Promise<boolean> {
   const needed = bytes + RESERVE_BYTES;
   const shortfall = needed - (await files.freeBytes());
-  if (shortfall <= 0) return;
+  if (shortfall <= 0) return false;
   await previews.evict(shortfall);
   const free = await files.freeBytes();
-  if (free >= needed) return;
+  if (free >= needed) return true;
   throw new Error(
     `Not enough storage: this needs ${formatBytes(needed)}, and ${formatBytes(free)} is free. ` +
       'Delete a project or other files, then try again.',

@@ -1,4 +1,5 @@
 import { giveWay } from '@/media/foreground';
+import { delay } from '@/media/waiting';
 import { PARTIAL_FOLDER, type FilesPort } from '@/platform/files/port';
 import { EXPORTS_FOLDER, IMAGES_NAME, PROJECTS_FOLDER, imagesFolder, projectFolder } from './paths';
 import type { ProjectRecord } from './records';
@@ -6,21 +7,25 @@ import type { ProjectContents } from './recovery';
 import type { LibraryServices } from './services';
 import { NoSuchProjectError, type Sessions } from './sessions';
 
-/** Removes what no project accounts for. `contents` must be the whole library, and nothing may be writing. */
+/** Removes what the last run held only for a while. Nothing may be writing. */
+export async function sweepScratch({ files, picker }: LibraryServices): Promise<void> {
+  picker.sweep();
+  await Promise.all([EXPORTS_FOLDER, PARTIAL_FOLDER].map(files.remove));
+}
+
+/** Removes what no project accounts for. `contents` must be the whole library, and nothing may join it meanwhile. */
 export async function sweepOrphans(
-  { files, previews, picker }: LibraryServices,
+  { files, previews }: LibraryServices,
   contents: readonly ProjectContents[],
 ): Promise<void> {
-  picker.sweep();
   const projectIds = new Set(contents.map(({ project }) => project.id));
-  const orphans = (await files.list(PROJECTS_FOLDER)).filter((id) => !projectIds.has(id));
-  for (const path of [...orphans.map(projectFolder), EXPORTS_FOLDER, PARTIAL_FOLDER]) await files.remove(path);
+  for (const id of await files.list(PROJECTS_FOLDER)) if (!projectIds.has(id)) await files.remove(projectFolder(id));
   await previews.sweep(new Set(contents.flatMap(({ assets }) => assets.map(({ id }) => id))));
 }
 
 /**
- * Removes the folders of versions that are gone, and images that no drawing names. It is safe only while the project
- * is being loaded: then nothing is half added, and there is no Undo to bring a drawing back.
+ * Removes the folders of versions that are gone, and images that no drawing names. It is safe only when the project is
+ * first loaded in a run: then nothing is half added, and no Undo, not even a toast's, can bring a drawing back.
  */
 export async function sweepProject(
   files: FilesPort,
@@ -43,7 +48,7 @@ export async function sweepProjects(
   sessions: Sessions,
 ): Promise<void> {
   for (const { project, assets } of contents) {
-    await new Promise((resolve) => setTimeout(resolve));
+    await delay(0);
     await giveWay();
     const names = await files.list(projectFolder(project.id));
     if (names.every((name) => assets.some(({ id }) => id === name))) continue;

@@ -2,47 +2,44 @@ import type { Author, Edit } from '@/notes/records';
 import type { Library } from './library';
 import type { MediaShelf } from './mediaShelf';
 import { newAsset } from './newRecords';
-import type { ProjectState } from './openProject';
+import { recordsOf, type ProjectView } from './projectView';
 import type { Asset, ProjectRecord } from './records';
 import type { Sessions } from './sessions';
-import type { RecordStore } from './storage/recordStore';
 
 type VersionActions = Pick<Library, 'addVersion' | 'switchVersion' | 'renameVersion' | 'removeVersion' | 'setAudio'>;
-type Versions = Pick<ProjectState, 'project' | 'assets'>;
 
-function assetIn({ assets }: Versions, assetId: string): Asset {
+function assetIn({ assets }: ProjectView, assetId: string): Asset {
   const asset = assets.find(({ id }) => id === assetId);
   if (!asset) throw new Error('This version is no longer in the project.');
   return asset;
 }
 
 /** Removes a version and all that is on it. The latest other version takes its place. */
-export function withoutVersion(
-  { project, assets }: Versions,
-  records: readonly ProjectRecord[],
-  assetId: string,
-): Edit<ProjectRecord> {
+export function withoutVersion(view: ProjectView, assetId: string): Edit<ProjectRecord> {
+  const { project, assets } = view;
   const latest = assets.filter(({ id }) => id !== assetId).pop();
   if (!latest) throw new Error('This is the project’s only version. Delete the project instead.');
   const currentAssetId = project.currentAssetId === assetId ? latest.id : project.currentAssetId;
   const compare = project.compare?.assetBId === assetId ? null : project.compare;
-  const own = records.filter((record) => 'assetId' in record && record.assetId === assetId);
+  const own = recordsOf(view).filter((record) => 'assetId' in record && record.assetId === assetId);
   return { put: [{ ...project, currentAssetId, compare }], remove: [assetId, ...own.map(({ id }) => id)] };
 }
 
 export function versionActions(services: {
-  store: RecordStore;
   sessions: Sessions;
   media: MediaShelf;
   author: Author;
+  /** Resolves once new files are safe from the sweep at start-up. */
+  swept: Promise<void>;
 }): VersionActions {
-  const { store, sessions, media, author } = services;
+  const { sessions, media, author, swept } = services;
   const changeAsset = (projectId: string, assetId: string, changes: Partial<Asset>): Promise<void> =>
     sessions.change(projectId, (state) => ({ put: [{ ...assetIn(state, assetId), ...changes }], remove: [] }));
 
   return {
     addVersion: (projectId, request) =>
       sessions.using(projectId, async (open) => {
+        await swept;
         const bare = newAsset(request, { projectId, siblings: open.state.getState().assets }, author);
         const asset = await media.prepare(bare, request).catch(async (error) => {
           await media.remove(bare);
@@ -67,9 +64,7 @@ export function versionActions(services: {
     removeVersion: (projectId, assetId) =>
       sessions.using(projectId, async (open) => {
         const asset = assetIn(open.state.getState(), assetId);
-        await open.flush();
-        const records = await store.ofProject(projectId);
-        await sessions.change(projectId, (state) => withoutVersion(state, records, assetId));
+        await sessions.change(projectId, (state) => withoutVersion(state, assetId));
         await media.remove(asset);
       }),
 

@@ -1,6 +1,8 @@
 export const ARCHIVE_FORMAT = 'frame-review-archive';
 export const ARCHIVE_VERSION = 1;
 export const MANIFEST_PATH = 'frame-review.json';
+/** Of one project's records, or the manifest. Ten thousand notes take 4 MB. */
+export const JSON_LIMIT_BYTES = 256 * 2 ** 20;
 
 export const recordsPath = (projectId: string): string => `records/${projectId}.json`;
 

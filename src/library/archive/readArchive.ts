@@ -2,13 +2,11 @@ import { type } from 'arktype';
 import type { LocalFile } from '@/platform/files/port';
 import { mediaPath, projectFolder } from '../paths';
 import type { ProjectRecord } from '../records';
-import { ARCHIVE_FORMAT, ARCHIVE_VERSION, MANIFEST_PATH, recordsPath } from './layout';
+import { ARCHIVE_FORMAT, ARCHIVE_VERSION, JSON_LIMIT_BYTES, MANIFEST_PATH, recordsPath } from './layout';
 import { paceOf } from './pieces';
 import { checkRecord, id } from './recordShapes';
 import { DamagedError, listZip, readItem, type ZipItem } from './zipReader';
 
-/** Of one project's records, or the manifest. Ten thousand notes take 4 MB. */
-const JSON_LIMIT_BYTES = 256 * 2 ** 20;
 /** What the app writes. Anything else in a project's folder is a stray, such as .DS_Store. */
 const STORED_PATH = /^(\w[\w-]*\/){1,3}\w[\w.-]*$/;
 

@@ -1,9 +1,8 @@
 import type { FilesPort, FileWriter, Task } from '@/platform/files/port';
 import type { Library } from '../library';
-import type { ProjectState } from '../openProject';
-import { projectFolder } from '../paths';
-import type { ProjectRecord } from '../records';
-import { ARCHIVE_FORMAT, ARCHIVE_VERSION, MANIFEST_PATH, isMedia, recordsPath } from './layout';
+import { IMAGES_NAME, projectFolder } from '../paths';
+import { recordsOf } from '../projectView';
+import { ARCHIVE_FORMAT, ARCHIVE_VERSION, JSON_LIMIT_BYTES, MANIFEST_PATH, isMedia, recordsPath } from './layout';
 import { paceOf } from './pieces';
 import { inMemory, writeZip, type ZipEntry } from './zipWriter';
 
@@ -28,14 +27,6 @@ const jsonEntry = (path: string, value: object): ZipEntry => [
   path,
   inMemory(new TextEncoder().encode(JSON.stringify(value))),
 ];
-
-/** From memory, so that a backup also rescues edits that could not be saved. */
-function recordsOf({ project, assets, markup, speech }: ProjectState): ProjectRecord[] {
-  const marks = Object.values(markup).flatMap(({ notes, replies, drawings, arcs }) =>
-    [notes, replies, drawings, arcs].flat(),
-  );
-  return [project, ...assets, ...marks, ...speech];
-}
 
 /** `ids` are the projects'. Playlists go along where all their shots do. */
 export async function planArchive(
@@ -66,13 +57,21 @@ export async function planArchive(
       const status = library.mediaStatus.getState();
       if (withMedia && state.assets.some((asset) => typeof status[asset.id] === 'number'))
         throw new Error(`“${state.project.name}” is still being copied into the library. Try again in a moment.`);
-      entries.push(jsonEntry(recordsPath(id), recordsOf(state)));
+      // From memory, so that a backup also rescues edits that could not be saved.
+      const records = recordsOf(state);
+      const [path, json] = jsonEntry(recordsPath(id), records);
+      if (json.size > JSON_LIMIT_BYTES)
+        throw new Error(`The notes and drawings of “${state.project.name}” are over an archive’s limit of 256 MiB.`);
+      entries.push([path, json]);
+      const images = new Set(records.map((record) => record.kind === 'drawing' && record.imageName));
+      const wanted = (within: string): boolean => {
+        const [first, second] = within.split('/');
+        // A deleted image stays on disk until the next start.
+        if (first === IMAGES_NAME) return !second || images.has(second);
+        return !isMedia(within) || (withMedia && status[first] === undefined);
+      };
       const [folder, before] = [projectFolder(id), entries.length];
-      await addFolder(
-        folder,
-        folder,
-        (path) => !isMedia(path) || (withMedia && status[path.split('/')[0]] === undefined),
-      );
+      await addFolder(folder, folder, wanted);
       listed.push({ id, name: state.project.name, fileCount: entries.length - before });
     } finally {
       open.close();

@@ -2,6 +2,7 @@
 import { answerCalls } from '../remote/remote';
 import { PARTIAL_FOLDER } from './port';
 import { folderAt, locate } from './privateFolders.web';
+import { STORAGE_FULL, namingFullStorage } from './storageFull';
 
 /** TypeScript's DOM library lacks what only workers have, and `move`. */
 interface PartialFile extends FileSystemFileHandle {
@@ -31,7 +32,7 @@ const calls = {
 
   async append(name: string, data: Uint8Array | Blob): Promise<void> {
     const bytes = data instanceof Blob ? new Uint8Array(await data.arrayBuffer()) : data;
-    if (opened(name).access.write(bytes) !== bytes.length) throw new Error('The storage is full.');
+    if (opened(name).access.write(bytes) !== bytes.length) throw new Error(STORAGE_FULL);
   },
 
   async finish(name: string, path: string): Promise<void> {
@@ -51,4 +52,11 @@ const calls = {
 
 export type WriterCalls = typeof calls;
 
-addEventListener('message', ({ data }) => void answerCalls(calls, data, (message) => postMessage(message)));
+const explained = Object.fromEntries(
+  Object.entries(calls).map(([name, call]: [string, (...args: never[]) => Promise<unknown>]) => [
+    name,
+    (...args: never[]): Promise<unknown> => call(...args).catch((error) => Promise.reject(namingFullStorage(error))),
+  ]),
+);
+
+addEventListener('message', ({ data }) => void answerCalls(explained, data, (message) => postMessage(message)));

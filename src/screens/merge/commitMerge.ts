@@ -30,6 +30,12 @@ export async function commitMerge({ plans }: Preview, { signal, onProgress }: Ta
   });
 }
 
+/** Resolves to whether the merge is on disk. If not, its project shows "Not saved" and keeps trying. */
+export async function mergeSaved({ plans }: Preview): Promise<boolean> {
+  const results = await Promise.allSettled(plans.map(({ project }) => project.flush()));
+  return results.every(({ status }) => status === 'fulfilled');
+}
+
 /** For a toast, which outlives the sheet, so it opens the projects for itself. */
 export async function undoMerge({ plans }: Preview, library: Pick<Library, 'openProject'>): Promise<void> {
   for (const [projectId, own] of groupBy(plans, ({ plan }) => plan.markup.projectId)) {

@@ -9,7 +9,7 @@ import { NOTES_FILE_MEGABYTES } from '@/notes/notesFile';
 import type { LocalFile, Task } from '@/platform/files/port';
 import { picker } from '@/platform/picker/picker';
 import { messageOf, showError, showMessage } from '@/ui/toast';
-import { commitMerge, isStale, undoMerge } from './commitMerge';
+import { commitMerge, isStale, mergeSaved, undoMerge } from './commitMerge';
 import { findDestination } from './destinations';
 import { inSlices } from './inSlices';
 import { previewMerge, type Part, type Preview } from './mergeParts';
@@ -82,7 +82,9 @@ export class MergeSession {
       await delay(0);
       throwIfAborted(task.signal);
       const records = await commitMerge(preview, task);
+      const saved = await mergeSaved(preview);
       this.close();
+      if (!saved) return showError('The merged notes are not saved yet. Keep the app open, and free some storage.');
       const undo = { name: 'Undo merge', run: () => void undoMerge(preview, this.library).catch(showError) };
       showMessage(describeOutcome(records, preview), records.length > 0 ? undo : undefined);
     } finally {

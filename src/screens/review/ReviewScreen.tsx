@@ -58,7 +58,7 @@ function Outcome({ opening, reopen }: { opening: Opened; reopen(): void }): Reac
         </ReviewContext>
       );
     case 'missing':
-      return <RelinkView project={opening.project} assetId={opening.assetId} onRelinked={reopen} />;
+      return <RelinkView {...opening} onRelinked={reopen} />;
     case 'failed':
       return (
         <>

@@ -19,13 +19,15 @@ import { BareTitleBar } from './BareTitleBar';
 interface Props {
   project: OpenProject;
   assetId: string;
+  /** Why media that is there would not open. */
+  cause?: unknown;
   onRelinked(): void;
 }
 
 const pickFolderFiles = async (): Promise<LocalFile[]> => (await picker.pickFolder()).flatMap(({ files }) => files);
 
-/** Stands in for the workspace while a version's media is missing. */
-export function RelinkView({ project, assetId, onRelinked }: Props): ReactElement {
+/** Stands in for the workspace while a version's media is missing or will not open. */
+export function RelinkView({ project, assetId, cause, onRelinked }: Props): ReactElement {
   const state = useStore(project.state);
   const { fileName, timing, facts } = assetOf({ project, assetId });
   const timeline = new Timeline(timing, facts.frameCount);
@@ -64,8 +66,9 @@ export function RelinkView({ project, assetId, onRelinked }: Props): ReactElemen
             <View style={styles.request}>
               <Unlink size={32} strokeWidth={1.5} color={colors.secondary} />
               <Text variant="heading" role="heading">
-                The media is missing
+                {cause ? 'The media did not open' : 'The media is missing'}
               </Text>
+              {!!cause && <Text style={styles.centred}>{messageOf(cause)}</Text>}
               <Text tone="secondary" style={styles.centred}>
                 Your notes are safe. Choose “{fileName}” again to see them on its frames.
               </Text>
@@ -84,6 +87,7 @@ export function RelinkView({ project, assetId, onRelinked }: Props): ReactElemen
                   onPress={() => void relink(pickFolderFiles)}
                 />
               )}
+              {!!cause && <Button name="Try again" look="filled" disabled={busy} onPress={onRelinked} />}
               {problem !== null && (
                 <Text role="alert" tone="danger" style={styles.centred}>
                   {problem}

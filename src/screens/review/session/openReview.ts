@@ -1,12 +1,14 @@
 import type { Library } from '@/library/library';
 import { MissingMediaError, type OpenProject } from '@/library/openProject';
+import type { Clip } from '@/media/clip';
 import { showError } from '@/ui/toast';
 import type { Review } from '../review';
 import { startReview } from './startReview';
 
 export type Opened =
   | { phase: 'ready'; review: Review }
-  | { phase: 'missing'; project: OpenProject; assetId: string }
+  /** With a `cause`, the media is there but will not open. */
+  | { phase: 'missing'; project: OpenProject; assetId: string; cause?: unknown }
   | { phase: 'failed'; error: unknown; project?: OpenProject };
 
 export interface Opening {
@@ -30,17 +32,19 @@ export function openReview(library: Library, projectId: string): Opening {
     const opened = (project = await library.openProject(projectId));
     closers.unshift(() => opened.close());
     const assetId = opened.state.getState().project.currentAssetId;
+    let clip: Clip;
     try {
-      const clip = await opened.openClip(assetId);
-      closers.unshift(() => clip.close());
-      if (closed) throw new Error('Review was left before it opened.');
-      const { review, stop } = startReview(library, opened, assetId, clip);
-      closers.unshift(stop);
-      return { phase: 'ready', review };
+      clip = await opened.openClip(assetId);
     } catch (error) {
-      if (error instanceof MissingMediaError) return { phase: 'missing', project: opened, assetId };
-      throw error;
+      // Whatever is wrong with the media, the notes can be read, and relinking replaces all of its files.
+      const cause = error instanceof MissingMediaError ? undefined : error;
+      return { phase: 'missing', project: opened, assetId, cause };
     }
+    closers.unshift(() => clip.close());
+    if (closed) throw new Error('Review was left before it opened.');
+    const { review, stop } = startReview(library, opened, assetId, clip);
+    closers.unshift(stop);
+    return { phase: 'ready', review };
   }
 
   const result = open().catch((error: unknown): Opened => ({ phase: 'failed', error, project }));
