@@ -8,9 +8,9 @@ export function toBase64(bytes: Uint8Array): string {
   return btoa(binary);
 }
 
-/** Line breaks, which Android adds, are passed over. */
+/** `atob` passes over the line breaks that Android adds. */
 export function fromBase64(base64: string): Uint8Array<ArrayBuffer> {
-  const binary = atob(base64.replace(/\s/g, ''));
+  const binary = atob(base64);
   const bytes = new Uint8Array(binary.length);
   for (let i = 0, end = bytes.length; i < end; i++) bytes[i] = binary.charCodeAt(i);
   return bytes;

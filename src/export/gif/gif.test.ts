@@ -37,23 +37,25 @@ describe('the palette', () => {
   const sky = () => Int32Array.from({ length: SIDE * SIDE }, (_, at) => pack(at % SIDE, 100, at >> 8));
   const withStroke = () => sky().fill(pack(0, 255, 0), 100 * SIDE, 101 * SIDE);
 
-  function shown(pixels: Int32Array) {
-    const palette = new Palette(pixels);
+  const breathe = async () => {};
+
+  async function shown(pixels: Int32Array) {
+    const palette = await Palette.of(pixels, breathe);
     const indices = new Uint8Array(pixels.length);
     palette.dither(pixels, indices, SIDE, 0, SIDE);
     return Array.from(indices, (index) => palette.colors[index]);
   }
 
-  test('keeps a gradient close, and a thin stroke exact', () => {
-    const colors = shown(withStroke());
+  test('keeps a gradient close, and a thin stroke exact', async () => {
+    const colors = await shown(withStroke());
     expect(colors[100 * SIDE + 9]).toEqual([0, 255, 0]);
-    const errors = shown(sky()).map(([red, , blue], at) => Math.hypot(red - (at % SIDE), blue - (at >> 8)));
+    const errors = (await shown(sky())).map(([red, , blue], at) => Math.hypot(red - (at % SIDE), blue - (at >> 8)));
     expect(errors.reduce((sum, error) => sum + error) / errors.length).toBeLessThan(9);
   });
 
-  test('is kept while the picture only moves, and given up when a new colour appears', () => {
-    const palette = new Palette(sky());
-    expect(palette.suits(sky().reverse())).toBe(true);
-    expect(palette.suits(withStroke())).toBe(false);
+  test('is kept while the picture only moves, and given up when a new colour appears', async () => {
+    const palette = await Palette.of(sky(), breathe);
+    expect(await palette.suits(sky().reverse(), breathe)).toBe(true);
+    expect(await palette.suits(withStroke(), breathe)).toBe(false);
   });
 });

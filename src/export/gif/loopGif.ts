@@ -28,8 +28,6 @@ export async function loopGif(shot: Shot, scope: Scope, writer: FileWriter, job:
     const indices = frames.map(({ index }) => index);
     return eachStill({ shot, media, scope, size, indices }, job, async (still, position) => {
       await gif.add(pixelsOf(still), frames[position].delay);
-      // Waiting for the disk lets the screen, and the decoder's answer, through.
-      await output.flush();
       job.task.onProgress?.((position + 1) / frames.length);
     });
   });

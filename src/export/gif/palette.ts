@@ -1,4 +1,5 @@
-import { cellOf, chooseColors, SAMPLE_STEP } from './chooseColors';
+import { lastAtMost } from '@/time/frames';
+import { cellOf, chooseColors, eachStretch, SAMPLE_STEP, type Breathe } from './chooseColors';
 
 /** The last of a GIF's 256 entries, which shows the frame before. */
 export const UNCHANGED = 255;
@@ -6,6 +7,7 @@ export const UNCHANGED = 255;
 /** An ordered dither is the same in every frame, so nothing crawls where the picture holds still. */
 const THRESHOLDS = Uint8Array.of(0, 8, 2, 10, 12, 4, 14, 6, 3, 11, 1, 9, 15, 7, 13, 5);
 const LEVELS = 16;
+const LEARNT = 1 << 24;
 /** Squared distances between colours. */
 const ERROR = { unseen: 6, glaring: 24 ** 2, largest: 0xffff };
 /** Samples. A pin is a few dozen. */
@@ -16,67 +18,93 @@ interface Fit {
   glaring: number;
 }
 
-/** The colours of one picture, and how to mix any other colour from two of them. */
+/**
+ * The colours of one picture, and how to mix any other colour from two of them. Hermes has no JIT, so the loops avoid
+ * calls and make no arrays.
+ */
 export class Palette {
-  /** Ordered by green. */
-  readonly colors: number[][];
   /** For each cell, once a pixel has fallen in it: a flag, the share of the second entry, the second, the first. */
   private readonly mixes = new Int32Array(1 << 18);
   private readonly errors = new Uint16Array(1 << 18);
   /** For each level of green, the first entry that has at least as much. */
   private readonly fromGreen: Uint8Array;
-  private readonly ownFit: Fit;
+  private ownFit!: Fit;
 
-  constructor(pixels: Int32Array) {
-    const colors = chooseColors(pixels, UNCHANGED).sort((a, b) => a[1] - b[1]);
-    this.colors = colors;
-    this.fromGreen = Uint8Array.from({ length: 256 }, (_, green) => colors.filter((color) => color[1] < green).length);
-    this.ownFit = this.fit(pixels);
+  /** `colors` are ordered by green. */
+  private constructor(readonly colors: number[][]) {
+    const firstFrom = (green: number): number => lastAtMost(colors.length, (at) => colors[at][1], green - 1) + 1;
+    this.fromGreen = Uint8Array.from({ length: 256 }, (_, green) => firstFrom(green));
+  }
+
+  static async of(pixels: Int32Array, breathe: Breathe): Promise<Palette> {
+    const colors = await chooseColors(pixels, UNCHANGED, breathe);
+    const palette = new Palette(colors.sort((a, b) => a[1] - b[1]));
+    palette.ownFit = await palette.fit(pixels, breathe);
+    return palette;
   }
 
   /** Whether it serves another picture about as well as its own. Keeping it saves bytes, and nothing flickers. */
-  suits(pixels: Int32Array): boolean {
-    const { meanError, glaring } = this.fit(pixels);
+  async suits(pixels: Int32Array, breathe: Breathe): Promise<boolean> {
+    const { meanError, glaring } = await this.fit(pixels, breathe);
     const own = this.ownFit;
     return meanError <= 1.5 * own.meanError + ERROR.unseen && glaring <= 2 * own.glaring + GLARING_ALLOWED;
   }
 
-  /** Fills rows `top` to `bottom`, exclusive, of `indices`. */
-  dither(pixels: Int32Array, indices: Uint8Array, width: number, top: number, bottom: number): void {
+  /** Brings rows `top` to `bottom`, exclusive, of `shown` up to date. Returns them, with `UNCHANGED` where they were. */
+  dither(pixels: Int32Array, shown: Uint8Array, width: number, top: number, bottom: number): Uint8Array {
     const { mixes } = this;
+    const start = top * width;
+    const changes = new Uint8Array((bottom - top) * width).fill(UNCHANGED);
     for (let y = top; y < bottom; y++) {
-      const row = (y & 3) << 2;
-      for (let x = 0, at = y * width; x < width; x++, at++) {
-        const mix = mixes[cellOf(pixels[at])] || this.learn(pixels[at]);
-        indices[at] = THRESHOLDS[row | (x & 3)] < ((mix >> 16) & 0xff) ? mix >> 8 : mix;
+      for (let column = 0; column < 4; column++) {
+        const secondFrom = LEARNT | ((THRESHOLDS[((y & 3) << 2) | column] + 1) << 16);
+        for (let at = y * width + column, end = (y + 1) * width; at < end; at += 4) {
+          const pixel = pixels[at];
+          // This is `cellOf`, spelt out.
+          const mix =
+            mixes[((pixel >> 2) & 0x3f) | ((pixel >> 4) & 0xfc0) | ((pixel >> 6) & 0x3f000)] || this.learn(pixel);
+          const entry = (mix >= secondFrom ? mix >> 8 : mix) & 0xff;
+          if (shown[at] !== entry) shown[at] = changes[at - start] = entry;
+        }
       }
     }
+    return changes;
   }
 
-  private fit(pixels: Int32Array): Fit {
+  private async fit(pixels: Int32Array, breathe: Breathe): Promise<Fit> {
+    const { mixes, errors } = this;
     let [sum, glaring] = [0, 0];
-    for (let at = 0; at < pixels.length; at += SAMPLE_STEP) {
-      const cell = cellOf(pixels[at]);
-      if (!this.mixes[cell]) this.learn(pixels[at]);
-      sum += this.errors[cell];
-      if (this.errors[cell] > ERROR.glaring) glaring++;
-    }
+    await eachStretch(pixels, breathe, (stretch) => {
+      for (let at = 0, end = stretch.length; at < end; at += SAMPLE_STEP) {
+        const cell = cellOf(stretch[at]);
+        if (!mixes[cell]) this.learn(stretch[at]);
+        const error = errors[cell];
+        sum += error;
+        if (error > ERROR.glaring) glaring++;
+      }
+    });
     return { meanError: (sum * SAMPLE_STEP) / pixels.length, glaring };
   }
 
   /** Pairs the nearest entry with the one that best makes up for it. */
   private learn(pixel: number): number {
-    const [red, green, blue] = [pixel & 0xff, (pixel >> 8) & 0xff, (pixel >> 16) & 0xff];
+    const red = pixel & 0xff;
+    const green = (pixel >> 8) & 0xff;
+    const blue = (pixel >> 16) & 0xff;
     const first = this.nearest(red, green, blue);
     const a = this.colors[first];
-    const [offR, offG, offB] = [red - a[0], green - a[1], blue - a[2]];
+    const offR = red - a[0];
+    const offG = green - a[1];
+    const offB = blue - a[2];
     const second = this.nearest(red + 2 * offR, green + 2 * offG, blue + 2 * offB);
     const b = this.colors[second];
-    const [r, g, bl] = [b[0] - a[0], b[1] - a[1], b[2] - a[2]];
-    const share = first === second ? 0 : (offR * r + offG * g + offB * bl) / (r * r + g * g + bl * bl);
+    const toR = b[0] - a[0];
+    const toG = b[1] - a[1];
+    const toB = b[2] - a[2];
+    const share = first === second ? 0 : (offR * toR + offG * toG + offB * toB) / (toR * toR + toG * toG + toB * toB);
     const cell = cellOf(pixel);
     this.errors[cell] = Math.min(ERROR.largest, offR * offR + offG * offG + offB * offB);
-    return (this.mixes[cell] = (1 << 24) | (Math.max(0, Math.floor(share * LEVELS)) << 16) | (second << 8) | first);
+    return (this.mixes[cell] = LEARNT | (Math.max(0, Math.floor(share * LEVELS)) << 16) | (second << 8) | first);
   }
 
   /** Searches outwards by green, until green alone is farther off than the best so far. */

@@ -43,7 +43,6 @@ export async function htmlReport(
     begin: (section) => add(shotOpening(section, sections.length > 1)),
     async entry({ shot: { asset } }, entry, still, timecode) {
       const pictures = await picturesOf(still, job);
-      output.rested();
       add(entryOpening(asset, entry, timecode, pictures));
       for (const [position, each] of entry.threads.entries()) {
         add(thread(asset, each, position, report.labelNames));

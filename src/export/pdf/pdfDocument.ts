@@ -167,7 +167,6 @@ export class PdfDocument {
   }
 
   private addJpeg(jpeg: Uint8Array, { width, height }: Size): number {
-    this.output.rested();
     const format = '/ColorSpace /DeviceRGB /BitsPerComponent 8 /Filter /DCTDecode /Interpolate true';
     return this.file.stream(`/Type /XObject /Subtype /Image /Width ${width} /Height ${height} ${format}`, jpeg);
   }

@@ -1,9 +1,10 @@
-import { delay, throwIfAborted } from '@/media/waiting';
+import { throwIfAborted } from '@/media/waiting';
 import type { FileWriter } from '@/platform/files/port';
+import { nextTurn } from '@/platform/turn/turn';
 
 const BATCH_BYTES = 256 * 1024;
 /** The longest stretch of work between two chances for the screen to respond. */
-const SLICE_MS = 25;
+const SLICE_MS = 16;
 
 /** Gathers an export's small pieces into few writes, and sets its pace. */
 export class Output {
@@ -30,15 +31,10 @@ export class Output {
   async breathe(): Promise<void> {
     if (this.position - this.written >= BATCH_BYTES) await this.flush();
     if (Date.now() - this.restedAt >= SLICE_MS) {
-      await delay(0);
-      this.rested();
+      await nextTurn();
+      this.restedAt = Date.now();
     }
     throwIfAborted(this.signal);
-  }
-
-  /** Says that the caller has just waited for something. Timers are best avoided: a hidden tab runs one a second. */
-  rested(): void {
-    this.restedAt = Date.now();
   }
 
   async flush(): Promise<void> {
@@ -50,6 +46,5 @@ export class Output {
     }
     this.written = this.position;
     await this.writer.append(batch);
-    this.rested();
   }
 }

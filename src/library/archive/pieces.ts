@@ -1,9 +1,10 @@
-import { delay, throwIfAborted } from '@/media/waiting';
+import { throwIfAborted } from '@/media/waiting';
 import type { LocalFile, Task } from '@/platform/files/port';
+import { nextTurn } from '@/platform/turn/turn';
 
 /** Its checksum takes Hermes some tens of milliseconds. */
 const PIECE_BYTES = 2 ** 20;
-const LONGEST_TURN_MS = 30;
+const LONGEST_TURN_MS = 16;
 
 /** Awaited after each piece. It reports progress, rejects on a cancel, and lets the screen have its turn. */
 export type Pace = (bytes: number) => Promise<void>;
@@ -15,7 +16,7 @@ export function paceOf(totalBytes: number, { signal, onProgress }: Task): Pace {
     done += bytes;
     if (Date.now() - turnStart > LONGEST_TURN_MS) {
       onProgress?.(Math.min(1, done / totalBytes));
-      await delay(0);
+      await nextTurn();
       turnStart = Date.now();
     }
     throwIfAborted(signal);
