@@ -63,14 +63,23 @@ function draw(canvas: HTMLCanvasElement, shader: WebShader, scene: PlacedScene |
   else context.putImageData(shader.shade(scene, shading, window), 0, 0);
 }
 
+function paneOn(canvas: HTMLCanvasElement): (scene: PlacedScene | undefined) => void {
+  const shader = new WebShader();
+  let shown: PlacedScene | undefined;
+  // It comes back blank after the browser has lost it, as when the GPU resets.
+  canvas.addEventListener('contextrestored', () => {
+    shader.forget();
+    draw(canvas, shader, shown);
+  });
+  return (scene) => draw(canvas, shader, (shown = scene));
+}
+
 export function PictureLayer({ ref }: PictureLayerProps): ReactElement {
   const first = useRef<HTMLCanvasElement>(null);
   const second = useRef<HTMLCanvasElement>(null);
   useImperativeHandle(ref, () => {
-    const shaders = [new WebShader(), new WebShader()];
-    return {
-      show: (scenes) => [first, second].forEach((canvas, at) => draw(canvas.current!, shaders[at], scenes[at])),
-    };
+    const panes = [first, second].map(({ current }) => paneOn(current!));
+    return { show: (scenes) => panes.forEach((show, at) => show(scenes[at])) };
   }, []);
   return (
     <>

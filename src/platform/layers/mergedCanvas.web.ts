@@ -2,7 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { boxAround, cornersOf, overlapOf, type Rect } from '@/notes/frameRect';
 import type { Painting, PaintLayerHandle } from './port';
 import { rasterise } from './rasterise.web';
-import { placeCanvas, toDevicePixels } from './webCanvas';
+import { newCanvas, placeCanvas, toDevicePixels } from './webCanvas';
 
 /** A set of paintings on one canvas. `box` is in device pixels. */
 interface Sheet {
@@ -19,9 +19,9 @@ function boxOf(paintings: readonly Painting[]): Rect {
 }
 
 /** Takes what it can from the sheet before, and paints only where the two differ. */
-function paintSheet(paintings: readonly Painting[], before: Sheet | undefined): Sheet {
+function paintSheet(paintings: readonly Painting[], before: Sheet | undefined, onBlank: () => void): Sheet {
   const box = boxOf(paintings);
-  const canvas = document.createElement('canvas');
+  const canvas = newCanvas(onBlank);
   placeCanvas(canvas, box, box);
   const context = canvas.getContext('2d')!;
   const place = (source: HTMLCanvasElement, { x, y }: Rect): void => context.drawImage(source, x - box.x, y - box.y);
@@ -41,7 +41,7 @@ function paintSheet(paintings: readonly Painting[], before: Sheet | undefined): 
   if (reusable) place(before.canvas, before.box);
 
   if (reusable && shallow(paintings.slice(0, earlier.length), earlier)) {
-    const onTop = paintSheet(added, undefined);
+    const onTop = paintSheet(added, undefined, onBlank);
     place(onTop.canvas, onTop.box);
   } else {
     const dirty = reusable ? overlapOf(boxOf([...added, ...removed]), box) : box;
@@ -56,11 +56,16 @@ function paintSheet(paintings: readonly Painting[], before: Sheet | undefined): 
 export function mergedCanvas(layer: HTMLElement): PaintLayerHandle {
   /** The most recently shown first. */
   let sheets: Sheet[] = [];
+  function repaint(): void {
+    sheets = layer.firstChild ? [paintSheet(sheets[0].paintings, undefined, repaint)] : [];
+    layer.replaceChildren(...sheets.map(({ canvas }) => canvas));
+  }
   return {
     show(paintings) {
       Object.assign(layer.style, { transform: '', clipPath: '' });
       if (paintings.length === 0) return layer.replaceChildren();
-      const sheet = sheets.find((known) => shallow(known.paintings, paintings)) ?? paintSheet(paintings, sheets[0]);
+      const sheet =
+        sheets.find((known) => shallow(known.paintings, paintings)) ?? paintSheet(paintings, sheets[0], repaint);
       let pixels = 0;
       const others = sheets.filter(
         (other) => other !== sheet && (pixels += other.box.width * other.box.height) <= KEPT_PIXELS,

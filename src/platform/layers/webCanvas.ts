@@ -24,3 +24,10 @@ export function placeCanvas(canvas: HTMLCanvasElement, box: Rect, pixels: Size):
     height: css(box.height),
   });
 }
+
+/** A canvas comes back blank after the browser has lost it, as when the GPU resets, so `repaint` runs then. */
+export function newCanvas(repaint: () => void): HTMLCanvasElement {
+  const canvas = document.createElement('canvas');
+  canvas.addEventListener('contextrestored', repaint);
+  return canvas;
+}

@@ -42,6 +42,12 @@ test('cancelling gives no files, and a refusal is told apart from other errors',
   await expect(picker.pickPhotos()).rejects.toThrow('Not downloaded');
 });
 
+test('videos that have overwritten each other are refused', async () => {
+  const edited = { uri: new File(sandbox, 'FullSizeRender.mov').uri };
+  launchImageLibrary.mockResolvedValue({ assets: [edited, edited] });
+  await expect(picker.pickPhotos()).rejects.toThrow('one at a time');
+});
+
 test('stills from Photos are numbered in the order of the pick', async () => {
   const types = ['image/heic', 'video/mp4', 'image/jpg'];
   const assets = types.map((type, i) => ({ type, uri: new File(sandbox, `copy${i}`).uri, fileName: `F${9 - i}.mp4` }));

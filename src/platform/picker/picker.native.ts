@@ -30,6 +30,10 @@ export const picker: PickerPort = {
     if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, CLOSING_MS));
     if (errorCode === 'permission') throw new PhotosDeniedError();
     if (errorCode) throw new Error(`Photos could not hand over the media: ${errorMessage ?? errorCode}`);
+    // iOS copies videos to one folder under their own names, and Photos gives all edited ones the same.
+    if (assets && new Set(assets.map(({ uri }) => uri)).size < assets.length) {
+      throw new Error('Some of these videos have the same name in Photos. Import them one at a time.');
+    }
     // iOS gives stills random names, and Android a database's ids, so they are numbered in the order of the pick.
     let stills = 0;
     const nameOf = ({ type, fileName }: Asset): string | undefined =>
