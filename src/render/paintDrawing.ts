@@ -1,4 +1,4 @@
-import { FilterMode, MipmapMode, type SkCanvas } from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode, Skia, type SkCanvas } from '@shopify/react-native-skia';
 import { layOutLabel, LINE_HEIGHT, linesOf, lineWidthOf, rectOf, type MeasureLine } from '@/notes/drawingShapes';
 import { boxAround, cornersOf, grown, toScreen, type Rect } from '@/notes/frameRect';
 import type { Size } from '@/notes/geometry';
@@ -68,7 +68,8 @@ function labelPainting(label: Drawing, { frame, lettering }: MarkupScene): Paint
     paint(canvas) {
       withPaint('black', null, (veil) => {
         veil.setAlphaf(label.opacity);
-        canvas.saveLayer(veil, bounds);
+        // On a phone, this call reads a plain rectangle after freeing it.
+        canvas.saveLayer(veil, Skia.XYWHRect(bounds.x, bounds.y, bounds.width, bounds.height));
       });
       lines.forEach((line, i) => {
         if (line) lettering.draw(canvas, line, { x: box.x, y: box.y + (i * LINE_HEIGHT + BASELINE) * fontSize }, style);
