@@ -46,10 +46,18 @@ test('notes follow their pictures into a new cut, once, and guesses stay behind'
     fileNote('c', 15, 'Skip me'),
     fileNote('d', 20, 'Nudge me'),
     fileNote('e', 22, 'Across the cut', { lastFrame: 50 }),
+    fileNote('h', 41, 'In the hold', { lastFrame: 45 }),
     fileNote('f', 55, 'Gone shot'),
     fileNote('g', 44, 'Torn apart', { lastFrame: 78 }),
   ];
-  await merge(page, notesFile(notes, { assetName: 'cut-v1.mp4', fps: 24 }));
+  await merge(
+    page,
+    notesFile(notes, {
+      assetName: 'cut-v1.mp4',
+      fps: 24,
+      replies: [{ id: 'r', noteId: 'a', text: 'Will do', reviewer: 'Animator' }],
+    }),
+  );
   await pin(page, 80, PATCH, 'Add the sun');
   await pin(page, 80, { x: 50, y: 120 }, 'Far from it');
   await goToFrame(page, 6);
@@ -73,17 +81,20 @@ test('notes follow their pictures into a new cut, once, and guesses stay behind'
   await page.getByRole('button', { name: /^Changed here/ }).click();
   await expectPair(page, 'Add the sun', 'Changed here', [308, 308]);
   await page.getByRole('button', { name: /^Unchanged/ }).click();
+  await expectPair(page, 'In the hold', 'Unchanged', [108, 108]);
   await expectPair(page, 'Far from it', 'Unchanged', [308, 308]);
   await button(page, 'Confirm carry').click();
 
   const rows = page.getByTestId('note-row');
   await expect(rows.filter({ hasText: 'Add the sun' })).toContainText('From v1 · changed here');
+  await expect(rows.filter({ hasText: 'Ease out' })).toContainText('Will do');
   const carried = await exportNotes(page);
   expect(carried.notes.map(({ text, frame }: { text: string; frame: number }) => `${text} ${frame}`).sort()).toEqual([
     'Across the cut 1059',
     'Add the sun 1009',
     'Ease out 1047',
     'Far from it 1009',
+    'In the hold 1078',
     'Nudge me 1058',
   ]);
   expect(carried.annotations.filter(({ type }: { type: string }) => type === 'box')).toMatchObject([{ frame: 1043 }]);

@@ -12,6 +12,7 @@ import {
   test,
   truth,
 } from './support/app';
+import { recordStored } from './support/stored';
 import { redPinIn } from './support/pins';
 
 const picture = async (page: Page) => readPng(await page.getByTestId('stage-picture').screenshot());
@@ -106,6 +107,7 @@ test('guides follow Settings, a mask darkens the rest, and full screen is the br
   await field(page, 'Title safe').fill('120');
   await expect(page.getByRole('alert')).toContainText('50 to 100');
   await field(page, 'Title safe').fill('80');
+  await recordStored(page, '"safeTitle":80');
   await importClip(page, 'h264-23976.mp4');
   await button(page, '1:1').click();
   await page.keyboard.press('g');

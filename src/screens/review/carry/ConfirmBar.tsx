@@ -38,6 +38,8 @@ export function ConfirmBar({ proposals, from, onClose }: Props): ReactElement {
     const { signal } = (copying.current = new AbortController());
     const to = { markup: markupOf(review), frameCount: clip.facts.frameCount };
     project.apply(await inSlices(carryEdit(going, to, project.author), { signal }));
+    // A failed write shows as "Not saved", and is tried again.
+    await project.flush().catch(() => {});
     showMessage(`Carried ${describe(going)}. ${left}`.trim());
   }
 

@@ -31,6 +31,7 @@ function Controls({ setup, assetB }: { setup: CompareSetup; assetB: Asset }): Re
   const notice = rateNotice(useAsset(), assetB);
   const [draft, setDraft] = useState<Draft>(null);
   const { side, stacked, wipe, difference, flip, earlier, later } = compareCommands;
+  const modes: Command[] = [side, stacked, wipe, difference, flip];
   const matching = useStore(review.stage.state, matchesCuts);
   const nudger = (command: Command): ReactElement | null =>
     short ? null : <CommandButton command={command} onPressIn={() => setDraft(null)} />;
@@ -45,13 +46,14 @@ function Controls({ setup, assetB }: { setup: CompareSetup; assetB: Asset }): Re
           style={[styles.version, compactTransport && styles.shortVersion]}
           onPress={() => review.desk.setState({ sheet: 'versionB' })}
         />
-        {[side, stacked, wipe, difference, flip].map((command) => (
-          <CommandButton
-            key={command.name}
-            command={command}
-            text={compactTransport || !command.isOn!(review) ? undefined : command === flip ? 'Flip' : command.name}
-          />
+        {modes.map((command) => (
+          <CommandButton key={command.name} command={command} />
         ))}
+        {!compactTransport && (
+          <Text aria-hidden variant="label" numberOfLines={1} style={styles.mode}>
+            {modes.find((command) => command.isOn!(review))?.name}
+          </Text>
+        )}
       </View>
       <MatchControls />
       {!matching && (
@@ -99,6 +101,7 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', alignItems: 'center' },
   version: { maxWidth: 140, marginRight: space.xs },
   shortVersion: { maxWidth: 110, marginRight: 0 },
+  mode: { width: 88, marginLeft: space.s },
   label: { marginLeft: space.s },
   gain: { marginLeft: space.xs },
   notice: { width: '100%', paddingVertical: 2, paddingHorizontal: space.xs },
