@@ -1,9 +1,4 @@
 import Archive from 'lucide-react-native/icons/archive';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Files from 'lucide-react-native/icons/files';
-import Film from 'lucide-react-native/icons/film';
-import Folder from 'lucide-react-native/icons/folder';
-import Images from 'lucide-react-native/icons/images';
 import ListVideo from 'lucide-react-native/icons/list-video';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
@@ -13,48 +8,22 @@ import type { ProjectCard } from '@/library/library';
 import { cardsIn } from '@/library/playlists';
 import type { Project } from '@/library/records';
 import { searchCards } from '@/library/search';
-import { picker } from '@/platform/picker/picker';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Notice } from '@/ui/Notice';
 import { useNarrow } from '@/ui/theme';
 import { ArchiveSheet } from '../archive/ArchiveSheet';
-import { importFrom } from '../import/importQueue';
 import { useLibrary } from '../LibraryContext';
 import { Page } from '../Page';
-import { useAppNavigation } from '../routes';
 import { CardGrid } from './CardGrid';
+import { EmptyLibrary } from './EmptyLibrary';
 import { ImportButton } from './ImportButton';
 import { PlaylistBar } from './PlaylistBar';
 import { PlaylistSheet, type PlaylistStep } from './PlaylistSheet';
 import { ProjectSheet } from './ProjectSheet';
 import { StorageNote } from './StorageNote';
 import { useCards } from './useCards';
-
-function EmptyLibrary(): ReactElement {
-  const navigation = useAppNavigation();
-  const invitation = picker.watchDrops ? 'Choose or drop' : 'Choose';
-  return (
-    <Page title="Library">
-      <Notice
-        icon={Film}
-        title="Import media to start"
-        text={`${invitation} videos, an image sequence or a PDF. Your media and notes stay on this device.`}
-      >
-        <Button name="Files" text="Files" icon={Files} look="primary" onPress={() => importFrom('files')} />
-        <Button name="Folder" text="Folder" icon={Folder} look="filled" onPress={() => importFrom('folder')} />
-        <Button name="Photos" text="Photos" icon={Images} look="filled" onPress={() => importFrom('photos')} />
-        <Button
-          name="Transfer"
-          text="Transfer"
-          icon={ArrowLeftRight}
-          look="filled"
-          onPress={() => navigation.navigate('Tabs', { screen: 'Transfer' })}
-        />
-      </Notice>
-    </Page>
-  );
-}
+import { useSample } from './useSample';
 
 function Projects({ cards }: { cards: readonly ProjectCard[] }): ReactElement {
   const narrow = useNarrow();
@@ -120,7 +89,9 @@ function Projects({ cards }: { cards: readonly ProjectCard[] }): ReactElement {
 
 export function LibraryScreen(): ReactElement {
   const cards = useCards();
-  return cards.length > 0 ? <Projects cards={cards} /> : <EmptyLibrary />;
+  const sample = useSample();
+  // The sample's card would show before its second version and its notes were there.
+  return cards.length > 0 && !sample.making ? <Projects cards={cards} /> : <EmptyLibrary sample={sample} />;
 }
 
 const styles = StyleSheet.create({ search: { width: 260 } });

@@ -10,7 +10,7 @@ export const captionCommands = {
   captions: {
     name: 'Captions',
     icon: Captions,
-    keys: ['Shift+T'],
+    keys: ['Shift+K'],
     run(review) {
       const desk = speechDeskOf(review);
       const shown = desk.getState().panel !== null && !review.desk.getState().fullScreen;

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { createSample } from '@/library/sample/sampleProject';
+import { openBundled } from '@/platform/bundled/bundled';
+import { showError } from '@/ui/toast';
+import { useLibrary } from '../LibraryContext';
+import { useAppNavigation } from '../routes';
+
+export interface Sample {
+  making: boolean;
+  /** Adds the sample project to the library, and opens it. */
+  open(): void;
+}
+
+export function useSample(): Sample {
+  const library = useLibrary();
+  const navigation = useAppNavigation();
+  const [making, setMaking] = useState(false);
+  return {
+    making,
+    open() {
+      setMaking(true);
+      Promise.all([
+        /* eslint-disable @typescript-eslint/no-require-imports -- Metro finds assets by `require`. */
+        openBundled(require('../../../assets/sample/ball_v001.mp4'), 'ball_v001.mp4'),
+        openBundled(require('../../../assets/sample/ball_v002.mp4'), 'ball_v002.mp4'),
+        /* eslint-enable */
+      ])
+        .then((clips) => createSample(library, clips))
+        .then((projectId) => navigation.navigate('Review', { projectId }), showError)
+        .finally(() => setMaking(false));
+    },
+  };
+}
