@@ -7,7 +7,7 @@ import { Likeness } from './align/likeness';
 import { placeFrames, placeLeftovers } from './align/placeFrames';
 import { findBurnIns } from './burnIns';
 import { studyOf } from './exposureSheet';
-import { eachOf, inSlices, stage, type Work } from './slices';
+import { inSlices, stage, type Work } from './slices';
 
 export type { FrameMap, Place } from './align/frameMap';
 
@@ -26,14 +26,9 @@ function* align(first: Fingerprints, second: Fingerprints): Work<Alignment> {
   const keysA = yield* stage(Keys.of(first), 0.2, 0.3);
   const keysB = yield* stage(Keys.of(second), 0.3, 0.4);
   const [forward, backward] = [new FrameMap(first.frameCount), new FrameMap(second.frameCount)];
-  yield* stage(placeFrames(new Likeness(a, b), { from: keysA, to: keysB }, forward), 0.4, 0.85);
+  yield* stage(placeFrames(new Likeness(a, b), { from: keysA, to: keysB }, forward, backward), 0.4, 0.85);
   // Only what that leaves open is looked for the other way: new shots, and second uses of old ones.
-  const mirror = (index: number): void => {
-    const match = forward.placeOf(index).index;
-    if (forward.isSure(index) && !backward.isSure(match)) backward.set(match, index, 'sure');
-  };
-  yield* stage(eachOf(first.frameCount, mirror, 1024), 0.85, 0.85);
-  yield* stage(placeFrames(new Likeness(b, a), { from: keysB, to: keysA }, backward), 0.85, 0.98);
+  yield* stage(placeFrames(new Likeness(b, a), { from: keysB, to: keysA }, backward, forward), 0.85, 0.98);
   yield* stage(placeLeftovers(forward, backward, a), 0.98, 0.98);
   yield* stage(placeLeftovers(backward, forward, b), 0.98, 0.98);
   return { forward, backward, burnIns: yield* stage(findBurnIns(a, second, forward), 0.98, 1) };

@@ -6,6 +6,8 @@ import { spanAt, type Study } from './exposureSheet';
 import { eachOf, type Work } from './slices';
 
 const SAMPLED_FRAMES = 200;
+/** From the median, since a matte covers a third of the cells. */
+const TOLERANCE = { share: 0.5, times: 7 };
 /** A burn-in differs on at least this share of the matched frames. */
 const SHARE = { edge: 0.5, middle: 0.7 };
 /** In the middle of the picture, a lasting difference may be a reworked prop, unless it outlasts this many shots. */
@@ -22,7 +24,7 @@ export function rectOfCell(cell: number): Rect {
 }
 
 export function* findBurnIns({ prints, sheet }: Study, second: Fingerprints, map: FrameMap): Work<Rect[]> {
-  const changes = new CellChanges(prints, second);
+  const changes = new CellChanges(prints, second, TOLERANCE);
   const counts = new Uint16Array(CELLS);
   const shots = new Set<number>();
   const samples = Math.min(SAMPLED_FRAMES, prints.frameCount);

@@ -2,8 +2,15 @@ import { CELLS, RECORD_BYTES, type Fingerprints } from '@/media/fingerprints/fin
 import { clamp, type FrameIndex } from '@/time/frames';
 import { LinearFit, quantile } from './numbers';
 
-/** In levels. A cell has changed when it lies further from the grade than `least`, and than `times` the usual. */
-const LIMIT = { least: 4, times: 7, most: 24 };
+/** In levels: the bounds on how far from the grade a cell must lie to have changed. */
+const LIMIT = { least: 4, most: 24 };
+
+/** Within those bounds, it must lie `times` as far as all but the furthest cells do; `share` of them are nearer. */
+export interface Tolerance {
+  share: number;
+  times: number;
+}
+
 const REFITS = 3;
 
 /** Finds the cells in which two matched frames differ by more than a grade. */
@@ -15,6 +22,7 @@ export class CellChanges {
   constructor(
     private readonly first: Fingerprints,
     private readonly second: Fingerprints,
+    private readonly tolerance: Tolerance,
     private readonly cells: readonly number[] = Array.from({ length: CELLS }, (_, cell) => cell),
   ) {}
 
@@ -58,6 +66,6 @@ export class CellChanges {
       }
       gaps = to.map((level, i) => Math.abs(level - curve[from[i]]));
     }
-    this.limit = clamp(LIMIT.times * quantile(gaps, 0.5), LIMIT.least, LIMIT.most);
+    this.limit = clamp(this.tolerance.times * quantile(gaps, this.tolerance.share), LIMIT.least, LIMIT.most);
   }
 }

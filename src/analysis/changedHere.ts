@@ -13,8 +13,10 @@ const GRADE_SAMPLE: Size = { width: 32, height: 24 };
 /** In pixels. A region is read no larger, and at no more than half the smaller picture's detail, to average noise out. */
 const LONGEST_SIDE = 320;
 /** In levels. A pixel must differ by `least`, and by `times` what the grade leaves unexplained in most of the picture. */
-const LIMIT = { least: 18, times: 5, most: 48 };
-const LEAST_PIXELS = 5;
+const LIMIT = { least: 16, times: 5, most: 48 };
+/** A change is a few pixels that differ by `levels` more than that, or a faint one over a share of the region. */
+const STRONG = { levels: 12, pixels: 5 };
+const FAINT_SHARE = 0.02;
 /** In levels, for the typical pixel. */
 const REGRADED = 4;
 
@@ -68,19 +70,25 @@ function* judge({ before, after, region: asked, burnIns }: ChangeQuestion, pixel
   // A note that points into a burn-in's band is about what is there.
   const centre = { x: region.x + region.width / 2, y: region.y + region.height / 2 };
   const ignored = burnIns.filter((burnIn) => !asked || !contains(burnIn, centre));
-  let count = 0;
+  const faintPixels = Math.max(STRONG.pixels, FAINT_SHARE * size.width * size.height);
+  let [faint, strong] = [0, 0];
+  const isChanged = (): boolean => strong >= STRONG.pixels || faint >= faintPixels;
+  const differs = (x: number, y: number, by: number): boolean =>
+    standsApart(old, fresh, size, x, y, by) || standsApart(fresh, old, size, x, y, by);
   const countRow = (y: number): void => {
-    for (let x = 0; x < size.width && count < LEAST_PIXELS; x++) {
-      if (!standsApart(old, fresh, size, x, y, limit) && !standsApart(fresh, old, size, x, y, limit)) continue;
+    for (let x = 0; x < size.width && !isChanged(); x++) {
+      if (!differs(x, y, limit)) continue;
       const place = {
         x: region.x + ((x + 0.5) / size.width) * region.width,
         y: region.y + ((y + 0.5) / size.height) * region.height,
       };
-      if (!ignored.some((burnIn) => contains(burnIn, place))) count++;
+      if (ignored.some((burnIn) => contains(burnIn, place))) continue;
+      faint++;
+      if (differs(x, y, limit + STRONG.levels)) strong++;
     }
   };
   yield* eachOf(size.height, countRow, 2);
-  return { changed: count >= LEAST_PIXELS, regraded };
+  return { changed: isChanged(), regraded };
 }
 
 /** Compares two matched pictures, which must stay held until it resolves. Full pictures show smaller changes. */

@@ -10,6 +10,8 @@ import { eachOf, inSlices, type Work } from './slices';
 
 /** In frames. Changes this close together are one. */
 const BRIDGED = 2;
+/** A colour grade moves a few strongly coloured cells much further than the rest. */
+const TOLERANCE = { share: 0.9, times: 4 };
 
 function* findChanges(
   own: Fingerprints,
@@ -21,7 +23,7 @@ function* findChanges(
     const { x, y, width, height } = rectOfCell(cell);
     return !burnIns.some((burnIn) => contains(burnIn, { x: x + width / 2, y: y + height / 2 }));
   });
-  const changes = new CellChanges(own, other, cells);
+  const changes = new CellChanges(own, other, TOLERANCE, cells);
   const changed = new Uint8Array(own.frameCount);
   const judge = (index: number): void => {
     const { index: match, status } = map.placeOf(index);

@@ -53,7 +53,7 @@ export function* fitGrade(from: Rgba, to: Rgba): Work<Grade> {
           1 / (1 + (gap / (3 * usual)) ** 2) ** 2,
         );
       });
-      grade.push(fit.solve(0.02));
+      grade.push(fit.solve(0.3));
       yield refit / REFITS;
     }
     gaps = gapsBetween(yield* graded(from, grade), to);

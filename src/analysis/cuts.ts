@@ -9,11 +9,17 @@ const LEAST_CHANGE = 5;
 const REACH = 4;
 /** In levels. Keeps the noise of a flat picture from counting as a pattern. */
 const FLAT_CONTRAST = 3;
-/** How many times the motion around it a change must be, where the two pictures are as unlike as this. */
+/**
+ * How many times the motion around it a change must be, where the two pictures are as unlike as this. Between like
+ * pictures it must also spread over this share of the cells, which a new pose on the same background does not.
+ */
 const CUT_RULES = [
-  { unlike: 0.6, standsOut: 1.7 },
-  { unlike: 0.2, standsOut: 2.5 },
+  { unlike: 0.6, standsOut: 1.7, spread: 0 },
+  { unlike: 0.2, standsOut: 2.5, spread: 0.3 },
+  { unlike: 0.04, standsOut: 4, spread: 0.45 },
 ];
+/** In levels, for a cell to count as changed. */
+const CELL_CHANGE = 3;
 /** A flash's two neighbours differ by less than this share of its difference from either. */
 const FLASH_RETURN = 0.4;
 /** In levels. A frame that only grows brighter or darker is a flash from here up. */
@@ -33,6 +39,14 @@ function unlikeness({ bytes }: Fingerprints, { mean, contrast }: Levels, one: Fr
   return 1 - (products / MIDDLE_CELLS - mean[one] * mean[other]) / (contrast[one] * contrast[other]);
 }
 
+function spreadAt({ bytes }: Fingerprints, index: FrameIndex): number {
+  let changed = 0;
+  for (let i = middleOf(index - 1), j = middleOf(index), end = i + MIDDLE_CELLS; i < end; i++, j++) {
+    if (Math.abs(bytes[i] - bytes[j]) > CELL_CHANGE) changed++;
+  }
+  return changed / MIDDLE_CELLS;
+}
+
 /** The second largest, since the largest may be another cut. */
 function motionAround({ motion }: Levels, index: FrameIndex): number {
   const around = [
@@ -46,9 +60,10 @@ export function* findBreaks(prints: Fingerprints, levels: Levels): Work<Breaks> 
   const { motion } = levels;
   const standsOut = (index: FrameIndex, times: number): boolean => motion[index] > times * motionAround(levels, index);
   const isCut = (index: FrameIndex): boolean => {
-    if (!(motion[index] >= LEAST_CHANGE)) return false;
+    if (motion[index] < LEAST_CHANGE || !standsOut(index, CUT_RULES[0].standsOut)) return false;
+    const spread = spreadAt(prints, index);
     const unlike = unlikeness(prints, levels, index - 1, index);
-    return CUT_RULES.some((rule) => unlike > rule.unlike && standsOut(index, rule.standsOut));
+    return CUT_RULES.some((rule) => unlike > rule.unlike && spread >= rule.spread && standsOut(index, rule.standsOut));
   };
   const interrupts = (index: FrameIndex): boolean => {
     const jump = Math.min(motion[index], motion[index + 1]);

@@ -4,8 +4,8 @@ import { MIDDLE_CELLS, middleOf } from './middle';
 import { eachOf, type Work } from './slices';
 
 /** In levels. Encoding moves a held picture's samples by up to `quiet`, or up to `noisy` just after a large change. */
-const STEP = { quiet: 3, noisy: 12 };
-/** A step between those two is noise when it is under this share of the steps on both sides of it. */
+const STEP = { quiet: 3, noisy: 20 };
+/** A step between those two is noise when it is under this share of a step before it, and no like motion follows. */
 const NOISE_SHARE = 0.25;
 /** In frames. */
 const REACH = 3;
@@ -49,7 +49,8 @@ export function* findDrawings(prints: Fingerprints): Work<FrameIndex[]> {
   const isNoise = (index: FrameIndex): boolean =>
     steps[index] <= STEP.quiet ||
     (steps[index] <= STEP.noisy &&
-      steps[index] < NOISE_SHARE * Math.min(largestIn(index - REACH, index), largestIn(index + 1, index + 1 + REACH)));
+      steps[index] < NOISE_SHARE * largestIn(index - REACH, index) &&
+      (steps[index + 1] <= STEP.quiet || steps[index] < NOISE_SHARE * largestIn(index + 1, index + 1 + REACH)));
   const starts = [0];
   yield* eachOf(prints.frameCount, (index) => {
     const start = starts[starts.length - 1];

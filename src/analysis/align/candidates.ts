@@ -3,12 +3,14 @@ import { eachOf, stage, type Work } from '../slices';
 import type { Keys } from './keys';
 import { UNRELATED, type Fit, type Likeness } from './likeness';
 
-const WINDOW_FRAMES = 16;
+const WINDOW_FRAMES = 24;
 /** Of the offsets that keys suggest for a window, this many get a glance, and this many a full comparison. */
-const TRIED = { glanced: 24, fitted: 6 };
+const TRIED = { glanced: 32, fitted: 6 };
 const MOST_CLIMBS = 12;
-/** Frames that agree this closely in motion need no other offset tried. */
-const PLAIN_DISCORD = 0.25;
+/** A page whose keys changed has no neighbours to lead to its match, so clips up to this long are searched whole. */
+const SHORT_FRAMES = 300;
+/** No other offset is tried where every frame slips, and misfits, by less than this share of its motion in one frame. */
+const PLAIN_SLIP = 0.5;
 
 /** A few frames of one shot, and the offsets that were tried for them. */
 export interface Window extends FrameRange {
@@ -43,10 +45,6 @@ function leaders({ first, last, fits }: Window): Fit[] {
   return [...wins.keys()].sort((one, other) => wins.get(other)! - wins.get(one)!);
 }
 
-function isSettled({ fits }: Window): boolean {
-  return [...fits.values()].some(({ discord }) => discord.every((share) => share < PLAIN_DISCORD));
-}
-
 /** Finds, for each window, the few offsets worth choosing between. The work is bounded for each. */
 export function* findCandidates(
   likeness: Likeness,
@@ -54,6 +52,15 @@ export function* findCandidates(
   ranges: readonly FrameRange[],
 ): Work<Window[]> {
   const windows = windowsOver(ranges, likeness.from.sheet.shots);
+  const { motion, contrast } = likeness.from.levels;
+  const isSettled = ({ first, fits }: Window): boolean =>
+    [...fits.values()].some(({ slip, misfit }) =>
+      slip.every((levels, i) => {
+        const least = PLAIN_SLIP * Math.min(motion[first + i], motion[first + i + 1]);
+        return levels < least && misfit[i] * contrast[first + i] < least;
+      }),
+    );
+  const isShort = Math.max(likeness.from.sheet.frameCount, likeness.to.sheet.frameCount) <= SHORT_FRAMES;
   const tryOffset = (window: Window, offset: number): void => {
     if (!window.fits.has(offset)) window.fits.set(offset, likeness.fit(window, offset));
   };
@@ -61,11 +68,15 @@ export function* findCandidates(
   function lookUp(window: Window, expected: number): void {
     const votes = new Map<number, { offset: number; weight: number; index: FrameIndex }>();
     for (let index = window.first; index <= window.last; index++) {
-      keys.from.matches(index, keys.to, index + expected, (match, weight) => {
+      const voteFor = (match: FrameIndex, weight: number): void => {
         const vote = votes.get(match - index);
         if (vote) vote.weight += weight;
         else votes.set(match - index, { offset: match - index, weight, index });
-      });
+      };
+      keys.from.matches(index, keys.to, index + expected, voteFor);
+      if (!isShort) continue;
+      const misfits = Array.from({ length: likeness.to.sheet.frameCount }, (_, match) => likeness.misfit(index, match));
+      voteFor(misfits.indexOf(Math.min(...misfits)), 1);
     }
     const glanced = [...votes.values()]
       .sort((one, other) => other.weight - one.weight)
@@ -73,7 +84,12 @@ export function* findCandidates(
       .map((vote) => ({ ...vote, misfit: likeness.misfit(vote.index, vote.index + vote.offset) }))
       .filter(({ misfit }) => misfit < UNRELATED)
       .sort((one, other) => other.weight / other.misfit - one.weight / one.misfit);
-    for (const { offset } of glanced.slice(0, TRIED.fitted)) if (!isSettled(window)) tryOffset(window, offset);
+    // Pages of a board may each have an offset of their own.
+    const isFarBetter = (index: FrameIndex, misfit: number): boolean =>
+      [...window.fits.values()].every((fit) => 2 * misfit < fit.misfit[index - window.first]);
+    glanced.forEach(({ offset, index, misfit }, rank) => {
+      if (!isSettled(window) && (rank < TRIED.fitted || isFarBetter(index, misfit))) tryOffset(window, offset);
+    });
   }
 
   /** Keys may be a few frames out, and a choice is only sure once its neighbours have been tried. */

@@ -25,6 +25,10 @@ export class FrameMap {
     return { index: this.indices[index], status: STATUSES[this.statuses[index]] };
   }
 
+  offsetAt(index: FrameIndex): number {
+    return this.indices[index] - index;
+  }
+
   isSure(index: FrameIndex): boolean {
     return STATUSES[this.statuses[index]] === 'sure';
   }

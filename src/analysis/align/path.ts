@@ -4,7 +4,7 @@ import type { Window } from './candidates';
 import type { Fit } from './likeness';
 
 /** What a change of offset costs, in the units of a fit's cost. Edits mostly fall on cuts. */
-const SWITCH = { inShot: 2.5, atCut: 0.5 };
+const SWITCH = { inShot: 4, atCut: 1 };
 const UNMATCHED = Number.NaN;
 
 /** A frame's part in the cheapest path. */
@@ -12,9 +12,11 @@ export interface Choice {
   index: FrameIndex;
   offset: number;
   misfit: number;
-  discord: number;
+  slip: number;
   /** How much dearer the cheapest path is that shows another picture here. */
   margin: number;
+  /** How much dearer this frame alone is one frame earlier, and one later; null where that shows the same picture. */
+  leads: (number | null)[];
 }
 
 /** The cheapest cost of reaching each offset; `UNMATCHED` is a key as well. */
@@ -86,8 +88,13 @@ export function* choosePath(
         const fit = states[state];
         return !fit || !samePicture(index + fit.offset, index + chosen.offset);
       });
-      const { offset, misfit, discord } = chosen;
-      choices.push({ index, offset, misfit: misfit[i], discord: discord[i], margin: Math.min(...rivals) - best });
+      const { offset, misfit, slip } = chosen;
+      const leads = [offset - 1, offset + 1].map((next) =>
+        samePicture(index + next, index + offset)
+          ? null
+          : (window.fits.get(next)?.cost[i] ?? Infinity) - chosen.cost[i],
+      );
+      choices.push({ index, leads, offset, misfit: misfit[i], slip: slip[i], margin: Math.min(...rivals) - best });
     }
   };
   yield* stage(eachOf(windows.length, forward, 8), 0.4, 1);

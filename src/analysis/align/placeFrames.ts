@@ -4,13 +4,20 @@ import { rangesWhere } from '../numbers';
 import { eachOf, stage, type Work } from '../slices';
 import { findCandidates } from './candidates';
 import type { FrameMap } from './frameMap';
+import { spreadOverHolds } from './holds';
 import type { Keys } from './keys';
-import type { Likeness } from './likeness';
+import { UNRELATED, type Likeness } from './likeness';
 import { choosePath, type Choice } from './path';
-import { provenChoices } from './proof';
+import { provenRuns, runsOf } from './proof';
+import { fillSlots } from './slots';
 
-/** A frame loses its match to another frame that fits it this many times better. */
-const OUTDONE = 1.5;
+/**
+ * A run that lands on frames which another has is a second use of them if it fits within `twin` times as well and is
+ * long enough to tell. From `outdone` times worse, its own frames are gone, and it only found their lookalikes.
+ * If it fits that much better, it is the other that was mistaken.
+ */
+const RIVAL = { twin: 1.1, outdone: 1.3, frames: 12 };
+const LEAST_MARGIN = 0.8;
 
 /** Which drawing each frame shows. */
 function drawingNumbers({ sheet }: Study): Int32Array {
@@ -19,40 +26,59 @@ function drawingNumbers({ sheet }: Study): Int32Array {
   return numbers;
 }
 
-/** A hold may be shorter in the other version, and its spare frames then go where their neighbours did. */
-function* spreadOverHolds(map: FrameMap, drawings: Int32Array): Work<void> {
-  const spread = (index: FrameIndex, neighbour: FrameIndex): void => {
-    if (drawings[index] === drawings[neighbour] && !map.isSure(index) && map.isSure(neighbour))
-      map.set(index, map.placeOf(neighbour).index, 'sure');
-  };
-  yield* eachOf(map.frameCount, (index) => spread(index, index - 1), 1024);
-  yield* eachOf(map.frameCount, (count) => spread(map.frameCount - 1 - count, map.frameCount - count), 1024);
-}
-
-/** Gives a place to the frames of the map that have no sure one yet. */
-export function* placeFrames(likeness: Likeness, keys: { from: Keys; to: Keys }, map: FrameMap): Work<void> {
+/** Gives a place to the frames of the map that have no sure one yet. `back` holds what is known the other way. */
+export function* placeFrames(
+  likeness: Likeness,
+  keys: { from: Keys; to: Keys },
+  map: FrameMap,
+  back: FrameMap,
+): Work<void> {
   const { from, to } = likeness;
-  const drawingsTo = drawingNumbers(to);
+  const [drawingsFrom, drawingsTo] = [drawingNumbers(from), drawingNumbers(to)];
   const open = rangesWhere(map.frameCount, (index) => !map.isSure(index));
   const windows = yield* stage(findCandidates(likeness, keys, open), 0, 0.8);
   const samePicture = (one: FrameIndex, other: FrameIndex): boolean => drawingsTo[one] === drawingsTo[other];
   const choices = yield* stage(choosePath(windows, from.sheet.shots, samePicture), 0.8, 0.9);
+  const runs = yield* stage(runsOf(likeness, choices), 0.9, 0.9);
+  const proofs = yield* stage(provenRuns(likeness, runs), 0.9, 0.95);
 
-  const drawingOf = ({ index, offset }: Choice): number => drawingsTo[index + offset];
-  const bestMisfit = new Float32Array(to.sheet.drawings.length).fill(Infinity);
-  const proven = new Set<Choice>();
-  const prove = (choice: Choice): void => {
-    proven.add(choice);
-    bestMisfit[drawingOf(choice)] = Math.min(bestMisfit[drawingOf(choice)], choice.misfit);
-  };
-  yield* stage(provenChoices(likeness, choices, prove), 0.9, 1);
-  const record = (position: number): void => {
-    const choice = choices[position];
-    if (choice.misfit > OUTDONE * bestMisfit[drawingOf(choice)]) return;
-    map.set(choice.index, choice.index + choice.offset, proven.has(choice) ? 'sure' : 'unsure');
-  };
-  yield* stage(eachOf(choices.length, record, 1024), 1, 1);
-  yield* stage(spreadOverHolds(map, drawingNumbers(from)), 1, 1);
+  /** How many times worse a run fits than the frames that already have its matches. */
+  function* handicapOf(contested: readonly Choice[]): Work<number> {
+    let [own, theirs] = [0, 0];
+    const compare = (position: number): void => {
+      const { index, offset, misfit } = contested[position];
+      own += misfit;
+      theirs += likeness.misfit(back.placeOf(index + offset).index, index + offset);
+    };
+    yield* stage(eachOf(contested.length, compare), 1, 1);
+    return own / theirs;
+  }
+
+  // The strongest runs claim their frames first.
+  proofs.sort((one, other) => other.last - other.first - (one.last - one.first));
+  for (const { run, first, last, framed } of proofs) {
+    const isContested = ({ index, offset }: Choice): boolean =>
+      back.isSure(index + offset) && drawingsFrom[back.placeOf(index + offset).index] !== drawingsFrom[index];
+    const contested = run.filter(isContested);
+    const handicap = yield* handicapOf(contested);
+    const twin = handicap < RIVAL.twin && contested.length >= RIVAL.frames;
+    const record = (position: number): void => {
+      const choice = run[position];
+      const match = choice.index + choice.offset;
+      if (isContested(choice) && handicap < 1 / RIVAL.outdone) {
+        map.set(back.placeOf(match).index, match, 'unsure');
+        back.set(match, choice.index, 'unsure');
+      }
+      const yields = isContested(choice) && !twin;
+      if (choice.misfit > UNRELATED || (yields && handicap > RIVAL.outdone)) return;
+      const sure = !yields && first <= position && position <= last && (framed || choice.margin >= LEAST_MARGIN);
+      map.set(choice.index, match, sure ? 'sure' : 'unsure');
+      if (sure && !back.isSure(match)) back.set(match, choice.index, 'sure');
+    };
+    yield* stage(eachOf(run.length, record, 512), 1, 1);
+  }
+  yield* stage(fillSlots(likeness, map, back), 1, 1);
+  yield* spreadOverHolds(likeness, map);
 }
 
 /**

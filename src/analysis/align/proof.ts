@@ -2,100 +2,155 @@ import type { FrameIndex } from '@/time/frames';
 import { spanAt, type Study } from '../exposureSheet';
 import { quantile } from '../numbers';
 import { eachOf, stage, type Work } from '../slices';
-import type { Likeness } from './likeness';
+import { LAG, SAME_SETUP, type Likeness } from './likeness';
 import type { Choice } from './path';
 
 /** Two moments under one locked camera look alike, but have less of their motion in common than this leaves. */
-const PROVEN_DISCORD = 0.42;
-/** In frames. Slow motion is judged over these spans. */
-const SPANS = [4, 12];
-/** A still picture has no motion to prove it, and must fit this well. */
-const STILL_MISFIT = 0.2;
+const PROVEN_DISCORD = 0.2;
+/** In frames. Motion is judged over these spans. */
+const SPANS = [1, LAG, 12];
 /** A frame is proven if its match is nearer than this share of the way to either of its own neighbours. */
 const NEAREST_SHARE = 0.3;
-/** At the ends of a run, frames may fit this many times worse than the proven frames beside them. */
-const TAIL_SLACK = 1.35;
-const LEAST_MARGIN = 0.4;
+/** At the ends of a run, frames may slip this many times more than the proven frames beside them. */
+const EDGE_SLACK = { proven: 2.5, unproven: 1.35 };
+/** In cost a frame: the mean lead that a run needs over the next offsets, and the most that one frame adds to it. */
+const LEAD = { least: 0.16, most: 1 };
+/** A run is a hold, in which any offset is right, if fewer than this share of its frames tell offsets apart. */
+const HELD_RUN = 0.2;
+const EDGE_SAMPLE = 20;
+const USUAL_SAMPLE = 2000;
 
 /** Frames in a row, in one shot, at one offset. */
-function runsOf(choices: readonly Choice[], shots: readonly FrameIndex[]): Choice[][] {
-  const cuts = new Set(shots);
-  const runs: Choice[][] = [];
-  choices.forEach((choice, i) => {
-    const before = choices[i - 1];
-    const follows = before?.index === choice.index - 1 && before.offset === choice.offset && !cuts.has(choice.index);
-    if (follows) runs[runs.length - 1].push(choice);
+export type Run = Choice[];
+
+export interface Proof {
+  run: Run;
+  /** The positions in the run between which it is beyond doubt; `last` is below `first` where it is nowhere. */
+  first: number;
+  last: number;
+  /** It is a whole shot in both versions. */
+  framed: boolean;
+}
+
+export function* runsOf({ from, to }: Likeness, choices: readonly Choice[]): Work<Run[]> {
+  const [cuts, cutsThere] = [new Set(from.sheet.shots), new Set(to.sheet.shots)];
+  const runs: Run[] = [];
+  const add = (position: number): void => {
+    const [before, choice] = [choices[position - 1], choices[position]];
+    const follows = before?.index === choice.index - 1 && before.offset === choice.offset;
+    if (follows && !cuts.has(choice.index) && !cutsThere.has(choice.index + choice.offset))
+      runs[runs.length - 1].push(choice);
     else runs.push([choice]);
-  });
+  };
+  yield* eachOf(choices.length, add, 1024);
   return runs;
 }
 
-function isHeld({ sheet }: Study, index: FrameIndex): boolean {
+export function isHeld({ sheet }: Study, index: FrameIndex): boolean {
   const { first, last } = spanAt(sheet.drawings, sheet.frameCount, index);
-  return last - first >= SPANS[0] || sheet.frameCount === 1;
+  return last - first >= LAG || sheet.frameCount === 1;
 }
 
-function isProven(likeness: Likeness, run: readonly Choice[], position: number): boolean {
-  const { from, to } = likeness;
-  const { index, offset, misfit, discord } = run[position];
-  if (discord < PROVEN_DISCORD) return true;
-  if (misfit < STILL_MISFIT && isHeld(from, index) && isHeld(to, index + offset)) return true;
-  const { motion, contrast } = from.levels;
-  if (
-    misfit * contrast[index] <
-    NEAREST_SHARE * Math.min(motion[index] || Infinity, motion[index + 1] ?? motion[index])
-  )
-    return true;
+function movesAlike(likeness: Likeness, run: Run, position: number): boolean {
+  const { index, offset } = run[position];
   return SPANS.some((span) =>
     [run[position - span], run[position + span]].some(
-      (other) => other && likeness.discordBetween(other.index, index, offset) < PROVEN_DISCORD,
+      (other) => other && likeness.discord(other.index, index, offset) < PROVEN_DISCORD,
     ),
   );
 }
 
+function looksAlike({ from, to }: Likeness, { index, offset, misfit }: Choice): boolean {
+  // A still picture has no motion to prove it.
+  if (misfit < SAME_SETUP && isHeld(from, index) && isHeld(to, index + offset)) return true;
+  const { motion, contrast } = from.levels;
+  const nearest = Math.min(motion[index === 0 ? 1 : index], motion[index + 1] ?? Infinity);
+  return misfit * contrast[index] < NEAREST_SHARE * nearest;
+}
+
+/** In a picture that barely moves, noise chooses the offset, and then the next one fits almost as well. */
+function isPinned(run: Run): boolean {
+  return [0, 1].every((way) => {
+    let [sum, count] = [0, 0];
+    for (const { leads } of run) {
+      if (leads[way] === null) continue;
+      sum += Math.min(leads[way], LEAD.most);
+      count++;
+    }
+    return count < HELD_RUN * run.length || sum >= LEAD.least * count;
+  });
+}
+
 /** Whether a shot begins on this frame in both clips. Each clip's end counts as one. */
-function bothCut({ from, to }: Likeness, index: FrameIndex, offset: number): boolean {
+export function bothCut({ from, to }: Likeness, index: FrameIndex, offset: number): boolean {
   const cutsAt = ({ sheet }: Study, at: FrameIndex): boolean =>
     at === sheet.frameCount || spanAt(sheet.shots, sheet.frameCount, at).first === at;
   return cutsAt(from, index) && cutsAt(to, index + offset);
 }
 
-/**
- * Visits the choices that are beyond doubt. A frame needs no proof of its own between two that have it, or between one
- * and a cut that both versions share: that is how a reworked stretch keeps its place.
- */
-export function* provenChoices(
-  likeness: Likeness,
-  choices: readonly Choice[],
-  visit: (choice: Choice) => void,
-): Work<void> {
-  const runs = runsOf(choices, likeness.from.sheet.shots);
-  for (const [count, run] of runs.entries()) {
-    const { index: start, offset } = run[0];
-    const opens = bothCut(likeness, start, offset);
-    const closes = bothCut(likeness, start + run.length, offset);
-    let [first, last] = [0, run.length - 1];
-    if (!opens || !closes) {
-      while (first <= last && !isProven(likeness, run, first)) if (++first % 64 === 0) yield count / runs.length;
-      if (first > last) continue;
-      while (!isProven(likeness, run, last)) if (--last % 64 === 0) yield count / runs.length;
-      const limitOver = (from: number, to: number): number =>
-        TAIL_SLACK *
-        quantile(
-          run.slice(Math.max(first, from), Math.min(last, to) + 1).map(({ misfit }) => misfit),
-          0.5,
-        );
-      const [headLimit, tailLimit] = [limitOver(first, first + SPANS[1]), limitOver(last - SPANS[1], last)];
-      while (first > 0 && (opens || run[first - 1].misfit < headLimit)) first--;
-      while (last < run.length - 1 && (closes || run[last + 1].misfit < tailLimit)) last++;
+/** The slip that the two versions' encoding and grade cause on frames that certainly match. */
+function* usualSlip(likeness: Likeness, runs: readonly Run[]): Work<number> {
+  const stride = Math.ceil(likeness.from.sheet.frameCount / USUAL_SAMPLE);
+  const slips: number[] = [];
+  for (const run of runs) {
+    for (let position = 0; position < run.length; position += stride) {
+      if (movesAlike(likeness, run, position)) slips.push(run[position].slip);
+      yield 0;
     }
-    const whole = opens && closes;
-    yield* stage(
-      eachOf(last - first + 1, (i) => {
-        if (whole || run[first + i].margin >= LEAST_MARGIN) visit(run[first + i]);
-      }),
-      count / runs.length,
-      (count + 1) / runs.length,
-    );
   }
+  return quantile(slips, 0.5);
+}
+
+/**
+ * A frame needs no proof of its own between two that have it, or between one and a cut that both versions share: that
+ * is how a reworked stretch keeps its place.
+ */
+function* prove(likeness: Likeness, run: Run, usual: number): Work<Proof> {
+  const { index: start, offset } = run[0];
+  const opens = bothCut(likeness, start, offset);
+  const closes = bothCut(likeness, start + run.length, offset);
+  const framed = opens && closes && run.every(({ misfit }) => misfit < SAME_SETUP);
+  let [first, last] = [0, run.length - 1];
+  if (framed) return { run, first, last, framed };
+  if (!isPinned(run)) return { run, first, last: -1, framed };
+  const isProven = (position: number): boolean =>
+    (run[position].slip < usual && run[position].misfit < SAME_SETUP) ||
+    looksAlike(likeness, run[position]) ||
+    movesAlike(likeness, run, position);
+  for (; first <= last && !isProven(first); first++) yield 0;
+  if (first > last) return { run, first, last, framed };
+  for (; !isProven(last); last--) yield 0;
+  const inside = run.slice(first, last + 1);
+  // A run tends to overshoot an edit, since the frames beyond look alike. It ends where they stop fitting as well.
+  const edge = (beside: Run, step: 1 | -1, atCut: boolean): number => {
+    const typical = (field: 'slip' | 'misfit'): number =>
+      quantile(
+        beside.map((choice) => choice[field]),
+        0.5,
+      );
+    const [slip, misfit] = [typical('slip'), Math.max(SAME_SETUP, EDGE_SLACK.unproven * typical('misfit'))];
+    const fits = (choice: Choice | undefined, slack: number): boolean =>
+      choice !== undefined && choice.misfit < misfit && (atCut || choice.slip <= slack * slip);
+    let position = step > 0 ? last : first;
+    while (run[position] && !fits(run[position], EDGE_SLACK.proven)) position -= step;
+    while (fits(run[position + step], EDGE_SLACK.unproven)) position += step;
+    return position;
+  };
+  return {
+    run,
+    first: edge(inside.slice(0, EDGE_SAMPLE), -1, opens),
+    last: edge(inside.slice(-EDGE_SAMPLE), 1, closes),
+    framed,
+  };
+}
+
+export function* provenRuns(likeness: Likeness, runs: readonly Run[]): Work<Proof[]> {
+  const usual = yield* usualSlip(likeness, runs);
+  const proofs: Proof[] = [];
+  for (const run of runs) {
+    const done = proofs.length / runs.length;
+    proofs.push(yield* stage(prove(likeness, run, usual), done, done));
+    yield done;
+  }
+  return proofs;
 }

@@ -3,15 +3,20 @@ import { clamp } from '@/time/frames';
 import { eachOf, type Work } from '../slices';
 import { sideOf, type Patch } from './patch';
 
+// Called millions of times a frame, where looking up the global would cost more than the call.
+const { abs } = Math;
+
 /** Summed over the channels, in levels: colours nearer than `same` are one thing, and beyond `other` are two. */
 const COLOUR = { same: 45, other: 120 };
 /** A sample that is this far off counts as wholly wrong. */
 const WRONG = 130;
 /** What lies around the tapped thing may change, so its colours count this little; it must only stay something else. */
 const SURROUND_TRUST = 0.2;
+/** It counts as the same thing only when this many times nearer in colour, since backgrounds are often similar. */
+const INTRUDER = 2;
 
 /** For each colour distance, how surely the two are one thing, 0–1. */
-const KINSHIP = Float32Array.from({ length: 766 }, (_, gap) =>
+const KINSHIP = Float32Array.from({ length: 3 * 256 * INTRUDER }, (_, gap) =>
   clamp((COLOUR.other - gap) / (COLOUR.other - COLOUR.same), 0, 1),
 );
 
@@ -37,7 +42,7 @@ export class Template {
       for (let dx = -reach; dx <= reach; dx++) {
         if (dx * dx + dy * dy > reach * (reach + 1)) continue;
         const at = middle + (dy * sideOf(patch) + dx) * 4;
-        const gap = this.colour.reduce((sum, level, channel) => sum + Math.abs(level - rgba[at + channel]), 0);
+        const gap = this.colour.reduce((sum, level, channel) => sum + abs(level - rgba[at + channel]), 0);
         this.samples.push({ dx, dy, at, kinship: KINSHIP[gap], own: 0, other: 0 });
       }
     }
@@ -65,10 +70,10 @@ export class Template {
       const r = seen[there];
       const g = seen[there + 1];
       const b = seen[there + 2];
-      const gap = Math.abs(r - own[sample.at]) + Math.abs(g - own[sample.at + 1]) + Math.abs(b - own[sample.at + 2]);
+      const gap = abs(r - own[sample.at]) + abs(g - own[sample.at + 1]) + abs(b - own[sample.at + 2]);
       error += sample.own * (gap < WRONG ? gap : WRONG);
       if (sample.other === 0) continue;
-      const intrusion = KINSHIP[Math.abs(r - red) + Math.abs(g - green) + Math.abs(b - blue)] - sample.kinship;
+      const intrusion = KINSHIP[INTRUDER * (abs(r - red) + abs(g - green) + abs(b - blue))] - sample.kinship;
       if (intrusion > 0) error += sample.other * intrusion;
     }
     return error;
