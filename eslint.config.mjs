@@ -27,4 +27,25 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  {
+    // Hermes lacks these, or is not known to have them.
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['**/*.{test,web,worker}.{ts,tsx}', '**/{testing,page,worker}/**'],
+    rules: {
+      'no-restricted-globals': ['error', 'crypto', 'WebAssembly', 'Iterator', 'Intl'],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          'toSorted',
+          'groupBy',
+          'withResolvers',
+          'fromAsync',
+          'isWellFormed',
+          'toWellFormed',
+          'isSubsetOf',
+          'toHex',
+        ].map((property) => ({ property })),
+      ],
+    },
+  },
 );

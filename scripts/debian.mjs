@@ -16,3 +16,13 @@ export function installDebianPackage(name) {
   apt(['update']);
   return apt(['install', '--yes', '--no-install-recommends', name]);
 }
+
+/**
+ * Ends the script unless the program is installed, or Debian's package of that name can be.
+ * @param {string} program
+ */
+export function needProgram(program, versionFlag = '--version') {
+  if (succeeds(program, [versionFlag], { stdio: 'ignore' }) || installDebianPackage(program)) return;
+  console.error(`This needs ${program}. Install it, and run this again.`);
+  process.exit(1);
+}

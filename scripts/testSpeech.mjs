@@ -2,17 +2,11 @@
 import './buildWeb.mjs';
 import './installBrowser.mjs';
 import { smallModel } from '../e2e-speech/support/model.mjs';
-import { installDebianPackage } from './debian.mjs';
-import { run, succeeds } from './run.mjs';
+import { needProgram } from './debian.mjs';
+import { run } from './run.mjs';
 
-for (const [program, versionFlag] of [
-  ['espeak-ng', '--version'],
-  ['ffmpeg', '-version'],
-]) {
-  if (succeeds(program, [versionFlag], { stdio: 'ignore' }) || installDebianPackage(program)) continue;
-  console.error(`The speech tests need ${program}. Install it, and run this again.`);
-  process.exit(1);
-}
+needProgram('espeak-ng');
+needProgram('ffmpeg', '-version');
 
 await smallModel();
 run(process.execPath, [
