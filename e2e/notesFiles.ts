@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { PNG } from 'pngjs';
 import { button, expect } from './support/app';
 import { saveExport } from './support/exports';
 
@@ -18,6 +19,15 @@ export const fileNote = (id: string, frame: number, text: string, fields = {}) =
   source: 'manual',
   ...fields,
 });
+
+/** An annotation that holds a square of pure green, over the middle of the picture. */
+export function fileImage(id: string, frame: number, fields = {}) {
+  const square = new PNG({ width: 8, height: 8 });
+  square.data.fill(Buffer.from([0, 255, 0, 255]));
+  const imageUri = `data:image/png;base64,${PNG.sync.write(square).toString('base64')}`;
+  const points = [0.4, 0.6].map((at) => ({ x: at, y: at }));
+  return { id, frame, type: 'image', color: '#FFFFFF', opacity: 1, points, imageUri, ...fields };
+}
 
 export const notesFile = (notes: object[], fields = {}) => ({
   schema: 1,

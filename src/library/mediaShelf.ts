@@ -52,8 +52,10 @@ export class MediaShelf {
   /** Counts what running copies have yet to write as taken. */
   async ensureSpace(bytes: number): Promise<void> {
     let promised = 0;
-    for (const [assetId, { pick }] of this.sources)
-      promised += bytesOf(pick) * (1 - Number(this.status.getState()[assetId]));
+    for (const [assetId, { pick }] of this.sources) {
+      const copied = this.status.getState()[assetId];
+      if (typeof copied === 'number') promised += bytesOf(pick) * (1 - copied);
+    }
     await ensureSpace(bytes + promised, this.services.files, this.services.previews);
   }
 

@@ -104,6 +104,7 @@ test('start-up sweeps orphans, exports and partial files', async () => {
   const kept = [...device.disk.keys()];
   for (const path of ['projects/gone/a/media.mp4', 'exports/x/y/z.png', 'partial/1']) device.disk.set(path, '');
   await device.start();
+  await settle();
   expect([...device.disk.keys()]).toEqual(kept);
 });
 

@@ -2,6 +2,7 @@ import 'fake-indexeddb/auto';
 import { IDBFactory } from 'fake-indexeddb';
 import { sortFiles } from '@/media/sortFiles';
 import { database } from '@/platform/database/database.web';
+import { STORAGE_FULL } from '@/platform/files/storageFull';
 import { openLibrary } from '../openLibrary';
 import { openRecordStore } from '../storage/recordStore';
 
@@ -26,6 +27,10 @@ export function newDevice() {
     free: 1e9,
     previewBytes: 0,
     failWrites: false,
+    /** As a browser's: it refuses writes while there are previews, whatever it says is free. */
+    fullOfPreviews: false,
+    /** While it is set, listing the projects' folders waits for it. */
+    listing: null,
     holdCopies: false,
     /** Each ends a held copy: with an error, or without. */
     heldCopies: [],
@@ -75,6 +80,10 @@ export function newDevice() {
     storedRecords: (projectId) => store.ofProject(projectId),
   };
 
+  function refuseIfFull() {
+    if (device.fullOfPreviews && device.previewBytes > 0) throw new Error(STORAGE_FULL);
+  }
+
   async function openTable(name) {
     const table = await database.openTable(name);
     return {
@@ -86,6 +95,7 @@ export function newDevice() {
       },
       async commit(put, remove) {
         if (device.failWrites) throw new Error('The disk failed.');
+        refuseIfFull();
         device.commits++;
         await table.commit(put, remove);
       },
@@ -97,7 +107,10 @@ export function newDevice() {
       device.opened.push(path);
       return disk.has(path) ? pickedFile(path, disk.get(path)) : null;
     },
-    write: async (path, bytes) => void disk.set(path, new TextDecoder().decode(bytes)),
+    async write(path, bytes) {
+      refuseIfFull();
+      disk.set(path, new TextDecoder().decode(bytes));
+    },
     async copyIn(file, path, { signal }) {
       if (device.holdCopies) {
         await new Promise((resolve, reject) => {
@@ -108,7 +121,10 @@ export function newDevice() {
       await files.write(path, await file.read(0, file.size));
     },
     remove: async (path) => under(path).forEach((found) => disk.delete(found)),
-    list: async (folder) => [...new Set(under(folder).map((path) => path.slice(folder.length + 1).split('/')[0]))],
+    async list(folder) {
+      if (folder === 'projects') await device.listing;
+      return [...new Set(under(folder).map((path) => path.slice(folder.length + 1).split('/')[0]))];
+    },
     freeBytes: async () => device.free,
   };
   return device;

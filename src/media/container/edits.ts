@@ -47,8 +47,7 @@ async function readTrackEdits(file: LocalFile, movie: Box, track: Box): Promise<
   return segments;
 }
 
-/** Mediabunny applies only the start of the first edit, so trimmed ends and later edits are read here. */
-export async function readEdits(file: LocalFile, trackId: number): Promise<Segment[]> {
+async function findEdits(file: LocalFile, trackId: number): Promise<Segment[]> {
   const found = await readMovie(file);
   if (!found) return [WHOLE_TRACK];
   for (const track of found.tracks) {
@@ -57,4 +56,12 @@ export async function readEdits(file: LocalFile, trackId: number): Promise<Segme
     if (segments.length > 0) return segments;
   }
   return [WHOLE_TRACK];
+}
+
+/** Mediabunny applies only the start of the first edit, so trimmed ends and later edits are read here. */
+export function readEdits(file: LocalFile, trackId: number): Promise<Segment[]> {
+  return findEdits(file, trackId).catch((cause) => {
+    // A box is shorter than its fields. Going without the edits would number the wrong frames.
+    throw cause instanceof RangeError ? new Error('Its edit list is damaged.', { cause }) : cause;
+  });
 }

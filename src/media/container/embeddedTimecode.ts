@@ -1,5 +1,6 @@
 import type { LocalFile } from '@/platform/files/port';
 import { canDropFrame, nominalFps, type Rate } from '@/time/rate';
+import { framesPerDay } from '@/time/timecode';
 import type { MediaFacts } from '../facts';
 import { readBox, readMovie, readView, uint64, type Box } from './boxes';
 
@@ -25,10 +26,10 @@ export async function readEmbeddedTimecode(file: LocalFile, rate: Rate): Promise
     const count = (await readView(file, offset, offset + 4)).getInt32(0);
     // Cameras often count 50 and 60 fps pictures in pairs.
     const trackFps = description.getUint8(DESCRIPTION.framesPerSecond) || nominalFps(rate);
-    return {
-      count: Math.round((count * nominalFps(rate)) / trackFps),
-      dropFrame: canDropFrame(rate) && (description.getUint32(DESCRIPTION.flags) & DROP_FRAME_FLAG) !== 0,
-    };
+    const dropFrame = canDropFrame(rate) && (description.getUint32(DESCRIPTION.flags) & DROP_FRAME_FLAG) !== 0;
+    // A pre-roll may count from before midnight.
+    const day = framesPerDay({ rate, dropFrame });
+    return { count: ((Math.round((count * nominalFps(rate)) / trackFps) % day) + day) % day, dropFrame };
   }
   return null;
 }
