@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
-import { cpSync, mkdirSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { addPin, button, expect, field, fixture, goToFrame, stampOnStage, test } from './support/app';
+import { writeWav } from './support/sources';
 import { mediaCopied, recordStored, stored } from './support/stored';
 import { choose } from './support/versions';
 
@@ -12,16 +13,6 @@ function folderOf(name: string, contents: Record<string, string>) {
   for (const [path, source] of Object.entries(contents))
     cpSync(fixture(source), join(folder, path), { recursive: true });
   return folder;
-}
-
-/** A second of silence: 16-bit mono at 8 kHz. */
-function writeWav(path: string) {
-  const wav = Buffer.alloc(44 + 16_000);
-  wav.write('RIFF....WAVEfmt ....................data');
-  const words = { 4: wav.length - 8, 16: 16, 20: 0x1_0001, 24: 8000, 28: 16_000, 32: 0x10_0002, 40: 16_000 };
-  for (const [offset, value] of Object.entries(words)) wav.writeUInt32LE(value, Number(offset));
-  writeFileSync(path, wav);
-  return path;
 }
 
 async function drop(page: Page, path: string) {

@@ -3,28 +3,7 @@ import { tinyModel } from '../src/speech/testing/tinyModel';
 import { button, expect, field, goToFrame, importClip, readPng, stampOnStage, stampsIn, test } from './support/app';
 import { download, saveExport } from './support/exports';
 import { readPdf } from './support/reportReaders';
-import { captionAction, captionRows, chooseModelFile, cuesIn, openCaptions } from './support/speech';
-
-/** What Whisper says of spoken.mp4: two segments that abut, and run through its silences. */
-const SEGMENTS = [
-  { t0: 0, t1: 7000, text: ' The camera should move to the left. Please make the light a little warmer.' },
-  { t0: 7000, t1: 12000, text: ' I like the color of the sky. We need more time for the music.' },
-];
-
-/** Takes the place of Whisper's worker. Each run reads `engine.answer` afresh; with null it never answers. */
-async function standIn(page: Page) {
-  const engine = { answer: { result: { language: 'en', segments: SEGMENTS } } as object | null };
-  await page.context().route('**/whisper/worker.js', (route) =>
-    route.fulfill({
-      headers: { 'Content-Type': 'text/javascript', 'Cross-Origin-Embedder-Policy': 'require-corp' },
-      body: `onmessage = ({ data }) => {
-        const answer = data.method === 'transcribeData' ? ${JSON.stringify(engine.answer)} : { result: { id: 1 } };
-        if (answer) postMessage({ type: 'response', ...answer });
-      };`,
-    }),
-  );
-  return engine;
-}
+import { captionAction, captionRows, chooseModelFile, cuesIn, openCaptions, standIn } from './support/speech';
 
 /** A microphone that is silent until `say` is called, which returns once a phrase and a pause have been recorded. */
 async function fakeMicrophone(page: Page) {

@@ -25,6 +25,7 @@ export async function launch(profile: string, baseURL: string) {
     executablePath: installedBrowser(),
     baseURL,
     viewport,
+    serviceWorkers: 'block',
   });
   const errors: string[] = [];
   context.on('weberror', (event) => errors.push(event.error().stack || event.error().message));

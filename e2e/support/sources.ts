@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { readdirSync } from 'node:fs';
+import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { button, expect, fixture, stampOnStage } from './app';
 
@@ -18,4 +18,14 @@ export async function pickFiles(page: Page, paths: string[]) {
 export async function expectShown(page: Page, number: number, stamp = number) {
   await expect(page.getByTestId('frame-number')).toHaveText(String(number));
   await expect.poll(() => stampOnStage(page)).toBe(stamp);
+}
+
+/** A second of silence: 16-bit mono at 8 kHz. */
+export function writeWav(path: string) {
+  const wav = Buffer.alloc(44 + 16_000);
+  wav.write('RIFF....WAVEfmt ....................data');
+  const words = { 4: wav.length - 8, 16: 16, 20: 0x1_0001, 24: 8000, 28: 16_000, 32: 0x10_0002, 40: 16_000 };
+  for (const [offset, value] of Object.entries(words)) wav.writeUInt32LE(value, Number(offset));
+  writeFileSync(path, wav);
+  return path;
 }
