@@ -1,39 +1,20 @@
 // The very page that iOS and Android run, on file://, driven by the app's own end of the channel.
-import type { Page } from '@playwright/test';
-import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
-import { pathToFileURL } from 'node:url';
 import type { ReaderCalls } from '../src/platform/hiddenPage/page/reader.page';
-import { PageLink } from '../src/platform/hiddenPage/pageLink';
-import { colourAt, expect, fixture, readPng, stampBoxIn, stampsIn, test } from './support/app';
+import { colourAt, expect, readPng, stampBoxIn, stampsIn, test } from './support/app';
+import { addressOf, startPage } from './support/hiddenPage';
 
-const ADDRESS = pathToFileURL(resolve(__dirname, '../assets/generated/reader.html')).href;
+const ADDRESS = addressOf('reader');
 const PNG = { format: 'png' } as const;
 const frame = { width: 842, height: 595 };
 
 const pictureOf = (base64: string) => readPng(Buffer.from(base64, 'base64'));
-
-async function startPage(page: Page) {
-  const link = new PageLink<ReaderCalls>(() => {});
-  await page.exposeFunction('toApp', (text: string) => link.receive(text));
-  await page.addInitScript('window.ReactNativeWebView = { postMessage: (text) => toApp(text) }');
-  const load = async () => {
-    await page.goto(ADDRESS);
-    link.loaded((script) => void page.evaluate(script));
-  };
-  const lend = (name: string) => {
-    const bytes = readFileSync(fixture(name));
-    return link.lend({ size: bytes.length, read: async (start, end) => bytes.subarray(start, end) });
-  };
-  return { link, load, lend };
-}
 
 test('the hidden page draws PDFs and TIFFs from lent files, and carries on after a restart', async ({ page }) => {
   const fetched: string[] = [];
   const complaints: string[] = [];
   page.on('request', (request) => fetched.push(request.url()));
   page.on('console', (message) => complaints.push(message.text()));
-  const { link, load, lend } = await startPage(page);
+  const { link, load, lend } = await startPage<ReaderCalls>(page, ADDRESS);
   const boards = lend('boards.pdf');
   const counting = link.call('pageCount', boards);
   await load();

@@ -1,4 +1,5 @@
 // Bundles pdf.js with its fonts, character maps and decoders: as files for the web, and as one page for phones.
+// Also bundles the web's video decoder as a page for Android.
 import { build } from 'esbuild';
 import { cpSync, mkdirSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -26,10 +27,12 @@ async function bundle(entry, format) {
   return outputFiles[0].text;
 }
 
-const [worker, reader, page] = await Promise.all([
+const [worker, reader, page, videoPage, videoWorker] = await Promise.all([
   bundle('src/platform/pdf/pdf.worker.ts', 'iife'),
   bundle('src/platform/pdf/pdfReader.ts', 'esm'),
   bundle('src/platform/hiddenPage/page/reader.page.ts', 'iife'),
+  bundle('src/platform/hiddenPage/page/video.page.ts', 'iife'),
+  bundle('src/platform/hiddenPage/page/video.worker.ts', 'iife'),
 ]);
 
 mkdirSync(WEB, { recursive: true });
@@ -45,13 +48,18 @@ const embedded = RESOURCES.flatMap((folder) =>
       return element(name, readFileSync(join(PDF_JS, folder, name)));
     }),
 );
-writeFileSync(
-  join(ROOT, 'assets/generated/reader.html'),
-  [
-    '<!doctype html><meta charset="utf-8"><title>Reader</title>',
-    `<meta http-equiv="Content-Security-Policy" content="${POLICY}"><body>`,
-    element('worker.js', Buffer.from(worker)),
-    ...embedded,
-    `<script>${page.replaceAll('<!--', '\\x3C!--')}</script>`,
-  ].join('\n'),
-);
+
+function writePage(name, script, workerScript, elements = []) {
+  writeFileSync(
+    join(ROOT, `assets/generated/${name}.html`),
+    [
+      `<!doctype html><meta charset="utf-8"><title>${name}</title>`,
+      `<meta http-equiv="Content-Security-Policy" content="${POLICY}"><body>`,
+      element('worker.js', Buffer.from(workerScript)),
+      ...elements,
+      `<script>${script.replaceAll('<!--', '\\x3C!--')}</script>`,
+    ].join('\n'),
+  );
+}
+writePage('reader', page, worker, embedded);
+writePage('video', videoPage, videoWorker);

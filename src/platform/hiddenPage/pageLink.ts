@@ -1,7 +1,7 @@
 import type { LocalFile } from '../files/port';
 import { answerCalls, Remote, type Call, type Calls, type Line, type Reply } from '../remote/remote';
-import { toBase64 } from '../clipboard/base64';
-import { PAGE_INBOX, type HostCalls, type LentFile } from './port';
+import { toBase64 } from '@/notes/base64';
+import { NO_SCRIPT, PAGE_INBOX, type HostCalls, type LentFile } from './port';
 
 type Readable = Pick<LocalFile, 'size' | 'read'>;
 
@@ -11,8 +11,12 @@ export class PageLink<T extends Calls<T>> {
   private lastFileId = 0;
   private unsent: string[] = [];
   private inject: ((script: string) => void) | null = null;
+  /** Counts the pages that have ended. Android may report one page's load more than once. */
+  private endings = 0;
   private readonly send: Line = (message) => {
-    const script = `${PAGE_INBOX}(${JSON.stringify(message)});true`;
+    // A WebView that is too old for the page's script still reports a load, and would never answer.
+    const refusal = JSON.stringify(JSON.stringify({ id: message.id, failure: NO_SCRIPT } satisfies Reply));
+    const script = `self.${PAGE_INBOX}?${PAGE_INBOX}(${JSON.stringify(message)}):ReactNativeWebView.postMessage(${refusal});true`;
     if (this.inject) this.inject(script);
     else this.unsent.push(script);
   };
@@ -25,8 +29,12 @@ export class PageLink<T extends Calls<T>> {
     },
   };
 
-  /** `onCall` lets the host start the page when there is work for it. */
-  constructor(private readonly onCall: () => void) {}
+  /** `onCall` lets the host start the page when there is work for it, and `onTakeBack` end it when there is none. */
+  constructor(private readonly onCall: () => void, private readonly onTakeBack?: () => void) {}
+
+  get holdsFiles(): boolean {
+    return this.files.size > 0;
+  }
 
   readonly call: Remote<T>['call'] = (name, ...args) => {
     this.onCall();
@@ -40,6 +48,7 @@ export class PageLink<T extends Calls<T>> {
 
   takeBack({ id }: LentFile): void {
     this.files.delete(id);
+    this.onTakeBack?.();
   }
 
   loaded(inject: (script: string) => void): void {
@@ -51,12 +60,13 @@ export class PageLink<T extends Calls<T>> {
     const message = JSON.parse(text) as Call | Reply;
     if (!('name' in message)) return this.remote.receive(message);
     // An answer meant for a page that has ended must not reach the next, which counts its calls from 1 again.
-    const { inject } = this;
-    void answerCalls(this.hostCalls, message, (reply) => this.inject === inject && this.send(reply));
+    const { endings } = this;
+    void answerCalls(this.hostCalls, message, (reply) => this.endings === endings && this.send(reply));
   }
 
   /** Fails the calls under way. Lent files stay lent, so a new page can carry on. */
   lost(reason: string): void {
+    this.endings++;
     this.inject = null;
     this.unsent = [];
     this.remote.failAll(reason);

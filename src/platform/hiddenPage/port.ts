@@ -15,3 +15,5 @@ export interface HostCalls {
 
 /** The page's global function that takes the app's messages. */
 export const PAGE_INBOX = 'receiveFromApp';
+
+export const NO_SCRIPT = 'The system’s web view is too old. Update it, and try again.';

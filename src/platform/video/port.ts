@@ -33,6 +33,8 @@ export interface FrameSource {
   picture(index: FrameIndex, signal: AbortSignal): Promise<Picture>;
   /** An upright JPEG of each frame in the range, in order. One call at a time, perhaps beside `picture`. */
   previews(request: PreviewRequest, signal: AbortSignal): Promise<Uint8Array[]>;
+  /** For people, where a platform has a choice of decoders: which made the previews so far. */
+  previewsMadeBy?(): string;
   readonly systemPlayer?: SystemPlayer;
   close(): void;
 }

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import type { Size } from '@/notes/geometry';
 import type { FrameIndex } from '@/time/frames';
 import type { FrameTable } from '@/time/frameTable';
+import { acrossBackground } from '../host/appLife.native';
 import { sameSize } from '../pictures/fitting';
 import { savedBytes, withSystemImage } from '../pictures/systemImage.native';
 import { playerReady } from './playerReady.native';
@@ -12,6 +13,7 @@ const FULL: SaveOptions = { format: SaveFormat.PNG };
 const PREVIEW: SaveOptions = { format: SaveFormat.JPEG, compress: 0.8 };
 /** In frames. The system and the frame table round a picture's start differently. */
 const START_SLACK = 0.125;
+const CANCELLED = 'The request was cancelled.';
 
 function encode(still: VideoThumbnail, options: SaveOptions, size?: Size): Promise<Uint8Array> {
   return withSystemImage(
@@ -65,16 +67,17 @@ export class Stills {
     save: (still: VideoThumbnail) => Promise<Uint8Array>,
     longestSide?: number,
   ): Promise<Uint8Array[]> {
+    if (signal.aborted) throw new Error(CANCELLED);
     // iOS gives the frame that covers a time, and Android the one that starts nearest: a quarter in suits both.
     const times = indices.map((index) => this.timeIn(index, 0.25));
     const limit = longestSide ? { maxWidth: longestSide, maxHeight: longestSide } : undefined;
-    const stills = await this.player.generateThumbnailsAsync(times, limit);
+    const stills = await acrossBackground(() => this.player.generateThumbnailsAsync(times, limit));
     try {
       if (stills.length !== indices.length) throw new Error('The system decoder gave no picture.');
       stills.sort((a, b) => a.requestedTime - b.requestedTime);
       const files: Uint8Array[] = [];
       for (const [position, still] of stills.entries()) {
-        if (signal.aborted) throw new Error('The request was cancelled.');
+        if (signal.aborted) throw new Error(CANCELLED);
         this.checkFrame(still, indices[position]);
         files.push(await save(still));
       }

@@ -1,6 +1,7 @@
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 import { clamp, lastAtMost, type FrameIndex } from '@/time/frames';
 import type { FrameTable } from '@/time/frameTable';
+import { reportInterruption } from '../audio/interruptions';
 import type { SystemPlayer } from './port';
 
 /** In seconds. Android cuts positions to whole milliseconds, and reports them as 32-bit floats. */
@@ -12,6 +13,7 @@ export class ExpoSystemPlayer implements SystemPlayer {
   private player: VideoPlayer | undefined;
   /** Counts the commands, so that a start notices when it has been overtaken. */
   private command = 0;
+  private watching: { remove(): void } | undefined;
 
   constructor(
     private readonly uri: string,
@@ -46,6 +48,8 @@ export class ExpoSystemPlayer implements SystemPlayer {
       }
     };
 
+    // Android's player stays failed once it has lost its decoder, as it may in the background.
+    if (player.status === 'error') await player.replaceAsync(this.uri);
     // A player that has reached the end reports "idle", and still seeks.
     await until(() => player.status !== 'loading' && player.duration > 0);
     if (command !== this.command) return;
@@ -56,10 +60,13 @@ export class ExpoSystemPlayer implements SystemPlayer {
     player.playbackRate = speed;
     player.play();
     await until(() => player.currentTime > start + POSITION_SLACK);
+    if (command === this.command) this.watching = player.addListener('playingChange', () => this.noticeStop(player));
   }
 
   pause(): void {
     this.command++;
+    this.watching?.remove();
+    this.watching = undefined;
     this.player?.pause();
   }
 
@@ -71,7 +78,7 @@ export class ExpoSystemPlayer implements SystemPlayer {
     const { starts } = this.table;
     const count = starts.length - 1;
     return clamp(
-      lastAtMost(count, (i) => starts[i], this.handle.currentTime + POSITION_SLACK),
+      lastAtMost(count, (i) => starts[i], (this.player?.currentTime ?? 0) + POSITION_SLACK),
       0,
       count - 1,
     );
@@ -81,5 +88,11 @@ export class ExpoSystemPlayer implements SystemPlayer {
     this.pause();
     this.player?.release();
     this.player = undefined;
+  }
+
+  /** The player pauses itself for a call, and stops when it fails. Neither buffering nor the clip's end counts. */
+  private noticeStop({ playing, status }: VideoPlayer): void {
+    const lastIndex = this.table.starts.length - 2;
+    if (!playing && status !== 'loading' && this.index() < lastIndex) reportInterruption();
   }
 }

@@ -1,13 +1,22 @@
 import { Platform } from 'react-native';
+import { onInterruption } from '../audio/interruptions';
 import { phone } from './testing/nativeModules';
 import { video } from './video.native';
 
-// Jest compiles for the web, which turns the import of Platform into this one.
+// Jest compiles for the web, which turns the imports from react-native into these.
 jest.mock('react-native-web/dist/exports/Platform', () => ({ OS: 'ios' }));
+jest.mock('react-native-web/dist/exports/AppState', () => ({ addEventListener() {} }));
 jest.mock('expo-video', () => jest.requireActual('./testing/nativeModules').expoVideo);
 jest.mock('expo-image-manipulator', () => jest.requireActual('./testing/nativeModules').expoImageManipulator);
 jest.mock('expo-file-system', () => jest.requireActual('./testing/nativeModules').expoFileSystem);
+// e2e/videoPage.spec.ts tries the real page. Here it lacks the codec, unless a test says otherwise.
+jest.mock('../hiddenPage/videoPage.native', () => ({
+  videoPage: { lend: () => ({}), takeBack() {}, call: async (name, ...args) => name === 'previews' && mockPage(...args) },
+}));
 jest.mock('../pictures/pictures', () => ({ pictures: { decode: async (bytes) => JSON.parse(String(bytes)) } }));
+
+const mockPage = jest.fn();
+beforeEach(() => mockPage.mockReset().mockRejectedValue(new Error('The browser lacks its codec.')));
 
 const NTSC = Array.from({ length: 41 }, (_, i) => (i * 1001) / 30000);
 const VARIABLE = [0, 0.01, 0.5, 0.52, 0.53, 2, 2.04];
@@ -20,11 +29,11 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     Platform.OS = os;
     phone.reset({ os, starts, ...traits });
     const file = { location: 'file:///data/My%20Clip%20%2350.mov' };
-    return video.open(file, { starts: Float64Array.from(starts) }, { width: 1920, height: 1080 });
+    return video.open(file, { starts: Float64Array.from(starts), packetTimes: starts }, { width: 1920, height: 1080 });
   };
   const previews = async (source, first, last, longestSide) =>
     (await source.previews({ range: { first, last }, longestSide, turn }, live)).map((jpeg) =>
-      JSON.parse(String(jpeg)),
+      JSON.parse(String(Buffer.from(jpeg))),
     );
   const expectNothingLeft = async (source) => {
     source?.close();
@@ -57,6 +66,50 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(await previews(source, 0, 0, 960)).toMatchObject([{ width: 960, height: 540 }]);
     expect(await previews(source, 0, 0, 4000)).toMatchObject([{ width: 1920, height: 1080 }]);
   });
+
+  if (os === 'android') {
+    const fromPage = async (_, { times }) =>
+      times.map((time) => ({ jpeg: btoa(JSON.stringify({ index: NTSC.indexOf(time), format: 'page' })) }));
+
+    test('the hidden page makes the previews, and the system fills in for a batch that it loses', async () => {
+      mockPage.mockImplementation(fromPage).mockImplementationOnce(fromPage).mockRejectedValueOnce(new Error('Gone.'));
+      const source = await open();
+      const jpegs = await previews(source, 0, 23, 960);
+      expect(jpegs.map(({ index }) => index)).toEqual([...Array(24).keys()]);
+      expect([0, 8, 16].map((index) => jpegs[index].format)).toEqual(['page', 'jpeg', 'page']);
+      expect(phone.batches).toHaveLength(1);
+      await expectNothingLeft(source);
+    });
+
+    test('a codec that only the hidden page has is still refused at import', async () => {
+      mockPage.mockImplementation(fromPage);
+      await expect(previews(await open(NTSC, { undecodable: true }), 0, 0, 960)).rejects.toThrow('Failed to generate');
+    });
+
+    test('a page that hangs is given up', async () => {
+      const source = await open();
+      mockPage.mockImplementation(() => new Promise(() => {}));
+      jest.useFakeTimers();
+      const making = previews(source, 0, 39, 960);
+      await jest.advanceTimersByTimeAsync(120_000);
+      jest.useRealTimers();
+      expect(await making).toHaveLength(40);
+      expect(mockPage).toHaveBeenCalledTimes(2);
+      await expectNothingLeft(source);
+    });
+  }
+
+  if (os === 'ios') {
+    test('a load that ends with no word from the system is an error', async () => {
+      jest.useFakeTimers();
+      const refused = expect(open(NTSC)).rejects.toThrow('did not open');
+      for (const player of phone.objects) Object.defineProperty(player, 'duration', { get: () => 0, set() {} });
+      await jest.advanceTimersByTimeAsync(60_000);
+      jest.useRealTimers();
+      await refused;
+      await expectNothingLeft();
+    });
+  }
 
   test('a scrub decodes only the frame under way and the newest', async () => {
     const source = await open();
@@ -107,6 +160,34 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     player.position = NTSC[40];
     expect(source.systemPlayer.index()).toBe(39);
     await expectNothingLeft(source);
+  });
+
+  test('a stop that the app did not ask for is an interruption, unless the clip has ended', async () => {
+    const { systemPlayer } = await open();
+    const heard = jest.fn();
+    const stopHearing = onInterruption(heard);
+    const stopsAt = (position) => {
+      Object.assign(systemPlayer.handle, { playing: false, position });
+      for (const listener of systemPlayer.handle.listeners) listener({ isPlaying: false });
+    };
+    await systemPlayer.play(15, 1);
+    stopsAt(NTSC[40]);
+    systemPlayer.pause();
+    stopsAt(NTSC[20]);
+    expect(heard).not.toHaveBeenCalled();
+    await systemPlayer.play(15, 1);
+    stopsAt(NTSC[20]);
+    expect(heard).toHaveBeenCalledTimes(1);
+    stopHearing();
+  });
+
+  test('a player that has failed loads its file again', async () => {
+    const { systemPlayer } = await open();
+    const player = systemPlayer.handle;
+    await settled();
+    Object.assign(player, { status: 'error', replaceAsync: async () => (player.status = 'readyToPlay') });
+    await systemPlayer.play(15, 1);
+    expect(player.playing).toBe(true);
   });
 
   test('a pause overtakes a start', async () => {

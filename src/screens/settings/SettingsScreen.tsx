@@ -13,6 +13,7 @@ import { DrawingSettings } from './DrawingSettings';
 import { GuideSettings } from './GuideSettings';
 import { LabelSettings } from './LabelSettings';
 import { ProSettings } from './ProSettings';
+import { SelfTestSettings } from './SelfTestSettings';
 import { SpeechSettings } from './SpeechSettings';
 import { saveSettings, settingsProblem } from './saveSettings';
 
@@ -61,6 +62,7 @@ export function SettingsScreen(): ReactElement {
         <GuideSettings />
         <SpeechSettings />
         <ProSettings />
+        <SelfTestSettings />
       </ScrollView>
     </Page>
   );

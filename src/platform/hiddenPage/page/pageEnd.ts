@@ -1,6 +1,6 @@
 import type { LocalFile } from '../../files/port';
 import { answerCalls, Remote, type Call, type Calls, type Line, type Reply } from '../../remote/remote';
-import { fromBase64 } from '../../clipboard/base64';
+import { fromBase64 } from '@/notes/base64';
 import { PAGE_INBOX, type HostCalls, type LentFile } from '../port';
 
 declare const ReactNativeWebView: { postMessage(text: string): void };
@@ -10,6 +10,19 @@ const PIECE_BYTES = 512 * 1024;
 
 const send: Line = (message) => ReactNativeWebView.postMessage(JSON.stringify(message));
 const host = new Remote<HostCalls>(send);
+
+/** A page on file:// can fetch nothing, so each file lies in an element of its own, in base64. */
+export function embedded(name: string): Uint8Array<ArrayBuffer> {
+  const element = document.getElementById(name);
+  if (!element) throw new Error(`${name} is not part of the app.`);
+  return fromBase64(element.textContent) as Uint8Array<ArrayBuffer>;
+}
+
+let workerAddress: string | undefined;
+
+export function startWorker(): Worker {
+  return new Worker((workerAddress ??= URL.createObjectURL(new Blob([embedded('worker.js')], { type: 'text/javascript' }))));
+}
 
 export function borrowed({ id, size }: LentFile): Pick<LocalFile, 'size' | 'read'> {
   return {

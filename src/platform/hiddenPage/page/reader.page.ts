@@ -5,16 +5,9 @@ import type { PageView } from '../../pdf/port';
 import { canvasBytes } from '../../pictures/canvasBytes';
 import type { Encoding } from '../../pictures/port';
 import { drawTiff } from '../../stills/drawTiff';
-import { fromBase64, toBase64 } from '../../clipboard/base64';
+import { toBase64 } from '@/notes/base64';
 import type { LentFile } from '../port';
-import { borrowed, servePage } from './pageEnd';
-
-/** A page on file:// can fetch nothing, so each file lies in an element of its own, in base64. */
-function embedded(name: string): Uint8Array<ArrayBuffer> {
-  const element = document.getElementById(name);
-  if (!element) throw new Error(`${name} is not part of the app.`);
-  return fromBase64(element.textContent) as Uint8Array<ArrayBuffer>;
-}
+import { borrowed, embedded, servePage, startWorker } from './pageEnd';
 
 class EmbeddedFiles {
   async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
@@ -29,7 +22,7 @@ const drawing = new Map<number, AbortController>();
 
 function documentOf(file: LentFile): Promise<OpenPdf> {
   reader ??= createPdfReader(
-    new Worker(URL.createObjectURL(new Blob([embedded('worker.js')], { type: 'text/javascript' }))),
+    startWorker(),
     { BinaryDataFactory: EmbeddedFiles },
   );
   if (!documents.has(file.id)) documents.set(file.id, reader(borrowed(file)));

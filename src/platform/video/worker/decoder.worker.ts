@@ -1,3 +1,4 @@
+import { blobFile } from '../../files/blobFile.web';
 import type { Answer, FrameOrder, Order } from './messages';
 import { openVideoTrack, type VideoTrack } from './videoTrack';
 
@@ -35,7 +36,7 @@ async function fulfil({ id, time, previewSide, sampleSize }: FrameOrder): Promis
 
 addEventListener('message', ({ data: order }: MessageEvent<Order>) => {
   if (order.type === 'open') {
-    track = openVideoTrack(order);
+    track = openVideoTrack(blobFile(order.file), order);
     // Each order for a frame reports the failure.
     track.catch(() => undefined);
   } else if (order.type === 'frame') {

@@ -1,5 +1,5 @@
 import { EncodedPacketSink, type InputVideoTrack } from 'mediabunny';
-import { blobFile } from '../../files/blobFile.web';
+import type { LocalFile } from '../../files/port';
 import { demux, isPhotoJpeg } from '../demuxer';
 import { GopDecoder } from './gopDecoder';
 import { photoJpegDecoder, proresDecoder } from './intraDecoders';
@@ -27,8 +27,11 @@ async function decoderFor(track: InputVideoTrack, historyBytes: number): Promise
   return (request) => decoder.decode(request);
 }
 
-export async function openVideoTrack({ file, size, historyBytes }: OpenOrder): Promise<VideoTrack> {
-  const track = await demux(blobFile(file), 'far').getPrimaryVideoTrack();
+export async function openVideoTrack(
+  file: Pick<LocalFile, 'size' | 'read'>,
+  { size, historyBytes }: Pick<OpenOrder, 'size' | 'historyBytes'>,
+): Promise<VideoTrack> {
+  const track = await demux(file, 'far').getPrimaryVideoTrack();
   if (!track) throw new Error('The file holds no video.');
   return {
     decode: await decoderFor(track, historyBytes),
