@@ -9,7 +9,10 @@ async function openSettings(page: Page) {
   await page.getByRole('tab', { name: 'Settings' }).click();
 }
 
-test('the self-test passes with the real decoder, can be cancelled, and its result can be copied', async ({ page, context }) => {
+test('the self-test passes with the real decoder, can be cancelled, and its result can be copied', async ({
+  page,
+  context,
+}) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openSettings(page);
   await page.route('**/editList*', () => {});
@@ -39,7 +42,11 @@ test('the self-test fails with a decoder that is one frame off', async ({ page }
     Worker.prototype.postMessage = function (order, ...rest) {
       if (order?.type === 'open') this.clip = order.file.name;
       const faulty = order?.type === 'frame' && this.clip.startsWith(order.previewSide ? 'variableRate' : 'editList');
-      post.call(this, faulty ? { ...order, time: Math.max(order.time - 0.001, order.previewSide ? 0 : -1) } : order, ...rest);
+      post.call(
+        this,
+        faulty ? { ...order, time: Math.max(order.time - 0.001, order.previewSide ? 0 : -1) } : order,
+        ...rest,
+      );
     };
   });
   await page.route('**/rotation*', (route) => route.fulfill({ status: 404 }));
@@ -50,6 +57,8 @@ test('the self-test fails with a decoder that is one frame off', async ({ page }
   expect([bFrames, fractional].map((text) => text.slice(0, 4))).toEqual(['PASS', 'PASS']);
   expect(editList).toMatch(/^FAIL Edit list\s+Full pictures: 0 of 34 right\s+Index 0 shows 5, not 6/);
   expect(editList).toContain('Previews: 24 of 24 right');
-  expect(variable).toMatch(/^FAIL Variable rate\s+Full pictures: 34 of 34 right\s+Previews: 1 of 24 right\s+Index 1 shows 0, not 1/);
+  expect(variable).toMatch(
+    /^FAIL Variable rate\s+Full pictures: 34 of 34 right\s+Previews: 1 of 24 right\s+Index 1 shows 0, not 1/,
+  );
   expect(rotation).toMatch(/^FAIL Rotation\s+Stopped: .* is missing/);
 });

@@ -6,7 +6,8 @@ import { PageLink } from '../../src/platform/hiddenPage/pageLink';
 import type { Calls } from '../../src/platform/remote/remote';
 import { fixture } from './fixtures';
 
-export const addressOf = (name: string) => pathToFileURL(resolve(__dirname, `../../assets/generated/${name}.html`)).href;
+export const addressOf = (name: string) =>
+  pathToFileURL(resolve(__dirname, `../../assets/generated/${name}.html`)).href;
 
 export function readable(name: string) {
   const bytes = readFileSync(fixture(name));

@@ -30,7 +30,10 @@ export class PageLink<T extends Calls<T>> {
   };
 
   /** `onCall` lets the host start the page when there is work for it, and `onTakeBack` end it when there is none. */
-  constructor(private readonly onCall: () => void, private readonly onTakeBack?: () => void) {}
+  constructor(
+    private readonly onCall: () => void,
+    private readonly onTakeBack?: () => void,
+  ) {}
 
   get holdsFiles(): boolean {
     return this.files.size > 0;

@@ -11,7 +11,11 @@ jest.mock('expo-image-manipulator', () => jest.requireActual('./testing/nativeMo
 jest.mock('expo-file-system', () => jest.requireActual('./testing/nativeModules').expoFileSystem);
 // e2e/videoPage.spec.ts tries the real page. Here it lacks the codec, unless a test says otherwise.
 jest.mock('../hiddenPage/videoPage.native', () => ({
-  videoPage: { lend: () => ({}), takeBack() {}, call: async (name, ...args) => name === 'previews' && mockPage(...args) },
+  videoPage: {
+    lend: () => ({}),
+    takeBack() {},
+    call: async (name, ...args) => name === 'previews' && mockPage(...args),
+  },
 }));
 jest.mock('../pictures/pictures', () => ({ pictures: { decode: async (bytes) => JSON.parse(String(bytes)) } }));
 

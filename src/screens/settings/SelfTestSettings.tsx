@@ -54,13 +54,14 @@ export function SelfTestSettings(): ReactElement {
         </Text>
       ) : (
         <Text tone="secondary">
-          Steps through short clips whose pictures show their own frame numbers, to check that this device’s decoder gives the right ones.
+          Steps through short clips whose pictures show their own frame numbers, to check that this device’s decoder
+          gives the right ones.
         </Text>
       )}
       {result?.passed === false && (
         <Text tone="secondary">
-          A note on such a clip may land on the wrong frame here. Review it on another device, or as an image
-          sequence, and include this result when you report the fault.
+          A note on such a clip may land on the wrong frame here. Review it on another device, or as an image sequence,
+          and include this result when you report the fault.
         </Text>
       )}
       <View style={styles.buttons}>
@@ -69,7 +70,11 @@ export function SelfTestSettings(): ReactElement {
           look="filled"
           onPress={() => setState(running ? null : 'running')}
         />
-        {running && <View style={styles.progress}><Running onEnd={setState} /></View>}
+        {running && (
+          <View style={styles.progress}>
+            <Running onEnd={setState} />
+          </View>
+        )}
         {result && <Button name="Copy result" icon={Copy} text="Copy result" onPress={() => copy(result)} />}
       </View>
       {result && (

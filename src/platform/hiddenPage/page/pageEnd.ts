@@ -21,7 +21,9 @@ export function embedded(name: string): Uint8Array<ArrayBuffer> {
 let workerAddress: string | undefined;
 
 export function startWorker(): Worker {
-  return new Worker((workerAddress ??= URL.createObjectURL(new Blob([embedded('worker.js')], { type: 'text/javascript' }))));
+  return new Worker(
+    (workerAddress ??= URL.createObjectURL(new Blob([embedded('worker.js')], { type: 'text/javascript' }))),
+  );
 }
 
 export function borrowed({ id, size }: LentFile): Pick<LocalFile, 'size' | 'read'> {

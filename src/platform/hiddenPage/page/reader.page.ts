@@ -21,10 +21,7 @@ const documents = new Map<number, Promise<OpenPdf>>();
 const drawing = new Map<number, AbortController>();
 
 function documentOf(file: LentFile): Promise<OpenPdf> {
-  reader ??= createPdfReader(
-    startWorker(),
-    { BinaryDataFactory: EmbeddedFiles },
-  );
+  reader ??= createPdfReader(startWorker(), { BinaryDataFactory: EmbeddedFiles });
   if (!documents.has(file.id)) documents.set(file.id, reader(borrowed(file)));
   return documents.get(file.id)!;
 }
