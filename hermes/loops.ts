@@ -42,8 +42,7 @@ async function timed(name, work) {
     if (working) setTimeout(tick);
   };
   tick();
-  const result = await work();
-  working = false;
+  const result = await (async () => work())().finally(() => (working = false));
   tick();
   timings[name] = { total: last - start, longest };
   await delay(0);

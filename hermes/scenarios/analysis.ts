@@ -24,7 +24,7 @@ export const analysis = {
     const [a, b] = [first, second].map(fingerprintsOf);
     const { forward, backward, burnIns } = await alignVersions(a, b);
     const score = scoreMap(forward, first, second);
-    expectSame(score.exact > 0.8 * score.surviving, true);
+    expectSame([score.wrongSure, score.exact], [0, score.surviving]);
     const places = second.map((_, index) => backward.placeOf(index));
     return [
       digest(a.bytes),

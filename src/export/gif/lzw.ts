@@ -10,7 +10,7 @@ const BLOCK_BYTES = 255;
  * loop makes no calls, which are slow without a JIT.
  */
 export class Lzw {
-  /** At `code << 8 | index`: the code for that code's string followed by that index, or 0. */
+  /** At `index << 12 | code`: the code for that code's string followed by that index, or 0. */
   private readonly longer = new Uint16Array(CODE_LIMIT << 8);
   /** Where each code lies in `longer`, which is too large to wipe whole. */
   private readonly places = new Int32Array(CODE_LIMIT);
@@ -32,7 +32,7 @@ export class Lzw {
     let at = 0;
     if (prefix < 0) prefix = indices[at++];
     for (const end = indices.length; at < end; at++) {
-      const place = (prefix << 8) | indices[at];
+      const place = (indices[at] << 12) | prefix;
       const known = longer[place];
       if (known !== 0) {
         prefix = known;
@@ -40,7 +40,7 @@ export class Lzw {
       }
       bits |= prefix << bitCount;
       for (bitCount += width; bitCount >= 8; bitCount -= 8, bits >>= 8) bytes[length++] = bits;
-      prefix = place & 0xff;
+      prefix = place >> 12;
       if (nextCode < CODE_LIMIT) {
         if (nextCode === 1 << width) width++;
         places[nextCode] = place;

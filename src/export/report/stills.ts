@@ -4,6 +4,7 @@ import type { Size } from '@/notes/geometry';
 import type { Scope } from '@/notes/records';
 import { paintImage } from '@/platform/pictures/paintImage';
 import type { Encoding, Picture } from '@/platform/pictures/port';
+import { nextTurn } from '@/platform/turn/turn';
 import type { Overlay } from '@/render/overlay';
 import type { FrameIndex } from '@/time/frames';
 import type { Job, Shot, ShotMedia } from './report';
@@ -93,6 +94,8 @@ export async function eachStill(
     for (const [position, index] of indices.entries()) {
       const picture = await coming!;
       coming = fetchAt(position + 1);
+      // Lets that request reach the decoder, and the screen respond, before this picture's work begins.
+      await nextTurn();
       const clean = cleanImage(picture, index);
       let overlay: Overlay | null = null;
       try {

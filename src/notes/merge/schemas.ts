@@ -33,7 +33,7 @@ const text = type('string').narrow(
 );
 const date = type('string <= 100').narrow(
   (value, context) =>
-    (/^\d{4}-\d\d-\d\d/.test(value) && !Number.isNaN(Date.parse(value))) ||
+    (/^\d{4}-\d\d-\d\d/.test(value) && /^\d{4}-/.test(new Date(value).toJSON() ?? '')) ||
     context.mustBe('a date such as 2027-01-06T09:30:00Z'),
 );
 const color = type('string <= 100').pipe((value, context) => {
