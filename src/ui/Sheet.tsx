@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore } from 'zustand/vanilla';
 import { Button } from './Button';
+import { SheetWindow } from './SheetWindow';
 import { Text } from './Text';
 import { colors, radius, space, useNarrow } from './theme';
 import { ToastHost } from './toast';
@@ -33,13 +34,7 @@ export function Sheet({ title, onClose, actions, width = 480, tall, children }: 
     return () => openSheets.setState((count) => count - 1);
   }, []);
   return (
-    <Modal
-      transparent
-      aria-label={title}
-      onRequestClose={onClose}
-      supportedOrientations={['portrait', 'landscape']}
-      statusBarTranslucent
-    >
+    <SheetWindow title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View
           style={[styles.backdrop, narrow ? styles.atBottom : styles.centred, { paddingTop: insets.top + space.m }]}
@@ -71,7 +66,7 @@ export function Sheet({ title, onClose, actions, width = 480, tall, children }: 
       </KeyboardAvoidingView>
       {/* A modal covers the app's own toasts. */}
       <ToastHost />
-    </Modal>
+    </SheetWindow>
   );
 }
 

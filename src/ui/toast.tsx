@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -15,9 +15,35 @@ interface ToastAction {
 
 const VISIBLE_MS = { success: 4000, error: 9000 };
 
-function show(type: keyof typeof VISIBLE_MS, text1: string, action?: ToastAction): void {
-  // A sheet that is closing takes its own toast host with it, so let it go first.
-  setTimeout(() => Toast.show({ type, text1, props: { action }, visibilityTime: VISIBLE_MS[type] }));
+interface Notice {
+  type: keyof typeof VISIBLE_MS;
+  text1: string;
+  props: { action?: ToastAction };
+}
+
+/** In the order of their mounting. */
+const hosts: object[] = [];
+let showing: { notice: Notice; host: object | undefined } | null = null;
+
+function present(notice: Notice): void {
+  const shown = (showing = { notice, host: hosts.at(-1) });
+  const onHide = (): void => void (showing === shown && (showing = null));
+  Toast.show({ ...notice, visibilityTime: VISIBLE_MS[notice.type], onHide });
+}
+
+function show(type: Notice['type'], text1: string, action?: ToastAction): void {
+  // A sheet that is opening brings a host of its own, so let it come first.
+  setTimeout(() => present({ type, text1, props: { action } }));
+}
+
+/** A toast outlives the sheet that it appeared on, by moving to the host beneath. */
+function addHost(): () => void {
+  const host = {};
+  hosts.push(host);
+  return () => {
+    hosts.splice(hosts.indexOf(host), 1);
+    setTimeout(() => showing?.host === host && present(showing.notice));
+  };
 }
 
 export function showMessage(text: string, action?: ToastAction): void {
@@ -67,6 +93,7 @@ const config = { success: ToastView, error: ToastView };
 
 /** Toasts appear in the host that was mounted last. */
 export function ToastHost(): ReactElement {
+  useEffect(addHost, []);
   return <Toast config={config} topOffset={useSafeAreaInsets().top + 64} />;
 }
 

@@ -44,3 +44,9 @@ export class NativeEventEmitter {
     return { remove: () => events.off(name, listener) };
   }
 }
+
+/** What the system does when the app's process ends. */
+export function closeAll() {
+  for (const handle of handles.values()) (handle.destroy ?? handle.close).call(handle);
+  handles.clear();
+}

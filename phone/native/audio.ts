@@ -1,0 +1,99 @@
+// react-native-audio-api's JSI objects: a decoder, a silent output with a running clock, and a microphone.
+import { performance } from 'node:perf_hooks';
+import { later } from './device';
+import { decodeSound } from './ffmpeg';
+
+export const sound = {
+  /** The samples of each voice that was started. */
+  played: [] as Float32Array[][],
+  permission: 'Granted',
+};
+
+const bufferOf = (channels: Float32Array[], sampleRate: number) => ({
+  length: channels[0].length,
+  duration: channels[0].length / sampleRate,
+  numberOfChannels: channels.length,
+  sampleRate,
+  channels,
+  getChannelData: (channel) => channels[channel],
+});
+
+const aParameter = () => ({ value: 1, setValueAtTime() {}, checkCurveExclusion: () => ({ status: 'success' }) });
+
+function createBufferSource() {
+  let buffer;
+  return {
+    detune: aParameter(),
+    playbackRate: aParameter(),
+    setBuffer: (given) => (buffer = given),
+    start: () => sound.played.push(buffer.channels),
+    connect() {},
+    stop() {},
+  };
+}
+
+function createAudioContext(sampleRate) {
+  const made = performance.now();
+  const context = {
+    sampleRate,
+    state: 'suspended',
+    destination: {},
+    get currentTime() {
+      return (performance.now() - made) / 1000;
+    },
+    resume: () => later(() => (context.state = 'running')),
+    suspend: () => later(() => (context.state = 'suspended')),
+    createBufferSource,
+  };
+  return context;
+}
+
+export function audioModules() {
+  const listeners = [];
+  function createAudioRecorder() {
+    let wanted;
+    let timer;
+    const hum = () =>
+      listeners[wanted.callbackId]({
+        buffer: bufferOf([new Float32Array(wanted.bufferLength).fill(0.1)], wanted.sampleRate),
+      });
+    const succeed = (change) => (change(), { status: 'success' });
+    return {
+      setOnAudioReady: (options) => succeed(() => (wanted = options)),
+      start: () =>
+        later(() => succeed(() => (timer = setInterval(hum, (1000 * wanted.bufferLength) / wanted.sampleRate)))),
+      stop: () => later(() => succeed(() => clearInterval(timer))),
+      clearOnAudioReady() {},
+      setOnError() {},
+      clearOnError() {},
+    };
+  }
+  const install = () =>
+    Object.assign(globalThis, {
+      createAudioContext,
+      createAudioRecorder,
+      createAudioBuffer: (count, length, rate) =>
+        bufferOf(
+          Array.from({ length: count }, () => new Float32Array(length)),
+          rate,
+        ),
+      createAudioDecoder: () => ({
+        decodeWithMemoryBlock: (bytes, rate) => later(async () => bufferOf(await decodeSound(bytes, rate), rate)),
+      }),
+      AudioEventEmitter: {
+        addAudioEventListener: (_, listener) => String(listeners.push(listener) - 1),
+        removeAudioEventListener: (_, id) => delete listeners[id],
+      },
+    });
+  return {
+    AudioAPIModule: {
+      install,
+      requestRecordingPermissions: () => later(() => sound.permission),
+      checkRecordingPermissions: () => later(() => sound.permission),
+      setAudioSessionOptions() {},
+      setAudioSessionActivity: () => later(() => {}),
+      observeAudioInterruptions() {},
+      disableSessionManagement() {},
+    },
+  };
+}
