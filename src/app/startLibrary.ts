@@ -4,6 +4,7 @@ import { openLibrary } from '@/library/openLibrary';
 import { openRecordStore } from '@/library/storage/recordStore';
 import { PreviewStore } from '@/media/previews/previewStore';
 import { openMedia, probeMedia } from '@/media/readers';
+import { emptyMemoryTiers } from '@/media/tiers/memoryTier';
 import { audio } from '@/platform/audio/audio';
 import { database } from '@/platform/database/database';
 import { files } from '@/platform/files/files';
@@ -38,6 +39,7 @@ export async function startLibrary(onWait: () => void): Promise<Library> {
       onError: showError,
     });
     host.guardClosing?.(library.hasUnsavedWork);
+    host.onMemoryShort?.(emptyMemoryTiers);
     return library;
   } catch (error) {
     // RxDB opens a database only once at a time, and the user may try again.

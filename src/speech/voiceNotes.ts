@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Library } from '@/library/library';
 import type { OpenProject } from '@/library/openProject';
 import { assetFolder } from '@/library/paths';
+import { takeTurns } from '@/library/storage/inTurn';
 import { throwIfAborted } from '@/media/waiting';
 import { newNote } from '@/notes/noteRules';
 import type { Label, Note } from '@/notes/records';
@@ -24,6 +25,19 @@ export interface Waiting extends Version {
   /** Why the last try failed; null when it was cancelled, or cut short by the app's closing. */
   problem: string | null;
 }
+
+/** A recording that is still being made. One of `keep` and `drop` ends it. */
+export interface Draft {
+  /** Stores it now and then, in case the app is ended. */
+  reached(seconds: number): void;
+  /** Resolves once it has become notes, or has failed to. */
+  keep(): Promise<void>;
+  drop(): Promise<void>;
+}
+
+/** A draft is stored whole, so it must have grown by this many seconds, and by this fraction. */
+const DRAFT_STEP_SEC = 2;
+const DRAFT_GROWTH = 0.05;
 
 export interface VoiceServices {
   files: FilesPort;
@@ -54,8 +68,8 @@ function addNotes(project: OpenProject, assetId: string, label: Label, remarks: 
 }
 
 /**
- * Turns recordings into notes, one at a time, also after their review has been left. A recording is on disk from the
- * moment it ends until its notes are.
+ * Turns recordings into notes, one at a time, also after their review has been left. A recording is on disk from its
+ * first seconds until its notes are.
  */
 export class VoiceNotes {
   readonly waiting = createStore<readonly Waiting[]>(() => []);
@@ -68,11 +82,31 @@ export class VoiceNotes {
 
   constructor(private readonly services: VoiceServices) {}
 
-  async add(version: Version, recording: Recording): Promise<void> {
-    const path = `${folderOf(version)}/${this.services.newId()}`;
-    this.list(version, path, 0);
-    await this.services.files.write(path, encodeRecording(recording)).catch(() => this.unstored.set(path, recording));
-    await this.retry(path);
+  /** Follows a recording from its first sample. `soFar` gives what has been recorded. */
+  begin(version: Version, soFar: () => Recording): Draft {
+    const { files, newId } = this.services;
+    const path = `${folderOf(version)}/${newId()}`;
+    const inTurn = takeTurns();
+    const store = (recording: Recording): Promise<void> => inTurn(() => files.write(path, encodeRecording(recording)));
+    let storedSec = 0;
+    return {
+      reached(seconds) {
+        if (seconds < storedSec + Math.max(DRAFT_STEP_SEC, storedSec * DRAFT_GROWTH)) return;
+        storedSec = seconds;
+        // `keep` tries again, and deals with a full disk.
+        store(soFar()).catch(() => {});
+      },
+      keep: async () => {
+        const recording = soFar();
+        this.list(version, path, 0);
+        await store(recording).catch(() => this.unstored.set(path, recording));
+        await this.retry(path);
+      },
+      drop: () => {
+        this.known.add(path);
+        return inTurn(() => files.remove(path));
+      },
+    };
   }
 
   /** Lists what an earlier run of the app left. */

@@ -3,6 +3,13 @@ import type { Frame } from '../clip';
 
 const bytesOf = ({ picture }: Frame): number => picture.width * picture.height * 4;
 
+const filled = new Set<MemoryTier>();
+
+/** For when the system wants memory back. Pictures on screen have references of their own, and stay. */
+export function emptyMemoryTiers(): void {
+  for (const tier of [...filled]) tier.clear();
+}
+
 /** Pictures within a byte budget. The least recently used go first. */
 export class MemoryTier {
   private readonly frames = new Map<FrameIndex, Frame>();
@@ -23,6 +30,7 @@ export class MemoryTier {
   put(frame: Frame): void {
     if (this.get(frame.index)?.quality === 'full') return;
     this.drop(frame.index);
+    filled.add(this);
     frame.picture.retain();
     this.frames.set(frame.index, frame);
     this.bytes += bytesOf(frame);
@@ -33,6 +41,7 @@ export class MemoryTier {
   }
 
   clear(): void {
+    filled.delete(this);
     for (const index of this.frames.keys()) this.drop(index);
   }
 

@@ -21,9 +21,9 @@ function levelOf(samples: Float32Array): number {
 async function record(review: Review): Promise<void> {
   const { library, player, desk } = review;
   const speechDesk = speechDeskOf(review);
-  const version = markupOf(review);
   const { shown, target } = player.state.getState();
   const take = new Take(shown?.index ?? target);
+  const draft = speechServices(library).voiceNotes.begin(markupOf(review), () => take.finish(desk.getState().label));
   const stopWatching = player.state.subscribe((now) => now.shown && take.see(now.shown.index));
   // The clip's own dialogue would be taken down as notes.
   const wasMuted = desk.getState().muted;
@@ -36,8 +36,7 @@ async function record(review: Review): Promise<void> {
     speechDesk.setState({ talk: null });
     if (!wasMuted) desk.setState({ muted: false });
     listening.then((stop) => stop()).catch(() => {});
-    if (how === 'keep' && take.seconds > 0)
-      void speechServices(library).voiceNotes.add(version, take.finish(desk.getState().label));
+    (how === 'keep' && take.seconds > 0 ? draft.keep() : draft.drop()).catch(showError);
   }
 
   desk.setState({ muted: true });
@@ -46,6 +45,7 @@ async function record(review: Review): Promise<void> {
     onSamples(samples) {
       if (ended) return;
       take.hear(monoPcm([samples]));
+      draft.reached(take.seconds);
       speechDesk.setState({ talk: { live: true, seconds: take.seconds, level: levelOf(samples), end } });
       if (take.seconds < RECORDING_LIMIT_SEC) return;
       end('keep');
