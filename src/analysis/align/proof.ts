@@ -10,7 +10,7 @@ const PROVEN_DISCORD = 0.2;
 /** In frames. Motion is judged over these spans. */
 const SPANS = [1, LAG, 12];
 /** A frame is proven if its match is nearer than this share of the way to either of its own neighbours. */
-const NEAREST_SHARE = 0.3;
+const NEAREST_SHARE = 0.15;
 /** At the ends of a run, frames may slip this many times more than the proven frames beside them. */
 const EDGE_SLACK = { proven: 2.5, unproven: 1.35 };
 /** In cost a frame: the mean lead that a run needs over the next offsets, and the most that one frame adds to it. */
