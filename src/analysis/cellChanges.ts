@@ -3,7 +3,7 @@ import { clamp, type FrameIndex } from '@/time/frames';
 import { LinearFit, quantile } from './numbers';
 
 /** In levels: the bounds on how far from the grade a cell must lie to have changed. */
-const LIMIT = { least: 4, most: 24 };
+const LIMIT = { least: 8, most: 24 };
 
 /** Within those bounds, it must lie `times` as far as all but the furthest cells do; `share` of them are nearer. */
 export interface Tolerance {

@@ -109,7 +109,9 @@ function* prove(likeness: Likeness, run: Run, usual: number): Work<Proof> {
   const { index: start, offset } = run[0];
   const opens = bothCut(likeness, start, offset);
   const closes = bothCut(likeness, start + run.length, offset);
-  const framed = opens && closes && run.every(({ misfit }) => misfit < SAME_SETUP);
+  // A large new element spoils the fit, but then the rest of the picture must still single out this offset.
+  const singledOut = (): boolean => run.length > LAG && !isHeld(likeness.from, start) && isPinned(run);
+  const framed = opens && closes && (run.every(({ misfit }) => misfit < SAME_SETUP) || singledOut());
   let [first, last] = [0, run.length - 1];
   if (framed) return { run, first, last, framed };
   if (!isPinned(run)) return { run, first, last: -1, framed };

@@ -5,6 +5,7 @@ import type { FrameTable } from '@/time/frameTable';
 import { topBoxes } from '../container/boxes';
 import { readEdits } from '../container/edits';
 import { readEmbeddedTimecode } from '../container/embeddedTimecode';
+import { statedSampleCount } from '../container/sampleCount';
 import type { MediaFacts } from '../facts';
 import { fingerprintOf } from '../fingerprint';
 import { SIDE_LIMIT } from '../frameSize';
@@ -62,6 +63,8 @@ export async function readVideo(file: LocalFile, signal?: AbortSignal): Promise<
     const track = await videoTrackOf(file, input);
     const [width, height] = [await track.getDisplayWidth(), await track.getDisplayHeight()];
     if (Math.max(width, height) > SIDE_LIMIT) throw new Error(`Its picture is over ${SIDE_LIMIT} pixels on a side.`);
+    if ((await statedSampleCount(file, track.id)) > FRAME_LIMIT)
+      throw new Error(`It has more than ${FRAME_LIMIT} frames.`);
     const table = buildFrameTable(await readPacketTimes(track, signal), await readEdits(file, track.id), FRAME_LIMIT);
     if (table.packetTimes.length === 0) throw new Error('It holds no pictures.');
     const { rate, variable } = detectRate(table);
