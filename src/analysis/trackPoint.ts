@@ -30,11 +30,11 @@ export async function trackPoint(
   const points = [tap];
 
   /** Null for a missing or unreadable frame. */
-  async function withPicture<T>(index: FrameIndex, use: (read: PatchReader) => T | Promise<T>): Promise<T | null> {
+  async function withPicture<T>(index: FrameIndex, look: (read: PatchReader) => T | Promise<T>): Promise<T | null> {
     const picture = await clip.fullPicture(index, signal).catch(() => null);
     try {
       throwIfAborted(signal);
-      return picture && (await use(patchReader(picture, frame, pixels)));
+      return picture && (await look(patchReader(picture, frame, pixels)));
     } finally {
       picture?.release();
     }
