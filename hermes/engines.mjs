@@ -82,7 +82,7 @@ async function bundle(entry, engine, options) {
 
 /** The program's last line is its answer, in JSON. */
 async function answerOf(command, args) {
-  const { stdout } = await promisify(execFile)(command, args, { maxBuffer: 2 ** 26, timeout: 120_000 });
+  const { stdout } = await promisify(execFile)(command, args, { maxBuffer: 2 ** 26, timeout: 300_000 });
   const lines = stdout.trimEnd().split('\n');
   if (!lines.at(-1).startsWith('{')) throw new Error(`${command} ended without an answer:\n${stdout}`);
   for (const line of lines.slice(0, -1)) console.log(line);
