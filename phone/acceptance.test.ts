@@ -43,7 +43,7 @@ test('1. a fresh install shows the empty state with import buttons', async () =>
   await install();
   await sees('Import media to start');
   await Promise.all(['Files', 'Photos'].map((name) => find(name)));
-  expect(withId('project-card')).toHaveLength(0);
+  expect(withId('project-card').length).toBe(0);
 });
 
 test('3. next annotated frame lands on the pins', async () => {
@@ -90,14 +90,14 @@ test('5. a resolved note leaves the Open filter, and the card counts it, even af
 test('7. a malformed file gives an error toast and adds no notes', async () => {
   await pick('Merge notes', aFile('broken.json', '{"schema": 1, "notes": ['));
   await sees('“broken.json” cannot be merged. It is not valid JSON');
-  expect(withId('note-row')).toHaveLength(3);
+  expect(withId('note-row').length).toBe(3);
 });
 
 test('6. a merge adds two new notes and a changed copy, and overwrites nothing', async () => {
   const before = await exportNotes();
   const added = (id, frame) => ({ ...before.notes[2], id, frame, text: `New on ${frame}`, pinNumber: null });
   const notes = [{ ...before.notes[0], text: 'Changed' }, added('x', 1060), added('y', 1070)];
-  await pick('Merge notes', aFile('director.json', JSON.stringify({ ...before, notes })));
+  await pick('Merge notes', aFile('director.json', JSON.stringify({ ...before, notes, annotations: [] })));
   await press('Confirm merge');
   await reads('note-row', /Hand pose/, /Shadow/, /Changed/, /Hold longer/, /New on 1060/, /New on 1070/);
   expect((await exportNotes()).notes).toEqual(expect.arrayContaining(before.notes));
@@ -108,7 +108,7 @@ test('8. on the free tier Notes PDF leads to the Upgrade sheet, and a PNG still 
   await press('Export', 'Notes PDF');
   await sees('Upgrade to Pro');
   await find('Buy for €9.99');
-  expect(named('Save')).toEqual([]);
+  expect(named('Save').length).toBe(0);
   await press('Close', 'PNG');
   const png = await shared('Save');
   expect([png.mimeType, stampsIn(readPng(png.bytes))]).toEqual(['image/png', [12]]);

@@ -10,7 +10,7 @@ test('no module of the app requires itself, however indirectly', async () => {
     write: false,
     metafile: true,
     packages: 'external',
-    external: ['*.html', '*.mp4', '*.mov', '*.png'],
+    external: ['*.html', '*.mp4', '*.mov', '*.png', '*.jpg'],
     resolveExtensions: [`.${Platform.OS}`, '.native', ''].flatMap((suffix) =>
       ['.ts', '.tsx', '.js'].map((end) => suffix + end),
     ),

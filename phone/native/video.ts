@@ -4,14 +4,11 @@ import { device, expoModule, later, pathOf, SharedObject } from './device';
 import { movieAt, type Movie } from './ffmpeg';
 import { ImageRef } from './imageManipulator';
 
-/** Frames by which the decoder is wrong. */
-export const decoder = { shift: 0 };
-
 function thumbnailAt({ starts, duration, png }: Movie, time: number, limit) {
   const ios = device.os === 'ios';
   const covering = starts.findLastIndex((start) => start <= time);
   const nearest = starts[covering + 1] - time < time - starts[covering] ? covering + 1 : covering;
-  const index = Math.min(starts.length - 1, Math.max(0, (ios ? covering : nearest) + decoder.shift));
+  const index = Math.max(0, ios ? covering : nearest);
   const whole = new ImageRef(png(index));
   const scale = Math.min(1, (limit?.maxWidth ?? Infinity) / whole.width, (limit?.maxHeight ?? Infinity) / whole.height);
   const average = duration / starts.length;

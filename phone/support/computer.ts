@@ -16,6 +16,8 @@ export async function startTransfer() {
   return {
     pin,
     statusWith: (guess: string) => call('', guess),
-    send: (path: string) => call(`/${basename(path)}`, pin, { method: 'PUT', body: readFileSync(path) }),
+    async send(path: string) {
+      expect(await call(`/${basename(path)}`, pin, { method: 'PUT', body: readFileSync(path) })).toBeLessThan(300);
+    },
   };
 }
