@@ -11,6 +11,15 @@ const KILLS = Number(process.env.KILLS ?? 6);
 const SEED = Number(process.env.SEED ?? 1);
 const LONGEST_DELAY_MS = 15;
 
+/** How far into its activity each kill comes, 0–1. Steps of the golden ratio leave no stretch of one untried. */
+function moments() {
+  const random = fc.sample(fc.noBias(fc.tuple(fc.nat(999), fc.nat(LONGEST_DELAY_MS))), { seed: SEED, numRuns: KILLS });
+  return random.map(([, delayMs], round) => {
+    const [first] = random[round % ACTIVITIES.length];
+    return { share: (first / 1000 + Math.floor(round / ACTIVITIES.length) * 0.618) % 1, delayMs };
+  });
+}
+
 /** Opens the Library, waits for its sweep, and returns what it holds. */
 async function reopen(page: Page) {
   await page.goto('/');
@@ -28,14 +37,13 @@ async function reopen(page: Page) {
 test('a killed browser keeps all that was shown as saved, and leaves nothing stray', async ({ appAddress }, info) => {
   test.setTimeout(KILLS * 60_000);
   const start = () => launch(info.outputPath('profile'), appAddress);
-  const moments = fc.sample(fc.noBias(fc.tuple(fc.nat(999), fc.nat(LONGEST_DELAY_MS))), { seed: SEED, numRuns: KILLS });
   let app = await start();
   try {
     await review(app.page, 'Bystander', {});
     await merge(app.page, notesFor('Untouched', 3));
     let holdings = await reopen(app.page);
 
-    for (const [round, [permille, delayMs]] of moments.entries()) {
+    for (const [round, { share, delayMs }] of moments().entries()) {
       const { page } = app;
       const { name, storageSteps, prepare } = ACTIVITIES[round % ACTIVITIES.length];
       const project = `Shot ${Math.floor(round / ACTIVITIES.length) + 100}`;
@@ -45,7 +53,7 @@ test('a killed browser keeps all that was shown as saved, and leaves nothing str
 
       // The last state that was shown as saved, then the one on its way to the disk.
       let allowed: Holdings[] = [holdings];
-      await app.arm(1 + Math.floor((permille / 1000) * storageSteps), delayMs);
+      await app.arm(1 + Math.floor(share * storageSteps), delayMs);
       try {
         for (const { run, after } of steps) {
           const { [project]: before = [], ...others } = allowed[0];

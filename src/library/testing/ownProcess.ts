@@ -14,6 +14,7 @@ export async function bundleProgram(entry: string, alias: Record<string, string>
     outfile: program,
     bundle: true,
     platform: 'node',
+    resolveExtensions: ['.web.ts', '.ts', '.js', '.json'],
     alias: { ...alias, 'node-sqlite3-wasm': sqlite },
     external: [sqlite],
     logLevel: 'error',

@@ -1,3 +1,4 @@
+import Wifi from 'lucide-react-native/icons/wifi';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Project } from '@/library/records';
@@ -37,7 +38,7 @@ export function ArchiveSheet({ project, onClose }: { project: Project | null; on
           <Button name="Cancel" look="filled" onPress={work.cancel} />
         ) : (
           <>
-            <Button name="Offer over Wi-Fi" look="filled" onPress={() => make(offerFile)} />
+            <Button name="Offer over Wi-Fi" text="Offer over Wi-Fi" icon={Wifi} onPress={() => make(offerFile)} />
             <Button name="Save" look="primary" onPress={() => make(share.share)} />
           </>
         )

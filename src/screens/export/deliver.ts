@@ -46,18 +46,23 @@ export async function storeFile(library: Library, made: NamedExport, signal?: Ab
   return { ...file, discard: () => void files.remove(folder).catch(() => {}) };
 }
 
+function named(review: Review, made: Export): NamedExport {
+  const { id, name } = review.project.state.getState().project;
+  return { ...made, names: made.names ?? [name, assetOf(review).name], projectId: id };
+}
+
 /** Stores an export of the version under review. */
 export function storeExport(review: Review, made: Export, signal?: AbortSignal): Promise<LocalFile> {
-  const { id, name } = review.project.state.getState().project;
-  return storeFile(
-    review.library,
-    { ...made, names: made.names ?? [name, assetOf(review).name], projectId: id },
-    signal,
-  );
+  return storeFile(review.library, named(review, made), signal);
 }
 
 /** Stores an export and hands it to the share sheet. */
 export async function deliver(review: Review, made: Export, signal?: AbortSignal): Promise<void> {
+  // "Not saved" advises an export, which must not need the storage that is failing.
+  if (share.shareUnstored && review.project.state.getState().saving === 'failed') {
+    const name = exportFileName(named(review, made).names, made.ending);
+    return share.shareUnstored(name, made.mimeType, (writer) => made.write(writer).then(() => throwIfAborted(signal)));
+  }
   const file = await storeExport(review, made, signal);
   if (!signal?.aborted) await share.share(file, made.mimeType);
 }

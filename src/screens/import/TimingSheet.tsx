@@ -24,6 +24,7 @@ export function TimingSheet({ asset, onSave, onClose }: Props): ReactElement {
   }
   return (
     <Sheet
+      width={520}
       title="Timing"
       onClose={onClose}
       actions={<Button name="Save" look="primary" disabled={!timing} onPress={save} />}
