@@ -129,7 +129,7 @@ test('keys drive Review, but never while typing or under a sheet', async ({ page
   await expect(field(page, 'Note')).toBeFocused();
   await page.keyboard.type('jkl = io?\n');
   await expect(button(page, 'Show note 1 on frame 10: jkl = io?')).toBeVisible();
-  await expect(button(page, 'Clear In and Out')).toBeDisabled();
+  await expect(button(page, 'Clear In and Out')).toBeHidden();
   await pressAndSee('ArrowLeft', 9);
   await pressAndSee('ArrowDown', 10);
 

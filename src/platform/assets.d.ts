@@ -14,3 +14,8 @@ declare module '*.mp4' {
   const asset: number;
   export default asset;
 }
+
+declare module '*.jpg' {
+  const asset: number;
+  export default asset;
+}

@@ -18,7 +18,14 @@ export function Button({ icon: IconView, text, look = 'plain', style, children, 
   return (
     <Touchable
       {...props}
-      style={[styles.button, looks[look], shownText !== undefined && styles.withText, props.on && styles.on, style]}
+      style={[
+        styles.button,
+        looks[look],
+        shownText !== undefined && styles.withText,
+        look === 'primary' && !IconView && styles.wide,
+        props.on && styles.on,
+        style,
+      ]}
       activeStyle={!props.on && activeLooks[look]}
     >
       {IconView && <IconView {...ICON} color={colors[tone]} />}
@@ -57,6 +64,7 @@ const styles = StyleSheet.create({
     gap: space.s,
   },
   withText: { paddingHorizontal: space.m },
+  wide: { minWidth: 96 },
   on: { backgroundColor: colors.selected },
   text: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { TOUCH_TARGET, colors, space, type Icon } from './theme';
+import { TOUCH_TARGET, colors, radius, space, type Icon } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends Omit<TouchableProps, 'children'> {
@@ -30,7 +30,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center', borderRadius: radius.control },
   pill: {
     minHeight: 30,
     paddingHorizontal: space.m,

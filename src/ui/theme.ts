@@ -31,6 +31,11 @@ export const radius = { control: 10, card: 12, sheet: 16 } as const;
 export const TOUCH_TARGET = 44;
 export const ICON = { size: 20, strokeWidth: 1.75 } as const;
 
+/** Whether the window is as low as a phone on its side. */
+export function useShort(): boolean {
+  return useWindowDimensions().height < 500;
+}
+
 /** Whether the window is as narrow as an upright phone. */
 export function useNarrow(): boolean {
   return useWindowDimensions().width < 600;

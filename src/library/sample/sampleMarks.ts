@@ -66,7 +66,7 @@ export function secondVersionMarks(markup: Markup, author: Author): MarkupRecord
   marker.note(12, GREEN, 'Keep these two hops the same height.', marker.ball(12, 0.05, -0.1), resolved);
 
   const beside = marker.ball(POP_INDEX, 0.17, -0.12);
-  const pop = marker.note(POP_INDEX, RED, 'Spacing jumps here. Ease out of the top.', beside);
+  const pop = marker.note(POP_INDEX, RED, 'Spacing jumps here. Ease out of the top over two more frames.', beside);
   marker.draw(pop, 'arrow', [beside, marker.ball(POP_INDEX, 0.05, -0.04)]);
 
   const { x } = marker.ball(POP_INDEX);

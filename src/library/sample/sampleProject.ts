@@ -31,7 +31,7 @@ async function addMarks(library: Library, projectId: string): Promise<void> {
 /** Makes the sample from its two clips, whole or not at all, and resolves to its id. */
 export async function createSample(library: Library, clips: readonly [LocalFile, LocalFile]): Promise<string> {
   const [first, second] = await Promise.all(clips.map((file) => versionOf(library, file)));
-  const projectId = await library.createProject({ ...first, name: 'Sample: ball leap' });
+  const projectId = await library.createProject({ ...first, name: 'Sample shot' });
   try {
     await library.addVersion(projectId, second);
     await addMarks(library, projectId);

@@ -61,12 +61,17 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
 
   if (isLocked(request.format, entitlement)) return <Sheet {...upgradeSheet(() => change({ format: lastFree }))} />;
 
+  const outlook = outlookOf(review, request);
   const actions =
     progress === null ? (
       <>
         <View style={narrow ? styles.statusAbove : styles.status}>
-          <Text key={failure} role={failure ? 'alert' : undefined} tone={failure ? 'danger' : 'secondary'}>
-            {failure ?? outlookOf(review, request).text}
+          <Text
+            key={failure}
+            role={failure ? 'alert' : undefined}
+            tone={failure || !outlook.possible ? 'danger' : 'secondary'}
+          >
+            {failure ?? outlook.text}
           </Text>
         </View>
         <Button name="Offer over Wi-Fi" text="Offer over Wi-Fi" icon={Wifi} onPress={() => start('wifi')} />
@@ -75,7 +80,7 @@ export function ExportSheet({ onClose }: { onClose(): void }): ReactElement {
     ) : (
       <>
         <View style={styles.status}>
-          <Text tone="secondary">Exporting… {Math.round(progress * 100)} %</Text>
+          <Text tone="secondary">Exporting… {Math.round(progress * 100)}%</Text>
           <ProgressBar name="Exporting" fraction={progress} />
         </View>
         <Button key="cancel" name="Cancel" look="filled" style={styles.save} onPress={cancel} />

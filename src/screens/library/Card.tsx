@@ -17,6 +17,8 @@ import { editedDate } from './editedDate';
 
 interface Props {
   card: ProjectCard;
+  /** Sets the picture beside the words. */
+  low: boolean;
   onOpen(project: Project): void;
   onMenu(project: Project): void;
 }
@@ -32,7 +34,7 @@ function describe({ project, asset: { facts, timing }, versionCount }: ProjectCa
   return `${MEDIA_KINDS[facts.type].name} · ${editedDate(project.updatedAt)} · ${detail}`;
 }
 
-export const Card = memo(function Card({ card, onOpen, onMenu }: Props): ReactElement {
+export const Card = memo(function Card({ card, low, onOpen, onMenu }: Props): ReactElement {
   const { project, asset, unsaved } = card;
   const KindIcon = MEDIA_KINDS[asset.facts.type].icon;
   const library = useLibrary();
@@ -49,8 +51,13 @@ export const Card = memo(function Card({ card, onOpen, onMenu }: Props): ReactEl
   const warning = unsaved ? 'Not saved' : missing ? 'Media missing. Open to relink it.' : null;
   return (
     <View testID="project-card" style={styles.card}>
-      <Touchable name={`Open ${project.name}`} onPress={() => onOpen(project)} activeStyle={styles.active}>
-        <View>
+      <Touchable
+        name={`Open ${project.name}`}
+        onPress={() => onOpen(project)}
+        style={low && styles.across}
+        activeStyle={styles.active}
+      >
+        <View style={low && styles.smallPicture}>
           <Thumbnail jpeg={jpeg} />
           {!!warning && (
             <Text variant="caption" tone="danger" style={styles.banner}>
@@ -64,8 +71,8 @@ export const Card = memo(function Card({ card, onOpen, onMenu }: Props): ReactEl
             </View>
           )}
         </View>
-        <View style={styles.words}>
-          <Text variant="strong" numberOfLines={1}>
+        <View style={[styles.words, low && styles.wordsBeside]}>
+          <Text variant="strong" numberOfLines={1} style={low && styles.besideMenu}>
             {project.name}
           </Text>
           <View style={styles.details}>
@@ -83,7 +90,7 @@ export const Card = memo(function Card({ card, onOpen, onMenu }: Props): ReactEl
         name={`Options for ${project.name}`}
         icon={Ellipsis}
         onPress={() => onMenu(project)}
-        style={styles.menu}
+        style={[styles.menu, low && styles.menuAbove]}
       />
     </View>
   );
@@ -103,7 +110,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   words: { gap: 3, paddingVertical: 11, paddingLeft: 14, paddingRight: TOUCH_TARGET + space.xs },
+  besideMenu: { marginRight: TOUCH_TARGET - space.s },
+  across: { flexDirection: 'row' },
+  smallPicture: { width: 124, justifyContent: 'center', backgroundColor: colors.stage },
+  wordsBeside: { flex: 1, paddingLeft: space.m, paddingRight: space.s },
   details: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   shrinking: { flexShrink: 1 },
   menu: { position: 'absolute', right: space.xs, bottom: 19 },
+  menuAbove: { right: 0, top: 0, bottom: undefined },
 });

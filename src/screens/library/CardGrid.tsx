@@ -1,11 +1,14 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { ProjectCard } from '@/library/library';
 import type { Project } from '@/library/records';
+import { space, useNarrow, useShort } from '@/ui/theme';
 import { useAppNavigation } from '../routes';
 import { Card } from './Card';
+import { StorageNote } from './StorageNote';
 
 const NARROWEST_CARD = 280;
+const NARROWEST_LOW_CARD = 340;
 const GAP = 18;
 
 interface Props {
@@ -22,9 +25,10 @@ export function CardGrid({ cards, playlistId, onMenu }: Props): ReactElement {
     [navigation, playlistId],
   );
   const [width, setWidth] = useState(0);
-  // On a phone held sideways, a full-size card would be taller than the list.
-  const narrowest = Math.min(NARROWEST_CARD, useWindowDimensions().height / 2.4);
-  const columns = Math.max(1, Math.floor(width / (narrowest + GAP)));
+  // A phone, held either way, would show only one or two full-size cards.
+  const [narrow, short] = [useNarrow(), useShort()];
+  const low = narrow || short;
+  const columns = Math.max(1, Math.floor(width / ((low ? NARROWEST_LOW_CARD : NARROWEST_CARD) + GAP)));
   return (
     // A screen that is covered measures nothing, and keeps its layout.
     <View style={styles.grid} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
@@ -35,15 +39,17 @@ export function CardGrid({ cards, playlistId, onMenu }: Props): ReactElement {
           numColumns={columns}
           data={cards}
           // In rows and in screens. Each card reads its thumbnail, so few are kept ready.
-          initialNumToRender={4}
+          initialNumToRender={low ? 8 : 4}
           maxToRenderPerBatch={4}
           windowSize={5}
           keyExtractor={({ project }) => project.id}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
+          ListFooterComponent={StorageNote}
+          ListFooterComponentStyle={styles.cell}
           renderItem={({ item }) => (
-            <View style={[styles.cell, { width: `${100 / columns}%` }]}>
-              <Card card={item} onOpen={onOpen} onMenu={onMenu} />
+            <View style={[styles.cell, low && styles.lowCell, { width: `${100 / columns}%` }]}>
+              <Card card={item} low={low} onOpen={onOpen} onMenu={onMenu} />
             </View>
           )}
         />
@@ -55,4 +61,5 @@ export function CardGrid({ cards, playlistId, onMenu }: Props): ReactElement {
 const styles = StyleSheet.create({
   grid: { flex: 1, marginHorizontal: -GAP / 2 },
   cell: { paddingHorizontal: GAP / 2, paddingBottom: GAP },
+  lowCell: { paddingBottom: space.s },
 });

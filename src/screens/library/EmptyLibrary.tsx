@@ -9,20 +9,18 @@ import { picker } from '@/platform/picker/picker';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
-import { colors, radius, space } from '@/ui/theme';
+import { colors, radius, space, useShort } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import poster from '../../../assets/sample/poster.jpg';
 import { importFrom } from '../import/importQueue';
 import { Page } from '../Page';
 import { useAppNavigation } from '../routes';
 import type { Sample } from './useSample';
 
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro finds assets by `require`.
-const POSTER: number = require('../../../assets/sample/poster.jpg');
-
 function SampleOffer({ making, open }: Sample): ReactElement {
   return (
     <Touchable name="Open the sample" disabled={making} style={styles.offer} activeStyle={styles.active} onPress={open}>
-      <Image source={POSTER} alt="" style={styles.poster} />
+      <Image source={poster} alt="" style={styles.poster} />
       <View style={styles.words}>
         <Text variant="strong">{making ? 'Opening the sample…' : 'Open the sample'}</Text>
         <Text variant="caption" tone="secondary">
@@ -35,6 +33,7 @@ function SampleOffer({ making, open }: Sample): ReactElement {
 
 export function EmptyLibrary({ sample }: { sample: Sample }): ReactElement {
   const navigation = useAppNavigation();
+  const short = useShort();
   const invitation = picker.watchDrops ? 'Choose or drop' : 'Choose';
   return (
     <Page title="Library">
@@ -43,7 +42,7 @@ export function EmptyLibrary({ sample }: { sample: Sample }): ReactElement {
         title="Import media to start"
         text={`${invitation} videos, an image sequence or a PDF. Your media and notes stay on this device.`}
       >
-        <View style={styles.choices}>
+        <View style={[styles.choices, short && styles.tight]}>
           <View style={styles.sources}>
             <Button
               name="Files"
@@ -87,6 +86,7 @@ export function EmptyLibrary({ sample }: { sample: Sample }): ReactElement {
 
 const styles = StyleSheet.create({
   choices: { flexShrink: 1, maxWidth: 480, gap: space.xl },
+  tight: { gap: space.m },
   sources: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   // Four in a row, or two by two on a phone.
   source: { flexGrow: 1, minWidth: 112 },

@@ -21,7 +21,6 @@ import { ImportButton } from './ImportButton';
 import { PlaylistBar } from './PlaylistBar';
 import { PlaylistSheet, type PlaylistStep } from './PlaylistSheet';
 import { ProjectSheet } from './ProjectSheet';
-import { StorageNote } from './StorageNote';
 import { useCards } from './useCards';
 import { useSample } from './useSample';
 
@@ -77,7 +76,6 @@ function Projects({ cards }: { cards: readonly ProjectCard[] }): ReactElement {
           <Button name="Clear search" look="filled" onPress={() => setQuery('')} />
         </Notice>
       )}
-      <StorageNote />
       {backingUp && <ArchiveSheet project={null} onClose={() => setBackingUp(false)} />}
       {chosen && <ProjectSheet project={chosen} onClose={() => setChosen(null)} />}
       {playlist && playlistStep && (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { ProjectCard } from '@/library/library';
 import { searchCards } from '@/library/search';
+import { CheckRow } from '@/ui/CheckRow';
 import { Field } from '@/ui/Field';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
@@ -35,16 +36,15 @@ export function ProjectChooser({ chosenIds, onChoose }: Props): ReactElement {
         onChangeText={setQuery}
       />
       <View>
-        {found.slice(0, MOST_ROWS).map((card) => (
-          <Row
-            key={card.project.id}
-            name={card.project.name}
-            icon={MEDIA_KINDS[card.asset.facts.type].icon}
-            detail={card.asset.fileName}
-            on={chosenIds?.includes(card.project.id)}
-            onPress={() => onChoose(card)}
-          />
-        ))}
+        {found.slice(0, MOST_ROWS).map((card) => {
+          const { id, name } = card.project;
+          const row = { name, detail: card.asset.fileName, onPress: () => onChoose(card) };
+          return chosenIds ? (
+            <CheckRow key={id} {...row} on={chosenIds.includes(id)} />
+          ) : (
+            <Row key={id} {...row} icon={MEDIA_KINDS[card.asset.facts.type].icon} />
+          );
+        })}
       </View>
       {found.length === 0 && <Text tone="secondary">No projects match.</Text>}
       {found.length > MOST_ROWS && <Text tone="secondary">Search to find the other {found.length - MOST_ROWS}.</Text>}

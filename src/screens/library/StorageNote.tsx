@@ -22,6 +22,6 @@ export function StorageNote(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  note: { flexDirection: 'row', alignItems: 'center', gap: space.s, marginTop: -space.s, paddingBottom: space.s },
+  note: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   text: { flex: 1 },
 });

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { createSample } from '@/library/sample/sampleProject';
 import { openBundled } from '@/platform/bundled/bundled';
 import { showError } from '@/ui/toast';
+import firstClip from '../../../assets/sample/ball_v001.mp4';
+import secondClip from '../../../assets/sample/ball_v002.mp4';
 import { useLibrary } from '../LibraryContext';
 import { useAppNavigation } from '../routes';
 
@@ -19,12 +21,7 @@ export function useSample(): Sample {
     making,
     open() {
       setMaking(true);
-      Promise.all([
-        /* eslint-disable @typescript-eslint/no-require-imports -- Metro finds assets by `require`. */
-        openBundled(require('../../../assets/sample/ball_v001.mp4'), 'ball_v001.mp4'),
-        openBundled(require('../../../assets/sample/ball_v002.mp4'), 'ball_v002.mp4'),
-        /* eslint-enable */
-      ])
+      Promise.all([openBundled(firstClip, 'ball_v001.mp4'), openBundled(secondClip, 'ball_v002.mp4')])
         .then((clips) => createSample(library, clips))
         .then((projectId) => navigation.navigate('Review', { projectId }), showError)
         .finally(() => setMaking(false));

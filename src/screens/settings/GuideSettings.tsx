@@ -1,6 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Field } from '@/ui/Field';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
 import { useLibrary } from '../LibraryContext';
 import { saveSettings } from './saveSettings';
 import { Section } from './Section';
@@ -21,7 +24,7 @@ function PercentField({ name, setting }: { name: string; setting: 'safeAction' |
       numeric
       name={name}
       keyboardType="decimal-pad"
-      hint="Per cent of the picture’s width and height."
+      containerStyle={styles.field}
       error={parsePercent(text) === null ? `Type a percentage from ${SMALLEST} to 100.` : null}
       value={text}
       onChangeText={(typed) => {
@@ -36,8 +39,15 @@ function PercentField({ name, setting }: { name: string; setting: 'safeAction' |
 export function GuideSettings(): ReactElement {
   return (
     <Section title="Guides">
-      <PercentField name="Action safe" setting="safeAction" />
-      <PercentField name="Title safe" setting="safeTitle" />
+      <Text variant="caption" tone="secondary">
+        Safe areas, in per cent of the picture’s width and height.
+      </Text>
+      <View style={styles.pair}>
+        <PercentField name="Action safe" setting="safeAction" />
+        <PercentField name="Title safe" setting="safeTitle" />
+      </View>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: space.m }, field: { flex: 1 } });

@@ -8,7 +8,8 @@ import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { RateField } from '../import/RateField';
 import { useLibrary } from '../LibraryContext';
-import { Page } from '../Page';
+import { Page, column } from '../Page';
+import { AboutSettings } from './AboutSettings';
 import { DrawingSettings } from './DrawingSettings';
 import { GuideSettings } from './GuideSettings';
 import { LabelSettings } from './LabelSettings';
@@ -30,7 +31,7 @@ export function SettingsScreen(): ReactElement {
   }
 
   return (
-    <Page title="Settings">
+    <Page reading title="Settings">
       <ScrollView
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
@@ -62,10 +63,11 @@ export function SettingsScreen(): ReactElement {
         <GuideSettings />
         <SpeechSettings />
         <ProSettings />
+        <AboutSettings />
         <SelfTestSettings />
       </ScrollView>
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ form: { maxWidth: 520, gap: space.xl, paddingBottom: space.xl } });
+const styles = StyleSheet.create({ form: { ...column, gap: space.xl, paddingBottom: space.xl } });

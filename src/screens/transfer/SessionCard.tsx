@@ -11,7 +11,7 @@ import type { Session, Transfer } from '@/transfer/transfer';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
-import { colors, fonts, radius, space } from '@/ui/theme';
+import { colors, fonts, radius, space, useNarrow } from '@/ui/theme';
 import { showError } from '@/ui/toast';
 import { QrCode } from './QrCode';
 
@@ -21,16 +21,17 @@ function Listening({
   wrongPins,
   onStop,
 }: Extract<Session, { phase: 'listening' }> & { onStop(): void }): ReactElement {
+  const narrow = useNarrow();
   return (
-    <View style={styles.listening}>
-      <View style={styles.words}>
-        <View>
+    <View style={[styles.listening, narrow && styles.stacked]}>
+      <View style={[styles.words, narrow && styles.centred]}>
+        <View style={narrow && styles.centred}>
           <Text tone="secondary">On a computer on the same Wi-Fi, open</Text>
           <Text testID="transfer-address" variant="readout" selectable style={styles.address}>
             {url}
           </Text>
         </View>
-        <View>
+        <View style={narrow && styles.centred}>
           <Text tone="secondary">and enter the PIN</Text>
           <Text testID="transfer-pin" style={styles.pin}>
             {pin}
@@ -41,7 +42,7 @@ function Listening({
             Wrong PINs so far: {wrongPins}. {WRONG_PIN_LIMIT} lock the session.
           </Text>
         )}
-        <Button name="Stop" look="filled" style={styles.stop} onPress={onStop} />
+        <Button name="Stop" look="filled" style={styles.start} onPress={onStop} />
       </View>
       <QrCode text={url} side={165} />
     </View>
@@ -114,9 +115,10 @@ export function SessionCard({ transfer }: { transfer: Transfer }): ReactElement 
 const styles = StyleSheet.create({
   card: { padding: space.l, borderRadius: radius.sheet, backgroundColor: colors.card },
   listening: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.l, padding: space.xs },
-  words: { flexGrow: 1, flexShrink: 1, gap: space.l },
+  stacked: { flexDirection: 'column-reverse', flexWrap: 'nowrap' },
+  words: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: space.l },
+  centred: { alignItems: 'center' },
   address: { marginTop: space.xs },
   pin: { fontFamily: fonts.mono, fontSize: 44, lineHeight: 56, letterSpacing: 10 },
   start: { minWidth: 120 },
-  stop: { minWidth: 120, alignSelf: 'flex-start' },
 });

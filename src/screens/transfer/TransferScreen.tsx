@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { space } from '@/ui/theme';
 import { useLibrary } from '../LibraryContext';
-import { Page } from '../Page';
+import { Page, column } from '../Page';
 import { JobList } from './JobList';
 import { OfferList } from './OfferList';
 import { SessionCard } from './SessionCard';
@@ -32,7 +32,7 @@ export function TransferScreen(): ReactElement {
   }, [transfer, watching]);
 
   return (
-    <Page title="Transfer">
+    <Page reading title="Transfer">
       {listening && <KeepAwake />}
       <ScrollView contentContainerStyle={styles.content}>
         <SessionCard transfer={transfer} />
@@ -43,4 +43,4 @@ export function TransferScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { maxWidth: 720, gap: space.m, paddingBottom: space.xl } });
+const styles = StyleSheet.create({ content: { ...column, gap: space.m, paddingBottom: space.xl } });

@@ -3,7 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { summaryCard, summaryText, type Card } from '@/export/speech/summaryCard';
-import { toBase64 } from '@/platform/clipboard/base64';
+import { toBase64 } from '@/notes/base64';
 import { clipboard } from '@/platform/clipboard/clipboard';
 import { lettering } from '@/platform/lettering/lettering';
 import { pictures } from '@/platform/pictures/pictures';

@@ -7,9 +7,10 @@ import { cargoOf } from '@/notes/carry/cargo';
 import type { MarkupRecord } from '@/notes/records';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Row';
-import { colors, radius, space } from '@/ui/theme';
+import { colors, radius, space, useNarrow } from '@/ui/theme';
 import { runCommand } from '../commands/CommandButton';
 import { markupOf, useDesk, useReview } from '../review';
+import { isCrowded } from '../stage/stageControl';
 import { carryCommand } from './carryCommand';
 import { reviewedBefore } from './sources';
 import { useMatching } from './useMatching';
@@ -23,10 +24,13 @@ function Offer({ from, what, onDismiss }: { from: Asset; what: string; onDismiss
   const review = useReview();
   const { match, problem, progress } = useMatching(from.id);
   const covered = useDesk(({ sheet }) => sheet !== null);
+  // A phone whose stage has bars open has room for one row, which had better be a note.
+  const crowded = useStore(review.stage.state, isCrowded);
+  const narrow = useNarrow();
   const matching = match || problem ? '' : ` · matching ${Math.round(progress * 100)}%`;
   return (
     // The version menu has a row of the same name.
-    <View aria-hidden={covered} style={styles.offer}>
+    <View aria-hidden={covered} style={[styles.offer, narrow && crowded && styles.hidden]}>
       <Row
         name={carryCommand.name}
         icon={carryCommand.icon}
@@ -69,5 +73,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.outline,
   },
+  hidden: { display: 'none' },
   fill: { flex: 1 },
 });

@@ -29,13 +29,18 @@ function InkButton(): ReactElement {
 }
 
 /** Where the rail is too short for the tools they scroll, and Undo stays in sight. */
-export function ToolRail(): ReactElement {
+export function ToolRail({ double }: { double: boolean }): ReactElement {
+  const group = double ? styles.pairs : styles.column;
   const [room, setRoom] = useState(0);
   const [needed, setNeeded] = useState(0);
   return (
-    <View role="toolbar" aria-label="Tools" style={styles.rail}>
+    <View
+      role="toolbar"
+      aria-label="Tools"
+      style={[styles.rail, { width: double ? RAIL_WIDTH.double : RAIL_WIDTH.single }]}
+    >
       <ScrollView
-        contentContainerStyle={styles.column}
+        contentContainerStyle={group}
         showsVerticalScrollIndicator={false}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
         onContentSizeChange={(_, height) => setNeeded(height)}
@@ -48,7 +53,7 @@ export function ToolRail(): ReactElement {
           <ChevronDown size={12} color={colors.secondary} />
         </View>
       )}
-      <View style={styles.column}>{buttons(undo, redo)}</View>
+      <View style={group}>{buttons(undo, redo)}</View>
     </View>
   );
 }
@@ -75,8 +80,9 @@ export function ToolRow(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  rail: { width: RAIL_WIDTH, borderRightWidth: 1, borderRightColor: colors.line },
+  rail: { borderRightWidth: 1, borderRightColor: colors.line },
   column: { alignItems: 'center', gap: 2, paddingVertical: space.s },
+  pairs: { flexDirection: 'row', flexWrap: 'wrap', padding: space.xs, paddingRight: 0, columnGap: 2 },
   more: { alignItems: 'center', borderBottomWidth: 1, borderBottomColor: colors.line },
   rows: { paddingHorizontal: space.xs, paddingBottom: space.xs },
   row: { flexDirection: 'row', justifyContent: 'space-between' },

@@ -46,7 +46,7 @@ export function Workspace(): ReactElement {
       <TalkBar />
       <View style={[styles.fill, notesWidth !== null && styles.across]}>
         <View style={[styles.fill, styles.across]}>
-          {!fullScreen && !narrow && <ToolRail />}
+          {!fullScreen && !narrow && <ToolRail double={short} />}
           <View style={styles.fill}>
             <View style={styles.picture}>
               {!fullScreen && !short && !squeezed && <ViewBar />}

@@ -2,19 +2,18 @@ import { useEffect, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clamp } from '@/time/frames';
-import { useNarrow } from '@/ui/theme';
+import { useNarrow, useShort } from '@/ui/theme';
 import { useDesk } from '../review';
 
 /** In points. */
-export const RAIL_WIDTH = 60;
+export const RAIL_WIDTH = { single: 60, double: 100 };
 const FULL_TRANSPORT_WIDTH = 700;
 const COMPACT_TRANSPORT_WIDTH = 380;
-const SHORT_HEIGHT = 500;
 
 export interface Layout {
   /** An upright phone: the tools form a row under the transport. */
   narrow: boolean;
-  /** A phone on its side: the view controls move into the title bar. */
+  /** A phone on its side: the view controls move into the title bar, and the tools form two columns. */
   short: boolean;
   /** The Notes panel's width beside the stage, or null when it lies below. */
   notesWidth: number | null;
@@ -44,11 +43,12 @@ export function useLayout(): Layout {
   const notesOpen = useDesk((desk) => desk.notesOpen);
   const fullScreen = useDesk((desk) => desk.fullScreen);
 
-  const short = !narrow && height < SHORT_HEIGHT;
+  const short = useShort() && !narrow;
+  const railWidth = short ? RAIL_WIDTH.double : RAIL_WIDTH.single;
   const safeWidth = width - insets.left - insets.right;
-  const spare = safeWidth - RAIL_WIDTH - COMPACT_TRANSPORT_WIDTH;
+  const spare = safeWidth - railWidth - COMPACT_TRANSPORT_WIDTH;
   const notesWidth = narrow || height > width ? null : Math.min(spare, clamp(width / 5, 320, 380));
-  const besideStage = fullScreen ? 0 : RAIL_WIDTH + (notesOpen ? (notesWidth ?? 0) : 0);
+  const besideStage = fullScreen ? 0 : railWidth + (notesOpen ? (notesWidth ?? 0) : 0);
   return {
     narrow,
     short,

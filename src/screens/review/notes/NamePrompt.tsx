@@ -8,6 +8,7 @@ import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { colors, space } from '@/ui/theme';
 import { showError } from '@/ui/toast';
+import { useLayout } from '../layout/useLayout';
 import { markupOf, useDesk, useReview } from '../review';
 import { useNotesApartFromText } from './useNotesApartFromText';
 import { useTyping } from './useTyping';
@@ -44,13 +45,16 @@ export function NamePrompt(): ReactElement | null {
   const review = useReview();
   const reviewerName = useStore(review.library.settings, (settings) => settings.reviewerName);
   const declined = useDesk(({ nameDeclined }) => nameDeclined);
+  const { narrow, short } = useLayout();
+  // On a phone it would cover the note that is being written.
+  const waits = useDesk(({ writingNoteId }) => writingNoteId !== null) && (narrow || short);
   const notes = useNotesApartFromText();
   const replies = useStore(review.project.state, () => markupOf(review).replies);
   const unsigned = notes.some(isUnsigned) || replies.some(isUnsigned);
   useEffect(() => {
     if (unsigned && reviewerName) review.project.apply(signNotes(markupOf(review), reviewerName), { undoable: false });
   }, [unsigned, reviewerName, review]);
-  return unsigned && !reviewerName && !declined ? <NameForm /> : null;
+  return unsigned && !reviewerName && !declined && !waits ? <NameForm /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -14,7 +14,7 @@ function Listed(props: { choosing: boolean; onSearchFocus(focused: boolean): voi
   return (
     <>
       <PanelHeader listing={listing} onSearchFocus={props.onSearchFocus} />
-      <CarryOffer />
+      {!props.choosing && <CarryOffer />}
       <NoteList {...listing} />
       {props.choosing && <ChoiceBar listed={listing.listed} />}
     </>

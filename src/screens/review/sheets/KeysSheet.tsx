@@ -6,25 +6,45 @@ import { space } from '@/ui/theme';
 import { describeKeys } from '../commands/CommandButton';
 import { commandTable } from '../commands/commandTable';
 
+const GROUPS_IN_COLUMN = 2;
+
+const groups = Object.keys(commandTable);
+const columns = Array.from({ length: Math.ceil(groups.length / GROUPS_IN_COLUMN) }, (_, at) =>
+  groups.slice(at * GROUPS_IN_COLUMN, (at + 1) * GROUPS_IN_COLUMN),
+);
+
+function Group({ heading }: { heading: string }): ReactElement {
+  return (
+    <View style={styles.group}>
+      <Text variant="strong" role="heading">
+        {heading}
+      </Text>
+      {commandTable[heading]
+        .filter(({ keys }) => keys)
+        .map((command) => (
+          <View key={command.name} style={styles.line}>
+            <Text tone="secondary" style={styles.name}>
+              {command.name}
+            </Text>
+            <Text testID="keys" variant="number">
+              {describeKeys(command)}
+            </Text>
+          </View>
+        ))}
+    </View>
+  );
+}
+
 export function KeysSheet({ onClose }: { onClose(): void }): ReactElement {
   return (
-    <Sheet title="Keys" width={680} onClose={onClose}>
-      <View style={styles.groups}>
-        {Object.entries(commandTable).map(([heading, commands]) => (
-          <View key={heading} style={styles.group}>
-            <Text variant="strong" role="heading">
-              {heading}
-            </Text>
-            {commands
-              .filter(({ keys }) => keys)
-              .map((command) => (
-                <View key={command.name} style={styles.line}>
-                  <Text tone="secondary" style={styles.name}>
-                    {command.name}
-                  </Text>
-                  <Text variant="number">{describeKeys(command)}</Text>
-                </View>
-              ))}
+    <Sheet title="Keys" width={960} onClose={onClose}>
+      {/* It holds no control, so the keys could not scroll it otherwise. */}
+      <View tabIndex={0} style={styles.columns}>
+        {columns.map((headings) => (
+          <View key={headings[0]} style={styles.column}>
+            {headings.map((heading) => (
+              <Group key={heading} heading={heading} />
+            ))}
           </View>
         ))}
       </View>
@@ -36,8 +56,9 @@ export function KeysSheet({ onClose }: { onClose(): void }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  groups: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, rowGap: space.l },
-  group: { flexGrow: 1, flexBasis: 260, gap: space.xs },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, rowGap: space.l },
+  column: { flexGrow: 1, flexBasis: 240, gap: space.l },
+  group: { gap: 3 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   name: { flex: 1 },
 });

@@ -22,6 +22,7 @@ import { useReview, type Review } from '../review';
 import { pasteImage } from './clipboardActions';
 import { keepMarkupDrawn } from './drawMarkup';
 import { followInk } from './ink';
+import { KeyPointer } from './KeyPointer';
 import { createLaser } from './laser';
 import { pinTypeface } from './pinTypeface';
 import { SelectionBar } from './SelectionBar';
@@ -76,6 +77,8 @@ function Description(): ReactElement {
 export function ToolArea({ children }: { children: ReactNode }): ReactElement {
   const review = useReview();
   const selecting = useStore(review.tools, ({ tool }) => tool === 'select');
+  const keyPointer = useStore(review.tools, (tools) => tools.keyPointer);
+  const stage = useStore(review.stage.state, ({ layout }) => layout!.stage);
   const { draft, laser, input } = useMemo(() => {
     const draft = createStore<Edit | null>(() => null);
     const laser = createRef<PaintLayerHandle>();
@@ -95,6 +98,7 @@ export function ToolArea({ children }: { children: ReactNode }): ReactElement {
         <PaintLayer ref={laser} />
         <Description />
       </PointerArea>
+      {keyPointer && <KeyPointer pointers={input.pointers} stage={stage} />}
       <SelectionBar />
     </>
   );

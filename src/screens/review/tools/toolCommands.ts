@@ -73,6 +73,11 @@ export const toolCommands = {
   arc: { name: 'Arc', icon: Spline, keys: ['Shift+A'], ...choosing('arc') },
   laser: { name: 'Laser', icon: Flashlight, keys: ['Shift+L'], ...choosing('laser') },
   eraser: { name: 'Eraser', icon: Eraser, keys: ['E'], ...choosing('eraser') },
+  keyPointer: {
+    name: 'Point with the keys',
+    keys: ['Shift+P'],
+    run: ({ tools }) => tools.setState(({ keyPointer }) => ({ keyPointer: !keyPointer })),
+  },
   ink: { name: 'Colour and width', run: opens('ink') },
   paste: {
     name: 'Paste',

@@ -15,6 +15,8 @@ export interface ToolState {
   selection: Selection | null;
   /** The text label whose words are being typed. It is stored once it has any. */
   label: Drawing | null;
+  /** Whether the arrow keys move a pointer over the picture. */
+  keyPointer: boolean;
   /** Set while a point is being tracked; `fraction` is 0–1. */
   tracking: { fraction: number; cancel(): void } | null;
   /** Where the last tracking lost its point, for the user. */
@@ -30,6 +32,7 @@ export function createToolState(): StoreApi<ToolState> {
     neutralInk: null,
     selection: null,
     label: null,
+    keyPointer: false,
     tracking: null,
     trackingLoss: null,
   }));

@@ -23,12 +23,14 @@ function SpeedButton(): ReactElement {
 export function PlaybackControls({ compact }: { compact: boolean }): ReactElement | null {
   const pingPong = useDesk(({ loop }) => loop === 'pingPong');
   const muted = useDesk((desk) => desk.muted);
+  const ranged = useReviewValue(transportCommands.clearRange.isEnabled);
   if (useReview().clip.facts.type === 'pdf') return null;
   return (
     <View style={styles.row}>
+      {/* First, so that nothing moves under the pointer when it appears. */}
+      {!compact && ranged && <CommandButton command={transportCommands.clearRange} />}
       <CommandButton command={transportCommands.setIn} text="In" style={styles.word} />
       <CommandButton command={transportCommands.setOut} text="Out" style={styles.word} />
-      {!compact && <CommandButton command={transportCommands.clearRange} />}
       {!compact && <CommandButton command={transportCommands.loop} icon={pingPong ? ArrowLeftRight : Repeat} />}
       <SpeedButton />
       {!compact && <CommandButton command={transportCommands.mute} icon={muted ? VolumeX : Volume2} />}
