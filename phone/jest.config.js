@@ -14,8 +14,9 @@ function project(platform) {
   return {
     ...preset,
     rootDir: join(__dirname, '..'),
-    // Projects with one id share a cache of compiled files.
-    id: 'phone',
+    // A worker keeps one resolver for each id, so the platforms must not share one.
+    id: `phone-${platform}`,
+    globals: { wantedPlatform: platform },
     roots: ['<rootDir>/phone'],
     testMatch: ['**/*.test.ts'],
     testEnvironment: '<rootDir>/phone/runtime/environment.js',

@@ -28,6 +28,7 @@ export function startProcess() {
   // Libraries leave marks on the global object, by which they tell that they have been loaded.
   for (const key of Reflect.ownKeys(globalThis)) if (/mediabunny|\$ark/.test(String(key))) delete globalThis[key];
   device.os = require('react-native/Libraries/Utilities/Platform').default.OS;
+  expect(device.os).toBe(wantedPlatform);
   device.atExit.push(installTimers());
   const makers = [assetModules, audioModules, fileSystem, gestureModules, imageManipulator, pickerModules];
   makers.push(skiaModules, socketModules, sqlite, storeModules, systemModules, video, whisperModules);
