@@ -67,6 +67,14 @@ export class PreviewPass {
     this.state.setState({ ready: this.readyRanges(), progress: fraction < 1 ? fraction : null });
   }
 
+  /** Where the keys for the next and the previous annotated frame would go. */
+  get nearestAnnotated(): FrameIndex[] {
+    const { playhead, annotated } = this.focus;
+    return [annotated.find((index) => index > playhead), annotated.findLast((index) => index < playhead)].filter(
+      (index) => index !== undefined,
+    );
+  }
+
   steer(focus: Partial<Focus>): void {
     this.focus = { ...this.focus, ...focus };
     this.previewsWanted = this.shelf.chunks.size < this.chunkCount;

@@ -111,7 +111,7 @@ export class TieredClip implements Clip {
     // Half the budget, so that frames fetched ahead never push each other out.
     const room = Math.max(2, Math.floor(MEMORY_BUDGET_BYTES / 2 / (this.facts.width * this.facts.height * 4)));
     this.lanes.full.fetchAhead(wanted.full.slice(0, room));
-    this.lanes.preview.fetchAhead(wanted.preview);
+    this.lanes.preview.fetchAhead(wanted.preview.length > 0 ? [...wanted.preview, ...this.pass.nearestAnnotated] : []);
   }
 
   prepare(focus: Partial<Focus>): void {

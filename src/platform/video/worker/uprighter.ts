@@ -27,8 +27,9 @@ export class Uprighter {
 
   /** At the picture's stored size, so an anamorphic one is still squeezed. */
   async bitmap(decoded: Planes | ImageBitmap): Promise<ImageBitmap> {
-    const stored = await this.storedBitmap(decoded);
-    if (this.rotation === 0 && !this.flipped) return stored;
+    const stored = await this.stored(decoded);
+    if (this.rotation === 0 && !this.flipped)
+      return stored instanceof ImageBitmap ? stored : stored.transferToImageBitmap();
     return this.draw(stored, this.turned(stored)).transferToImageBitmap();
   }
 
@@ -36,12 +37,13 @@ export class Uprighter {
     const { width, height } = this.size;
     const scale = Math.min(1, longestSide / Math.max(width, height));
     const size = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
-    const canvas = this.draw(await this.storedBitmap(decoded), size);
+    const canvas = this.draw(await this.stored(decoded), size);
     const sample = sampleSize && canvasPixels(canvas, WHOLE_PICTURE, sampleSize);
     return { jpeg: await canvasBytes(canvas, { format: 'jpeg', quality: JPEG_QUALITY }), sample };
   }
 
-  private async storedBitmap(decoded: Planes | ImageBitmap): Promise<ImageBitmap> {
+  /** A canvas is reused for the next picture, which spares a preview the cost of fresh memory. */
+  private async stored(decoded: Planes | ImageBitmap): Promise<ImageBitmap | OffscreenCanvas> {
     if (decoded instanceof ImageBitmap) return decoded;
     const { width, height } = decoded;
     if (this.pixels?.width !== width || this.pixels.height !== height) this.pixels = new ImageData(width, height);
@@ -50,15 +52,15 @@ export class Uprighter {
     // An opaque canvas skips premultiplying, and its bitmaps are drawn without blending.
     resize(this.opaque.canvas, { width, height });
     this.opaque.putImageData(this.pixels, 0, 0);
-    return this.opaque.canvas.transferToImageBitmap();
+    return this.opaque.canvas;
   }
 
   private turned({ width, height }: Size): Size {
     return this.rotation % 180 === 0 ? { width, height } : { width: height, height: width };
   }
 
-  /** Closes the bitmap. */
-  private draw(stored: ImageBitmap, size: Size): OffscreenCanvas {
+  /** Closes a bitmap. */
+  private draw(stored: ImageBitmap | OffscreenCanvas, size: Size): OffscreenCanvas {
     const { context } = this;
     const { canvas } = context;
     resize(canvas, size);
@@ -70,7 +72,7 @@ export class Uprighter {
     context.scale(this.flipped ? -1 : 1, 1);
     context.rotate((this.rotation * Math.PI) / 180);
     context.drawImage(stored, -width / 2, -height / 2, width, height);
-    stored.close();
+    if (stored instanceof ImageBitmap) stored.close();
     return canvas;
   }
 }

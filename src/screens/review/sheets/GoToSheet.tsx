@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import type { FrameLookup } from '@/time/timeline';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Sheet } from '@/ui/Sheet';
@@ -25,8 +26,19 @@ export function GoToSheet({ onClose }: { onClose(): void }): ReactElement {
       ]
     : [firstFrame, backTen, forwardTen, lastFrame];
 
+  const find = (typed: string): FrameLookup => (paged ? timeline.findPage(typed) : timeline.find(typed));
+
+  /** The frame's preview is fetched as it is typed, so that Enter finds it in memory. */
+  function type(typed: string): void {
+    setText(typed);
+    setError(null);
+    const found = find(typed);
+    if ('error' in found || player.state.getState().speed !== 0) return;
+    clip.prefetch({ full: [], preview: [found.index] });
+  }
+
   const go = (): void => {
-    const found = paged ? timeline.findPage(text) : timeline.find(text);
+    const found = find(text);
     if ('error' in found) return setError(found.error);
     player.seek(found.index);
     onClose();
@@ -52,10 +64,7 @@ export function GoToSheet({ onClose }: { onClose(): void }): ReactElement {
         submitBehavior="submit"
         blurOnSubmit={false}
         value={text}
-        onChangeText={(typed) => {
-          setText(typed);
-          setError(null);
-        }}
+        onChangeText={type}
         onSubmitEditing={go}
         hint={paged ? numbers : `${numbers}, or ${timecodes}`}
         error={error}
