@@ -48,8 +48,13 @@ function createAudioContext(sampleRate) {
   return context;
 }
 
+let listeners = [];
+
+export const interruptSound = () =>
+  listeners.forEach((listener) => listener.event === 'interruption' && listener({ type: 'began' }));
+
 export function audioModules() {
-  const listeners = [];
+  listeners = [];
   function createAudioRecorder() {
     let wanted;
     let timer;
@@ -81,7 +86,7 @@ export function audioModules() {
         decodeWithMemoryBlock: (bytes, rate) => later(async () => bufferOf(await decodeSound(bytes, rate), rate)),
       }),
       AudioEventEmitter: {
-        addAudioEventListener: (_, listener) => String(listeners.push(listener) - 1),
+        addAudioEventListener: (event, listener) => String(listeners.push(Object.assign(listener, { event })) - 1),
         removeAudioEventListener: (_, id) => delete listeners[id],
       },
     });

@@ -12,6 +12,8 @@ export const device = {
   sandbox: '',
   screen: { width: 1194, height: 834 },
   freeBytes: 50e9,
+  /** The paths of the files that other apps lend on Android, by their content:// addresses. */
+  lent: new Map<string, string>(),
   /** Warnings, errors, and misuse of native code. Any of them fails the test. */
   complaints: [] as string[],
 };
@@ -27,6 +29,8 @@ export const inSandbox = (...parts: string[]) => join(device.sandbox, ...parts);
 export const uriOf = (path: string) => `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 
 export function pathOf(uri: string) {
+  if (device.lent.has(uri)) return device.lent.get(uri);
+  if (device.os === 'android' && /[[\]|^]/.test(uri)) throw new Error(`Illegal character in path: ${uri}`);
   if (!uri.startsWith('file:///')) throw new Error(`Not a file URI: ${uri}`);
   return decodeURIComponent(uri.slice('file://'.length)).replace(/\/$/, '');
 }

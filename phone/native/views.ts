@@ -60,10 +60,6 @@ export function installViews() {
   // There is no second thread: worklets run in place.
   jest.doMock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
-  const { AppState, Linking } = require('react-native');
-  AppState.currentState = 'active';
-  Linking.getInitialURL = async () => null;
-
   const { Image, ScrollView, TextInput, View } = require('react-native');
   Image.resolveAssetSource = require('react-native/Libraries/Image/resolveAssetSource').default;
   for (const Laid of [View, ScrollView])

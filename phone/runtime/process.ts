@@ -5,6 +5,7 @@ import { device } from '../native/device';
 import { fileSystem } from '../native/fileSystem';
 import { gestureModules } from '../native/gestures';
 import { imageManipulator } from '../native/imageManipulator';
+import { installLifecycle } from '../native/lifecycle';
 import { pickerModules } from '../native/pickers';
 import { skiaModules } from '../native/skia';
 import { socketModules } from '../native/sockets';
@@ -47,4 +48,5 @@ export function startProcess() {
   };
   installPhoneGlobals();
   installViews();
+  installLifecycle();
 }

@@ -18,7 +18,7 @@ let library: typeof import('@testing-library/react-native');
 let app: ReturnType<typeof library.render>;
 
 /** Starts the app from its real entry, over whatever the device holds. A running app is killed first. */
-export async function launch() {
+export async function launch(firstControl = 'Settings') {
   startProcess();
   const { AppRegistry } = require('react-native');
   const registered = jest.spyOn(AppRegistry, 'registerComponent');
@@ -28,7 +28,7 @@ export async function launch() {
   expect(name).toBe('main');
   library = require('@testing-library/react-native/pure');
   app = library.render(require('react').createElement(rootComponent()));
-  await find('Settings');
+  await find(firstControl);
 }
 
 export async function install(screen = { width: 1194, height: 834 }) {
