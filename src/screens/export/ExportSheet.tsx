@@ -8,7 +8,7 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { space, useNarrow } from '@/ui/theme';
-import { showError, showMessage } from '@/ui/toast';
+import { showError } from '@/ui/toast';
 import { useReview, useShownIndex } from '../review/review';
 import { offerFile } from '../transfer/offers';
 import { upgradeSheet } from '../upgrade/upgradeSheet';

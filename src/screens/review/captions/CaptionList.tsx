@@ -1,4 +1,4 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';

@@ -35,6 +35,14 @@ function Controls({ setup, assetB }: { setup: CompareSetup; assetB: Asset }): Re
   const matching = useStore(review.stage.state, matchesCuts);
   const nudger = (command: Command): ReactElement | null =>
     short ? null : <CommandButton command={command} onPressIn={() => setDraft(null)} />;
+  const gain = setup.mode === 'diff' && (
+    <Chip
+      name="Gain"
+      text={`Gain ${setup.gain}×`}
+      style={compactTransport && styles.gain}
+      onPress={() => changeCompare(review, { gain: GAINS.find((next) => next > setup.gain) ?? 1 })}
+    />
+  );
   if (squeezed && draft === null) return null;
   return (
     <View role="toolbar" aria-label="Comparison" style={styles.bar}>
@@ -49,10 +57,15 @@ function Controls({ setup, assetB }: { setup: CompareSetup; assetB: Asset }): Re
         {modes.map((command) => (
           <CommandButton key={command.name} command={command} />
         ))}
+        {/* The gain takes the name's place, since one more control would wrap the bar under the pointer. */}
         {!compactTransport && (
-          <Text aria-hidden variant="label" numberOfLines={1} style={styles.mode}>
-            {modes.find((command) => command.isOn!(review))?.name}
-          </Text>
+          <View style={styles.mode}>
+            {gain || (
+              <Text aria-hidden variant="label" numberOfLines={1}>
+                {modes.find((command) => command.isOn!(review))?.name}
+              </Text>
+            )}
+          </View>
         )}
       </View>
       <MatchControls />
@@ -68,14 +81,7 @@ function Controls({ setup, assetB }: { setup: CompareSetup; assetB: Asset }): Re
           {nudger(later)}
         </View>
       )}
-      {setup.mode === 'diff' && (
-        <Chip
-          name="Gain"
-          text={`Gain ${setup.gain}×`}
-          style={styles.gain}
-          onPress={() => changeCompare(review, { gain: GAINS.find((gain) => gain > setup.gain) ?? 1 })}
-        />
-      )}
+      {compactTransport && gain}
       {isRefused(draft) && (
         <Text role="alert" variant="caption" tone="danger" style={styles.notice}>
           {OFFSET_RULE}

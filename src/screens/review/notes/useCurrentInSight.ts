@@ -1,4 +1,5 @@
 import { useEffect, useRef, type RefObject } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { coversFrame } from '@/notes/noteRules';
 import type { Note } from '@/notes/records';
 import type { LongListHandle } from '@/ui/LongList';
@@ -11,6 +12,8 @@ const SETTLE_MS = 80;
 export function useCurrentInSight(listed: readonly Note[]): RefObject<LongListHandle | null> {
   const { player, desk } = useReview();
   const list = useRef<LongListHandle>(null);
+  // Turning the device gives the list another shape.
+  const { width } = useWindowDimensions();
   const notes = useRef(listed);
   useEffect(() => {
     notes.current = listed;
@@ -37,13 +40,13 @@ export function useCurrentInSight(listed: readonly Note[]): RefObject<LongListHa
       stop();
       clearTimeout(timer);
     };
-  }, [desk, player]);
+  }, [desk, player, width]);
 
   const writingNoteId = useDesk((state) => state.writingNoteId);
   const writingListed = writingNoteId !== null && listed.some(({ id }) => id === writingNoteId);
   useEffect(() => {
     if (writingListed) list.current?.reveal([writingNoteId]);
-  }, [writingListed, writingNoteId]);
+  }, [writingListed, writingNoteId, width]);
 
   return list;
 }
