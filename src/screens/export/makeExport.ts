@@ -1,6 +1,6 @@
 import { gifRange } from '@/export/gif/gifPlan';
 import type { Task } from '@/platform/files/port';
-import { assetOf, markupOf, timelineOf, type Review } from '../review/review';
+import { assetOf, timelineOf, type Review } from '../review/review';
 import { pngExport } from './capture';
 import { wholeContent, type Export } from './deliver';
 import { markerExport } from './markerExport';
