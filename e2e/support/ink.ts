@@ -3,7 +3,12 @@ import type { Picture } from './pictures';
 
 export type Spot = [x: number, y: number];
 
-export const INK = { red: [0xf2, 0x55, 0x5a], yellow: [0xf5, 0xc5, 0x42], blue: [0x4c, 0x9a, 0xff], purple: [0xb0, 0x83, 0xf0] };
+export const INK = {
+  red: [0xf2, 0x55, 0x5a],
+  yellow: [0xf5, 0xc5, 0x42],
+  blue: [0x4c, 0x9a, 0xff],
+  purple: [0xb0, 0x83, 0xf0],
+};
 
 /** The pixels of exactly that colour: how many, and their box. */
 export function inkIn({ width, rgb }: Picture, [r, g, b] = INK.red) {
@@ -27,12 +32,31 @@ export async function pictureSpots(page: Page) {
 /** A pen and a hand, through the browser's own input. Spots are in the window. */
 export async function handsOn(page: Page) {
   const session = await page.context().newCDPSession(page);
-  const pen = (type: 'mousePressed' | 'mouseMoved' | 'mouseReleased') => ([x, y]: Spot, force = 0.5) =>
-    session.send('Input.dispatchMouseEvent', { type, x, y, force, pointerType: 'pen', button: 'left', buttons: type === 'mouseReleased' ? 0 : 1, clickCount: 1 });
+  const pen =
+    (type: 'mousePressed' | 'mouseMoved' | 'mouseReleased') =>
+    ([x, y]: Spot, force = 0.5) =>
+      session.send('Input.dispatchMouseEvent', {
+        type,
+        x,
+        y,
+        force,
+        pointerType: 'pen',
+        button: 'left',
+        buttons: type === 'mouseReleased' ? 0 : 1,
+        clickCount: 1,
+      });
   const [penDown, penMove, penUp] = [pen('mousePressed'), pen('mouseMoved'), pen('mouseReleased')];
   /** `timestamp` is in seconds. */
-  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel', spots: Spot[] = [], timestamp?: number) =>
-    session.send('Input.dispatchTouchEvent', { type, timestamp, touchPoints: spots.map(([x, y], id) => ({ x, y, id })) });
+  const touch = (
+    type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
+    spots: Spot[] = [],
+    timestamp?: number,
+  ) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      timestamp,
+      touchPoints: spots.map(([x, y], id) => ({ x, y, id })),
+    });
   return {
     penDown,
     penMove,

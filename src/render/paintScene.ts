@@ -1,4 +1,12 @@
-import { ClipOp, FilterMode, MipmapMode, Skia, TileMode, type SkCanvas, type SkShader } from '@shopify/react-native-skia';
+import {
+  ClipOp,
+  FilterMode,
+  MipmapMode,
+  Skia,
+  TileMode,
+  type SkCanvas,
+  type SkShader,
+} from '@shopify/react-native-skia';
 import type { Rect } from '@/notes/frameRect';
 import { partOf, WHOLE } from '@/notes/placing';
 import type { Scene, Source } from '@/platform/layers/picturePort';

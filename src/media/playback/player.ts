@@ -28,7 +28,11 @@ export function createPlayer(clip: Clip, timeline: Timeline, start: FrameIndex):
   }));
   let options: PlayerOptions = { timeline, range: null, loop: 'off', muted: false, cues: null, needsPixels: false };
   let stopRun: (() => void) | null = null;
-  const ensemble = new Ensemble(clip, (index) => options.cues?.(index) ?? [], () => state.getState().shown);
+  const ensemble = new Ensemble(
+    clip,
+    (index) => options.cues?.(index) ?? [],
+    () => state.getState().shown,
+  );
   const seeker = new Seeker(ensemble, (shown) => show(shown, { systemPlaying: false }));
 
   /** The pictures and their index reach the listeners in one change. */

@@ -8,7 +8,10 @@ const base64 = Buffer.from(bytes).toString('base64');
 
 it('reads a data address with Android’s line breaks, and nothing from an empty clipboard', async () => {
   const data = `data:image/png;base64,${base64.replace(/.{76}/g, '$&\n')}`;
-  jest.mocked(getImageAsync).mockResolvedValueOnce({ data, size: { width: 1, height: 1 } }).mockResolvedValueOnce(null);
+  jest
+    .mocked(getImageAsync)
+    .mockResolvedValueOnce({ data, size: { width: 1, height: 1 } })
+    .mockResolvedValueOnce(null);
   expect(await (await clipboard.readImage())!.read()).toEqual(bytes);
   expect(await clipboard.readImage()).toBeNull();
 });

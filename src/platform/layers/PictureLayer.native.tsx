@@ -15,7 +15,14 @@ function videoStyle(frame: FrameRect, stage: Size): ViewStyle {
   const [width, height] = [frame.width / scale, frame.height / scale];
   const left = frame.x + (frame.width - width) / 2;
   const top = frame.y + (frame.height - height) / 2;
-  return { position: 'absolute', left, top, width, height, transform: [{ scaleX: frame.mirrored ? -scale : scale }, { scaleY: scale }] };
+  return {
+    position: 'absolute',
+    left,
+    top,
+    width,
+    height,
+    transform: [{ scaleX: frame.mirrored ? -scale : scale }, { scaleY: scale }],
+  };
 }
 
 /** The system player's view stays mounted under the stills, so that it has its first frame when they uncover it. */

@@ -16,7 +16,12 @@ export interface SampleWindow {
 type Context = CanvasRenderingContext2D | OffscreenCanvasRenderingContext2D;
 
 /** Stretches the image over a place in the grid. One with alpha shows over black, and not over the frame before. */
-export function sample(context: Context, image: ImageBitmap | OffscreenCanvas, place: Rect, window: SampleWindow): void {
+export function sample(
+  context: Context,
+  image: ImageBitmap | OffscreenCanvas,
+  place: Rect,
+  window: SampleWindow,
+): void {
   const { grid, crop, size, mirrored, fine } = window;
   const [across, down] = [size.width / crop.width, size.height / crop.height];
   const whole = { x: -crop.x * across, y: -crop.y * down, width: grid.width * across, height: grid.height * down };

@@ -3,7 +3,9 @@ import { Platform, type GestureResponderEvent, type ViewProps, type ViewStyle } 
 import type { ScreenPoint } from '@/notes/geometry';
 
 /** Keeps a browser from scrolling or selecting while a handle is dragged. */
-export const DRAGGABLE = Platform.select({ web: { cursor: 'grab', touchAction: 'none', userSelect: 'none' } as object }) as ViewStyle;
+export const DRAGGABLE = Platform.select({
+  web: { cursor: 'grab', touchAction: 'none', userSelect: 'none' } as object,
+}) as ViewStyle;
 
 /** Makes a view the handle of something that is now at `at`. `onMove` gets where the drag has taken that. */
 export function useDrag(at: ScreenPoint, onMove: (to: ScreenPoint) => void, onEnd?: () => void): ViewProps {
