@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { createHash } from 'node:crypto';
+import { OFFERED } from '../src/speech/models/catalogue';
 import { tinyModel } from '../src/speech/testing/tinyModel';
 import { button, expect, field, goToFrame, importClip, readPng, stampOnStage, stampsIn, test } from './support/app';
 import { download, saveExport } from './support/exports';
@@ -166,7 +168,19 @@ test('talk becomes notes on the frames where it began, and a failed recording ou
 });
 
 test('Settings installs only a whole model, and deletes it', async ({ page }) => {
-  let body = tinyModel(100).subarray(0, -1);
+  const model = tinyModel(100);
+  let body = Buffer.from(model).fill(255, 5000, 5001);
+  // Only the stand-in model, to the bit, gets the published file's checksum.
+  await page.addInitScript(
+    ([ours, published]) => {
+      const digest = crypto.subtle.digest.bind(crypto.subtle);
+      crypto.subtle.digest = async (...args) => {
+        const sum = await digest(...args);
+        return new Uint8Array(sum).toHex() === ours ? Uint8Array.fromHex(published).buffer : sum;
+      };
+    },
+    [createHash('sha256').update(model).digest('hex'), OFFERED.better.sha256],
+  );
   await page.route('https://huggingface.co/**', (route) =>
     route.fulfill({ body, headers: { 'Access-Control-Allow-Origin': '*' } }),
   );
@@ -177,7 +191,7 @@ test('Settings installs only a whole model, and deletes it', async ({ page }) =>
   await chooseModelFile(page, Buffer.from('Not a model at all'));
   await expect(alert(page, 'not a Whisper model')).toBeVisible();
 
-  body = tinyModel(100);
+  body = model;
   await button(page, 'Download better model').click();
   await expect(page.getByText('In use')).toBeVisible();
   await button(page, 'Spoken language: Detect').click();

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { ProbedMedia } from '@/media/facts';
 import type { MediaPick } from '@/media/mediaPick';
-import type { LocalFile, Task } from '@/platform/files/port';
+import type { FilesPort, LocalFile, Task } from '@/platform/files/port';
 import type { Timing } from '@/time/timeline';
 import type { Archive } from './archive/readArchive';
 import type { OpenProject } from './openProject';
@@ -79,6 +79,8 @@ export interface Library {
   restore(archive: Archive, task: Task): Promise<void>;
   /** A JPEG. */
   readThumbnail(asset: Pick<Asset, 'id' | 'projectId'>): Promise<Uint8Array | null>;
+  /** The app's storage, where previews give way to a write that finds the disk full. */
+  readonly files: FilesPort;
   /** Makes room, by evicting previews if it must. Rejects with a message that shows the free space. */
   ensureSpace(bytes: number): Promise<void>;
   /** Whether closing the app now would lose an edit or cut a copy short. */

@@ -6,14 +6,15 @@ import { ensureSpace } from './space';
 export function makingRoom(services: LibraryServices): LibraryServices {
   const { store, files, previews } = services;
 
-  async function withRoom(write: () => Promise<void>): Promise<void> {
+  async function withRoom<T>(write: () => Promise<T>, canRepeat = (_error: unknown): boolean => true): Promise<T> {
     try {
-      await write();
+      return await write();
     } catch (error) {
+      if (!canRepeat(error)) throw error;
       // A browser's figure for the free space is rough on purpose, so its refusal is all there is to go by.
       if (isStorageFull(error)) await previews.evict(Infinity);
       else if (!(await ensureSpace(0, files, previews))) throw error;
-      await write();
+      return write();
     }
   }
 
@@ -24,6 +25,15 @@ export function makingRoom(services: LibraryServices): LibraryServices {
       ...files,
       write: (path, bytes) => withRoom(() => files.write(path, bytes)),
       copyIn: (file, path, task) => withRoom(() => files.copyIn(file, path, task)),
+      async createWriter(path) {
+        const writer = await withRoom(() => files.createWriter(path));
+        return {
+          ...writer,
+          // After any other failure, part of the piece may be in the file.
+          append: (data) => withRoom(() => writer.append(data), isStorageFull),
+          finish: () => withRoom(writer.finish, isStorageFull),
+        };
+      },
     },
   };
 }

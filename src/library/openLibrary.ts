@@ -105,6 +105,7 @@ export async function openLibrary(ports: LibraryServices): Promise<Library> {
   return {
     ...playlists,
     ...versionActions({ sessions, media, author, swept }),
+    files,
     cards,
     settings,
     mediaStatus: media.status,

@@ -24,9 +24,11 @@ export interface Base64 {
   base64: string;
 }
 
-/** Fills a file piece by piece. Await each call before the next. */
+/** Fills a file piece by piece. Await each call before the next. One that fails with `STORAGE_FULL` can be repeated. */
 export interface FileWriter {
   append(data: Uint8Array | Base64): Promise<void>;
+  /** Appends a stored file by reference. Only a file that is put together for a download can. */
+  link?(file: LocalFile): void;
   /** The file appears, whole. */
   finish(): Promise<void>;
   /** Drops what was written. It never rejects. */

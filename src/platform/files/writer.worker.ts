@@ -7,15 +7,26 @@ import { STORAGE_FULL, namingFullStorage } from './storageFull';
 /** TypeScript's DOM library lacks what only workers have, and `move`. */
 interface PartialFile extends FileSystemFileHandle {
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
-  createSyncAccessHandle(): Promise<{ write(bytes: Uint8Array): number; flush(): void; close(): void }>;
+  createSyncAccessHandle(): Promise<Access>;
 }
 
-const open = new Map<
-  string,
-  { file: PartialFile; access: Awaited<ReturnType<PartialFile['createSyncAccessHandle']>> }
->();
+interface Access {
+  write(bytes: Uint8Array, options: { at: number }): number;
+  flush(): void;
+  close(): void;
+}
 
-function opened(name: string): NonNullable<ReturnType<typeof open.get>> {
+interface Writing {
+  file: PartialFile;
+  /** Null once the file is closed, and has only to be moved. */
+  access: Access | null;
+  /** Of the whole pieces so far. One that did not fit is written over when it is sent again. */
+  size: number;
+}
+
+const open = new Map<string, Writing>();
+
+function opened(name: string): Writing {
   const found = open.get(name);
   if (!found) throw new Error('Writing the file was interrupted.');
   return found;
@@ -26,25 +37,28 @@ const calls = {
   async begin(): Promise<string> {
     const name = crypto.randomUUID();
     const file = (await (await folderAt([PARTIAL_FOLDER], true)).getFileHandle(name, { create: true })) as PartialFile;
-    open.set(name, { file, access: await file.createSyncAccessHandle() });
+    open.set(name, { file, access: await file.createSyncAccessHandle(), size: 0 });
     return name;
   },
 
   async append(name: string, data: Uint8Array | Blob): Promise<void> {
     const bytes = data instanceof Blob ? new Uint8Array(await data.arrayBuffer()) : data;
-    if (opened(name).access.write(bytes) !== bytes.length) throw new Error(STORAGE_FULL);
+    const writing = opened(name);
+    if (writing.access!.write(bytes, { at: writing.size }) !== bytes.length) throw new Error(STORAGE_FULL);
+    writing.size += bytes.length;
   },
 
   async finish(name: string, path: string): Promise<void> {
-    const { file, access } = opened(name);
-    access.flush();
-    access.close();
+    const writing = opened(name);
+    writing.access?.flush();
+    writing.access?.close();
+    writing.access = null;
+    await writing.file.move(...(await locate(path, true)));
     open.delete(name);
-    await file.move(...(await locate(path, true)));
   },
 
   async abort(name: string): Promise<void> {
-    open.get(name)?.access.close();
+    open.get(name)?.access?.close();
     open.delete(name);
     await (await folderAt([PARTIAL_FOLDER])).removeEntry(name);
   },

@@ -35,7 +35,7 @@ function statusOf(id: ModelId, { bytes, fraction, working }: ModelState, inUse: 
   if (bytes !== null && !working) return `${formatBytes(bytes)} · ${inUse ? 'In use' : 'Installed'}`;
   const percent = `${Math.floor(fraction * 100)}%`;
   if (id === 'own') return working ? `Copying ${percent}` : WORDING.own.detail;
-  const size = formatBytes(OFFERED[id].aboutBytes);
+  const size = formatBytes(OFFERED[id].bytes);
   if (working) return `${percent} of ${size}`;
   return fraction > 0 ? `Stopped at ${percent} of ${size}` : `${size} · ${WORDING[id].detail}`;
 }

@@ -1,7 +1,7 @@
-import { randomUUID } from 'expo-crypto';
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import type { Library } from '@/library/library';
 import { download } from '@/platform/download/download';
-import { files } from '@/platform/files/files';
 import { whisper } from '@/platform/whisper/whisper';
 import { ModelShelf, modelInUse } from '@/speech/models/modelShelf';
 import { explainFailure, transcribe, type Transcription } from '@/speech/transcribe';
@@ -16,7 +16,13 @@ export interface SpeechServices {
 }
 
 function start(library: Library): SpeechServices {
-  const models = new ModelShelf({ files, network: download, ensureSpace: (bytes) => library.ensureSpace(bytes) });
+  const { files, ensureSpace } = library;
+  const models = new ModelShelf({
+    files,
+    ensureSpace,
+    network: download,
+    sha256: async (bytes) => bytesToHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes))),
+  });
 
   const withModel: SpeechServices['transcribe'] = async (job) => {
     await models.ready;

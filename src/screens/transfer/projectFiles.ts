@@ -4,14 +4,13 @@ import type { Library, ProjectCard } from '@/library/library';
 import { extensionOf } from '@/media/sequence/fileNames';
 import { openStoredMedia } from '@/library/storedMedia';
 import { positionFinder } from '@/media/sequence/gaps';
-import { files } from '@/platform/files/files';
 import type { LocalFile, Task } from '@/platform/files/port';
 import { storeFile } from '../export/deliver';
 import { notesJsonExport } from '../export/notesJsonExport';
 
 /** The current version's media as it was imported; a sequence as a zip of its pictures, named by frame number. */
 export async function mediaFile(library: Library, { project, asset }: ProjectCard, task: Task): Promise<LocalFile> {
-  const openFile = await openStoredMedia(files, asset);
+  const openFile = await openStoredMedia(library.files, asset);
   if (!openFile) throw new Error(`“${asset.fileName}” is not in the library yet. Wait for its copy, or relink it.`);
   const { type, gaps = [], frameCount } = asset.facts;
   if (type !== 'sequence') return { ...(await openFile(0)), name: asset.fileName };

@@ -1,6 +1,5 @@
 import { getRandomValues, randomUUID } from 'expo-crypto';
 import type { Library } from '@/library/library';
-import { files } from '@/platform/files/files';
 import { sockets } from '@/platform/sockets/sockets';
 import { Transfer } from '@/transfer/transfer';
 import page from '../../../assets/generated/transferPage.json';
@@ -13,7 +12,7 @@ let transfer: Transfer | undefined;
 export function transferOf(library: Library): Transfer {
   return (transfer ??= new Transfer({
     sockets,
-    files,
+    files: library.files,
     page,
     offers,
     ensureSpace: library.ensureSpace,

@@ -19,12 +19,10 @@ const BLOCKS: Readonly<Record<number, readonly [number, number] | undefined>> = 
 /** In bytes. Whisper's vocabulary takes about a quarter of this. */
 const VOCABULARY_LIMIT = 2 ** 21;
 
-export class BadModelError extends Error {}
-
-const notWhole = (): Error => new BadModelError('This Whisper model is incomplete or damaged.');
+const notWhole = (): Error => new Error('This Whisper model is incomplete or damaged.');
 
 /** Walks a ggml file's header, vocabulary and tensors, and rejects unless they are all there and fill it exactly. */
-export async function checkModel(file: Pick<LocalFile, 'size' | 'read'>): Promise<void> {
+export async function checkModel(file: LocalFile): Promise<void> {
   async function readInts(start: number, byteCount: number): Promise<(at: number) => number> {
     if (start < 0 || start >= file.size) throw notWhole();
     const bytes = await file.read(start, Math.min(start + byteCount, file.size));
@@ -36,8 +34,7 @@ export async function checkModel(file: Pick<LocalFile, 'size' | 'read'>): Promis
   }
 
   const header = file.size >= 4 ? await readInts(0, 56) : null;
-  if (header?.(0) !== MAGIC)
-    throw new BadModelError('This is not a Whisper model in ggml format, such as ggml-base.bin.');
+  if (header?.(0) !== MAGIC) throw new Error('This is not a Whisper model in ggml format, such as ggml-base.bin.');
   const [encoderLayers, decoderLayers, filterBytes] = [header(20), header(36), 4 * header(48) * header(52)];
 
   const vocabulary = await readInts(56 + filterBytes, VOCABULARY_LIMIT);

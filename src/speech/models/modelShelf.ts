@@ -1,11 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import { formatBytes } from '@/library/space';
-import { throwIfAborted } from '@/media/waiting';
 import type { DownloadPort } from '@/platform/download/port';
 import type { FilesPort, LocalFile, Task } from '@/platform/files/port';
-import { writeWhole } from '@/platform/files/writeWhole';
 import { MODEL_IDS, MODEL_LIMIT_BYTES, OFFERED, type ModelId, type OfferedId } from './catalogue';
-import { BadModelError, checkModel } from './checkModel';
+import { checkModel } from './checkModel';
 import { PartialDownload } from './partialDownload';
 
 export interface ModelState {
@@ -24,9 +22,10 @@ export interface ShelfServices {
   files: FilesPort;
   network: DownloadPort;
   ensureSpace(bytes: number): Promise<void>;
+  /** In hexadecimal. */
+  sha256(bytes: Uint8Array<ArrayBuffer>): Promise<string>;
 }
 
-const COPY_BYTES = 2 ** 22;
 const ABSENT: ModelState = { bytes: null, fraction: 0, working: false, problem: null };
 
 const pathOf = (id: ModelId): string => `speech/${id}.bin`;
@@ -53,28 +52,22 @@ export class ModelShelf {
 
   /** Starts or resumes. Like `adopt`, it resolves to whether the model was installed, and leaves a failure in `state`. */
   download(id: OfferedId): Promise<boolean> {
-    const { files, network, ensureSpace } = this.services;
-    const { url, aboutBytes } = OFFERED[id];
+    const { files, network, ensureSpace, sha256 } = this.services;
+    const offered = OFFERED[id];
     const partial = this.partialOf(id);
     return this.install(id, async (task) => {
-      await ensureSpace(2 * aboutBytes - (await partial.open()).size);
-      await partial.complete(network, url, { ...task, aboutBytes }).catch((error: Error) => {
+      await ensureSpace(2 * offered.bytes - (await partial.open()).size);
+      await partial.complete(network, offered, task).catch((error: Error) => {
         throw new Error(
           `The download stopped: ${error.message.replace(/\.?$/, '.')} Check the connection and try again, or choose a model file.`,
         );
       });
-      const whole = await partial.open();
-      await checkModel(whole).catch(async (error) => {
-        if (!(error instanceof BadModelError)) throw error;
+      const model = await (await partial.open()).read();
+      if ((await sha256(model)) !== offered.sha256) {
         await partial.remove();
         throw new Error('What arrived is not a whole model, so it was deleted. Try again, or choose a model file.');
-      });
-      await writeWhole(files.createWriter(pathOf(id)), async (writer) => {
-        for (let start = 0; start < whole.size; start += COPY_BYTES) {
-          throwIfAborted(task.signal);
-          await writer.append(await whole.read(start, start + COPY_BYTES));
-        }
-      });
+      }
+      await files.write(pathOf(id), model);
       await partial.remove();
     });
   }
@@ -113,7 +106,7 @@ export class ModelShelf {
 
   private async settle(id: ModelId, problem: string | null): Promise<void> {
     const [file, { size, wholeSize }] = await Promise.all([this.open(id), this.partialOf(id).open()]);
-    const fraction = id === 'own' ? 0 : size / (wholeSize || OFFERED[id].aboutBytes);
+    const fraction = id === 'own' ? 0 : size / (wholeSize || OFFERED[id].bytes);
     this.change(id, { bytes: file?.size ?? null, fraction, working: false, problem });
   }
 

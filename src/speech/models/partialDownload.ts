@@ -1,5 +1,7 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import type { DownloadPort } from '@/platform/download/port';
 import type { FilesPort, LocalFile, Task } from '@/platform/files/port';
+import type { OfferedModel } from './catalogue';
 
 /** At most this much is fetched again after a crash. */
 const PART_BYTES = 2 ** 21;
@@ -11,8 +13,8 @@ export class PartialDownload {
     private readonly folder: string,
   ) {}
 
-  /** The parts so far, read as one file; `wholeSize` is 0 when the server has not told it. */
-  async open(): Promise<Pick<LocalFile, 'size' | 'read'> & { wholeSize: number }> {
+  /** The parts so far, as one file; `wholeSize` is 0 when the server has not told it. */
+  async open(): Promise<{ size: number; wholeSize: number; read(): Promise<Uint8Array<ArrayBuffer>> }> {
     const names = await this.files.list(this.folder);
     const parts: { start: number; file: LocalFile }[] = [];
     let size = 0;
@@ -24,12 +26,9 @@ export class PartialDownload {
     return {
       size,
       wholeSize: Number(names[0]?.split('-')[1] ?? 0),
-      async read(from, to) {
-        const bytes = new Uint8Array(Math.min(to, size) - from);
-        for (const { start, file } of parts) {
-          const [first, end] = [Math.max(from, start), Math.min(to, start + file.size)];
-          if (first < end) bytes.set(await file.read(first - start, end - start), first - from);
-        }
+      async read() {
+        const bytes = new Uint8Array(size);
+        for (const { start, file } of parts) bytes.set(await file.read(0, file.size), start);
         return bytes;
       },
     };
@@ -38,11 +37,11 @@ export class PartialDownload {
   /** Fetches what is missing. Whatever stops it, what has arrived is kept. */
   async complete(
     network: DownloadPort,
-    url: string,
-    task: Task & { signal: AbortSignal; aboutBytes: number },
+    { url, bytes: expected }: OfferedModel,
+    task: Task & { signal: AbortSignal },
   ): Promise<void> {
     const held = await this.open();
-    if (held.size > 0 && held.size === held.wholeSize) return;
+    if (held.size > 0 && held.size >= (held.wholeSize || expected)) return;
     const download = await network.open(url, held.size, task.signal);
     const size = download.size ?? 0;
     if (download.start === 0) await this.remove();
@@ -55,26 +54,21 @@ export class PartialDownload {
     let pieces: Uint8Array[] = [];
     const store = async (): Promise<void> => {
       if (received === stored) return;
-      const part = new Uint8Array(received - stored);
-      let at = 0;
-      for (const piece of pieces) {
-        part.set(piece, at);
-        at += piece.length;
-      }
-      await this.files.write(`${this.folder}/${stored}-${size}`, part);
+      await this.files.write(`${this.folder}/${stored}-${size}`, concatBytes(...pieces));
       [stored, pieces] = [received, []];
     };
     try {
-      for (let piece; (piece = await download.next());) {
+      // More than the model's size is not the model, which its checksum will show.
+      for (let piece; received <= expected && (piece = await download.next());) {
         pieces.push(piece);
         received += piece.length;
-        task.onProgress?.(Math.min(1, received / (size || task.aboutBytes)));
+        task.onProgress?.(Math.min(1, received / (size || expected)));
         if (received - stored >= PART_BYTES) await store();
       }
     } finally {
       await store();
     }
-    if (received < size) throw new Error('The connection ended early.');
+    if (received < Math.min(size, expected)) throw new Error('The connection ended early.');
   }
 
   remove(): Promise<void> {
