@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
+import { unzipSync } from 'fflate';
 import { readFileSync, writeFileSync } from 'node:fs';
 import {
   addPin,
   button,
   expect,
+  field,
   fixture,
   goToFrame,
   importClip,
@@ -12,6 +14,8 @@ import {
   stampOnStage,
   test,
 } from './support/app';
+import { limitStorage, mediaCopied } from './support/stored';
+import { writePadded } from './transferSteps';
 
 const cards = (page: Page) => page.getByTestId('project-card');
 
@@ -83,4 +87,32 @@ test('a project and a whole library move to another device, and overwrite nothin
   await chooser.setFiles(fixture('h264-23976.mp4'));
   await expect.poll(() => stampOnStage(other)).toBe(30);
   await other.context().close();
+});
+
+const mediaIn = (path: string) =>
+  Buffer.from(Object.entries(unzipSync(readFileSync(path))).find(([name]) => name.endsWith('/media.mp4'))![1]);
+
+test('a library is backed up though there is no room for a copy of it', async ({ page }, info) => {
+  const [clip, backup] = ['big.mp4', 'backup.zip'].map((name) => info.outputPath(name));
+  writePadded(clip, 20e6);
+  await importClip(page, clip);
+  await addPin(page, 0.5, 0.5, 'Keep me');
+  await mediaCopied(page);
+  await button(page, 'Back').click();
+  await button(page, 'New playlist').click();
+  await field(page, 'Playlist name').fill('Monday');
+  for (const name of ['big', 'Create playlist']) await button(page, name).click();
+  await expect(button(page, 'Playlist Monday')).toBeVisible();
+  await limitStorage(page, 5e6);
+  await button(page, 'Back up').click();
+  await save(page, 'With media', backup);
+  await expect(page.getByText('The download reads from the Library')).toBeVisible();
+  expect(mediaIn(backup).equals(readFileSync(clip))).toBe(true);
+
+  await limitStorage(page, 1e9);
+  await restore(page, backup);
+  await expect(button(page, 'Playlist Monday')).toHaveCount(2);
+  await cards(page).filter({ hasText: '(restored)' }).click();
+  await expect(page.getByTestId('note-row')).toContainText('Keep me');
+  await expect.poll(() => stampOnStage(page)).toBe(0);
 });

@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 import { execFile } from 'node:child_process';
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { promisify } from 'node:util';
-import { button, expect, fixture, stampOnStage, test as base } from './support/app';
-import { connect, enterPin, startTransfer } from './transferSteps';
+import { button, expect, fixture, importClip, stampOnStage, test as base } from './support/app';
+import { limitStorage, mediaCopied, stored } from './support/stored';
+import { connect, enterPin, startTransfer, writePadded } from './transferSteps';
 
 const test = base.extend<{ computer: Page }>({
   async computer({ browser }, provide) {
@@ -57,11 +58,9 @@ test('a clip goes to the tablet through a cut connection, and comes back the sam
   page,
   computer,
 }, info) => {
-  // Padded with a box that players skip, so that it takes three slices.
-  const [clip, padding] = [info.outputPath('<b>shot & "1".mp4'), randomBytes(20e6)];
-  padding.writeUInt32BE(padding.length);
-  padding.write('free', 4);
-  writeFileSync(clip, Buffer.concat([readFileSync(fixture('h264-23976.mp4')), padding]));
+  const clip = info.outputPath('<b>shot & "1".mp4');
+  // Three slices.
+  writePadded(clip, 20e6);
   await page.goto('/');
   const session = await startTransfer(page);
   await connect(computer, session);
@@ -126,4 +125,57 @@ test('without a network, Transfer says to connect', async ({ page }) => {
   await expect(button(page, 'Start')).toBeHidden();
   await page.unrouteAll();
   await expect(button(page, 'Start')).toBeVisible();
+});
+
+test('previews give way to an upload, which arrives whole', async ({ page, computer }, info) => {
+  await importClip(page, 'h264-23976-v2.mp4');
+  await expect(async () => expect((await stored(page)).files.join()).toContain('previews/')).toPass();
+  await expect(page.getByRole('progressbar', { name: 'Preparing frames' })).toBeHidden();
+  await button(page, 'Back').click();
+  const session = await startTransfer(page);
+  await connect(computer, session);
+  const clip = info.outputPath('next.mp4');
+  writePadded(clip, 9e6);
+  await limitStorage(page, 9e6);
+  await computer.locator('#files').setInputFiles(clip);
+  await expect(computer.getByText(/^Sent/)).toBeVisible();
+  expect((await stored(page)).files.join()).not.toContain('previews/');
+
+  await limitStorage(page, 1e9);
+  await button(page, 'Create project').click();
+  await mediaCopied(page, 2);
+  await button(page, 'Back').click();
+  await offerFromProject(page, 'next', 'Media');
+  const [download] = await Promise.all([
+    computer.waitForEvent('download'),
+    button(computer, 'Download next.mp4').click(),
+  ]);
+  expect(sha(await download.path())).toBe(sha(clip));
+});
+
+test('an archive stays on offer when its project is deleted, and its media says that it has gone', async ({
+  page,
+  computer,
+}) => {
+  await importClip(page, 'vp9.webm');
+  await mediaCopied(page);
+  await button(page, 'Back').click();
+  await connect(computer, await startTransfer(page));
+  await offerFromProject(page, 'vp9', 'Media');
+  await page.getByRole('tab', { name: 'Library' }).click();
+  for (const name of ['Options for vp9', 'Archive', 'Offer over Wi-Fi']) await button(page, name).click();
+  for (const name of ['Options for vp9', 'Delete', 'Delete project']) await button(page, name).click();
+  await mediaCopied(page, 0);
+
+  await button(computer, 'Download vp9.webm').click();
+  await expect(computer.getByText('“vp9.webm” has been deleted or changed since it was offered.')).toBeVisible();
+  const [download] = await Promise.all([
+    computer.waitForEvent('download'),
+    computer.getByRole('button', { name: /^Download .*zip$/ }).click(),
+  ]);
+  const buffer = readFileSync(await download.path());
+  await computer.locator('#files').setInputFiles({ name: download.suggestedFilename(), mimeType: '', buffer });
+  await button(page, 'Restore').click();
+  await page.getByTestId('project-card').click();
+  await expect.poll(() => stampOnStage(page)).toBe(0);
 });

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
-import { button, expect } from './support/app';
+import { randomBytes } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { button, expect, fixture } from './support/app';
 
 /** Starts a session from the Transfer tab, which must be in reach. */
 export async function startTransfer(page: Page) {
@@ -20,4 +22,12 @@ export async function connect(computer: Page, { url, pin }: { url: string; pin: 
   await computer.goto(url);
   await enterPin(computer, pin);
   await expect(button(computer, 'Choose files')).toBeVisible();
+}
+
+/** A clip that is padded with a box that players skip. */
+export function writePadded(path: string, bytes: number) {
+  const padding = randomBytes(bytes);
+  padding.writeUInt32BE(bytes);
+  padding.write('free', 4);
+  writeFileSync(path, Buffer.concat([readFileSync(fixture('h264-23976.mp4')), padding]));
 }

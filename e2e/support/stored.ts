@@ -27,3 +27,11 @@ export const mediaCopied = (page: Page, count = 1) =>
   ).toPass();
 export const recordStored = (page: Page, text: string) =>
   expect(async () => expect((await stored(page)).records.join()).toContain(text)).toPass();
+
+/** Leaves this many bytes free, as on a real disk that is nearly full, where the browser still reports ten gigabytes. */
+export async function limitStorage(page: Page, freeBytes: number) {
+  const [session, { origin }] = [await page.context().newCDPSession(page), new URL(page.url())];
+  const { usage } = await session.send('Storage.getUsageAndQuota', { origin });
+  await session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: usage + freeBytes });
+  await page.evaluate(() => void (navigator.storage.estimate = async () => ({ quota: 1e10, usage: 0 })));
+}

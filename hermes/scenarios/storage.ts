@@ -67,7 +67,7 @@ export const storage = {
   async 'an archive restores, also when zipped again, and a damaged one does not'() {
     const device = newDevice('first');
     const { library, id } = await withProject(device, 4);
-    const plan = await planArchive(library, device.files, [id], { withMedia: true });
+    const plan = await planArchive(library, id, { withMedia: true });
     const zip = await written((writer) => plan.write(writer, {}));
     const records = await contentsOf(library, id);
     await device.stop();

@@ -67,6 +67,19 @@ function addNotes(project: OpenProject, assetId: string, label: Label, remarks: 
   project.apply({ put, remove: [] });
 }
 
+/** It waits through failed writes, which the project tries again by itself. */
+function whenSaved({ state }: OpenProject): Promise<void> {
+  return new Promise((resolve) => {
+    const check = (): void => {
+      if (state.getState().saving !== 'saved') return;
+      stop();
+      resolve();
+    };
+    const stop = state.subscribe(check);
+    check();
+  });
+}
+
 /**
  * Turns recordings into notes, one at a time, also after their review has been left. A recording is on disk from its
  * first seconds until its notes are.
@@ -78,7 +91,7 @@ export class VoiceNotes {
   private readonly jobs = new Map<string, AbortController>();
   /** Every path that has been listed, so that a finished one is not found again. */
   private readonly known = new Set<string>();
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = takeTurns();
 
   constructor(private readonly services: VoiceServices) {}
 
@@ -121,13 +134,11 @@ export class VoiceNotes {
     const job = new AbortController();
     this.jobs.set(path, job);
     this.change(path, { progress: 0, problem: null });
-    this.queue = this.queue
-      .then(() => this.makeNotes(path, job.signal))
+    await this.inTurn(() => this.makeNotes(path, job.signal))
       .catch((error: Error) =>
         this.change(path, { progress: null, problem: job.signal.aborted ? null : error.message }),
       )
       .finally(() => this.jobs.delete(path));
-    await this.queue;
   }
 
   /** Stops transcribing, and keeps the recording. */
@@ -182,10 +193,10 @@ export class VoiceNotes {
     addNotes(project, assetId, recording.label, remarks);
     this.unlist(path);
     this.services.onNotes(remarks.length);
-    // Should the notes not reach the disk, the project says "Not saved", and the next start finds the recording.
-    await project
-      .flush()
+    // Until the notes are on disk, the next start must find the recording. Afterwards it would offer them twice.
+    void whenSaved(project)
       .then(() => this.services.files.remove(path))
+      .catch(() => {})
       .finally(() => project.close());
   }
 }

@@ -1,4 +1,4 @@
-import { asAttachment } from './fileNames';
+import { asAttachment, shownName } from './fileNames';
 import type { Response } from './http/exchange';
 import { Refusal } from './http/refusal';
 import type { Jobs } from './jobs';
@@ -33,8 +33,12 @@ export class Outbox {
   }
 
   /** A browser's download cannot carry a header, so it gets a secret that works once, and not for long. */
-  newToken(offerId: string): string {
-    this.find(offerId);
+  async newToken(offerId: string): Promise<string> {
+    const { file } = this.find(offerId);
+    // Once a download has begun, a browser shows only that it failed.
+    await file.read(0, 1).catch(() => {
+      throw new Refusal(404, `“${shownName(file.name)}” has been deleted or changed since it was offered.`);
+    });
     for (const [token, { expiresAt }] of this.links) if (expiresAt < Date.now()) this.links.delete(token);
     const token = this.services.newId();
     this.links.set(token, { offerId, expiresAt: Date.now() + LINK_LIFETIME_MS });

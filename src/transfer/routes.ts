@@ -51,7 +51,7 @@ async function receiveWhole(inbox: Inbox, request: Request, name: string): Promi
 /** `key` is the path's third segment. */
 const API: Record<string, (site: Site, request: Request, key: string) => Promise<object>> = {
   'GET /api/files': async ({ outbox }) => ({ files: outbox.list() }),
-  'POST /api/links/*': async ({ outbox }, _, id) => ({ url: `/download/${outbox.newToken(id)}` }),
+  'POST /api/links/*': async ({ outbox }, _, id) => ({ url: `/download/${await outbox.newToken(id)}` }),
   'PUT /api/files/*': ({ inbox }, request, name) => receiveWhole(inbox, request, decodeName(name)),
   'POST /api/uploads': async ({ inbox }, request) => ({
     uploads: (await inbox.announce(await readJson(request, LIST_LIMIT_BYTES))).map(progressOf),

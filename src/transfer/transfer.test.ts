@@ -203,6 +203,13 @@ describe.each([
     expect((await fetch(withdrawn)).status).toBe(404);
   });
 
+  test('a file that has gone since it was offered gets no link', async () => {
+    await offer('cut.mov', randomBytes(9));
+    await files.remove('offered');
+    const answer = await call('POST', `/api/links/${offers.state.getState()[0].id}`);
+    expect([answer.status, (await answer.json()).error]).toEqual([404, expect.stringContaining('has been deleted')]);
+  });
+
   test('headers and connections are bounded, and no mangled request gets in', async () => {
     expect(await statusOf(`GET / HTTP/1.1\r\nA: ${'a'.repeat(17_000)}`)).toBe(431);
     expect(await statusOf(head('PUT /api/files/a', `X-Pin: ${pin}`, 'Transfer-Encoding: chunked'))).toBe(411);

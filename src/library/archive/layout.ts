@@ -8,3 +8,6 @@ export const recordsPath = (projectId: string): string => `records/${projectId}.
 
 /** A version's media, by its path in the project's folder. The rest of that folder is small, and always goes along. */
 export const isMedia = (path: string): boolean => /^[^/]+\/(media\.\w+$|pictures(\/|$))/.test(path);
+
+/** Media, attached sound and pasted images. The rest, such as a waveform, may be replaced at any time. */
+export const isWrittenOnce = (path: string): boolean => isMedia(path) || /^images\/|^[^/]+\/audio-/.test(path);

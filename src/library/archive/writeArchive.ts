@@ -1,10 +1,18 @@
-import type { FilesPort, FileWriter, Task } from '@/platform/files/port';
+import type { Task } from '@/platform/files/port';
 import type { Library } from '../library';
 import { IMAGES_NAME, projectFolder } from '../paths';
 import { recordsOf } from '../projectView';
-import { ARCHIVE_FORMAT, ARCHIVE_VERSION, JSON_LIMIT_BYTES, MANIFEST_PATH, isMedia, recordsPath } from './layout';
+import {
+  ARCHIVE_FORMAT,
+  ARCHIVE_VERSION,
+  JSON_LIMIT_BYTES,
+  MANIFEST_PATH,
+  isMedia,
+  isWrittenOnce,
+  recordsPath,
+} from './layout';
 import { paceOf } from './pieces';
-import { inMemory, writeZip, type ZipEntry } from './zipWriter';
+import { inMemory, writeZip, type ZipEntry, type ZipSink } from './zipWriter';
 
 /** What zip adds to each file, at most, in bytes. */
 const ENTRY_OVERHEAD = 400;
@@ -12,7 +20,7 @@ const ENTRY_OVERHEAD = 400;
 /** A zip that is ready to be written. */
 export interface PlannedZip {
   estimatedBytes: number;
-  write(writer: Pick<FileWriter, 'append'>, task: Task): Promise<void>;
+  write(writer: ZipSink, task: Task): Promise<void>;
 }
 
 export function planZip(entries: readonly ZipEntry[]): PlannedZip {
@@ -28,13 +36,14 @@ const jsonEntry = (path: string, value: object): ZipEntry => [
   inMemory(new TextEncoder().encode(JSON.stringify(value))),
 ];
 
-/** `ids` are the projects'. Playlists go along where all their shots do. */
+/** Of one project, or with null of every project and playlist. */
 export async function planArchive(
   library: Library,
-  files: FilesPort,
-  ids: readonly string[],
+  projectId: string | null,
   { withMedia, signal }: { withMedia: boolean; signal?: AbortSignal },
 ): Promise<PlannedZip> {
+  const { files } = library;
+  const ids = projectId === null ? library.cards.getState().map(({ project }) => project.id) : [projectId];
   const pace = paceOf(1, { signal });
   const entries: ZipEntry[] = [];
   const listed: { id: string; name: string; fileCount: number }[] = [];
@@ -42,9 +51,10 @@ export async function planArchive(
   async function addFolder(root: string, folder: string, wanted: (path: string) => boolean): Promise<void> {
     for (const name of await files.list(folder)) {
       const path = `${folder}/${name}`;
-      if (!wanted(path.slice(root.length + 1))) continue;
+      const within = path.slice(root.length + 1);
+      if (!wanted(within)) continue;
       const file = await files.open(path);
-      if (file) entries.push([path, file]);
+      if (file) entries.push([path, file, isWrittenOnce(within) ? file : undefined]);
       else await addFolder(root, path, wanted);
       await pace(0);
     }
@@ -78,11 +88,8 @@ export async function planArchive(
     }
   }
 
-  const included = new Set(ids);
-  const playlists = library.playlists
-    .getState()
-    .filter(({ projectIds }) => ids.length > 1 && projectIds.every((id) => included.has(id)))
-    .map(({ name, projectIds }) => ({ name, projectIds }));
+  const playlists =
+    projectId === null ? library.playlists.getState().map(({ name, projectIds }) => ({ name, projectIds })) : [];
   const manifest = { format: ARCHIVE_FORMAT, version: ARCHIVE_VERSION, projects: listed, playlists };
   return planZip([jsonEntry(MANIFEST_PATH, manifest), ...entries]);
 }

@@ -1,3 +1,5 @@
+import { nextTurn } from '@/platform/turn/turn';
+
 /** Awaited between small steps of long work. It rejects once the work is called off. */
 export type Pacer = () => Promise<void> | undefined;
 
@@ -9,7 +11,7 @@ export function createPacer(signal: AbortSignal): Pacer {
   return () => {
     if (signal.aborted) return Promise.reject(new Error('The sound was closed.'));
     if (Date.now() < sliceEnd) return undefined;
-    return new Promise((resolve) => setTimeout(resolve)).then(() => {
+    return nextTurn().then(() => {
       sliceEnd = Date.now() + SLICE_MS;
     });
   };

@@ -18,6 +18,7 @@ export const share: SharePort = {
     const parts: BlobPart[] = [];
     await write({
       append: async (data) => void parts.push('base64' in data ? Uint8Array.fromBase64(data.base64) : data.slice()),
+      link: (file) => void parts.push(file.location),
       finish: async () => {},
       abort: async () => {},
     });

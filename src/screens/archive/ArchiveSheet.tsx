@@ -1,19 +1,22 @@
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import type { Library } from '@/library/library';
 import type { Project } from '@/library/records';
-import type { LocalFile } from '@/platform/files/port';
-import { share } from '@/platform/share/share';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
-import { storeFile } from '../export/deliver';
+import { storeFile, type NamedExport } from '../export/deliver';
 import { useExporting } from '../export/useExporting';
 import { useLibrary } from '../LibraryContext';
 import { offerFile } from '../transfer/offers';
-import { archiveExport } from './archiveExport';
+import { archiveExport, saveArchive } from './archiveExport';
 import { WorkState } from './WorkState';
+
+async function offerArchive(library: Library, made: NamedExport, signal: AbortSignal): Promise<void> {
+  offerFile(await storeFile(library, made, signal));
+}
 
 /** Archives one project, or with null backs up them all. */
 export function ArchiveSheet({ project, onClose }: { project: Project | null; onClose(): void }): ReactElement {
@@ -22,10 +25,9 @@ export function ArchiveSheet({ project, onClose }: { project: Project | null; on
   const work = useExporting();
   const busy = work.progress !== null;
 
-  const make = (handOver: (file: LocalFile, mimeType: string) => void | Promise<void>): void =>
+  const make = (handOver: typeof saveArchive): void =>
     work.run(async (task) => {
-      const made = await archiveExport(library, project, withMedia, task);
-      await handOver(await storeFile(library, made, task.signal), made.mimeType);
+      await handOver(library, await archiveExport(library, project, withMedia, task), task.signal);
       onClose();
     });
 
@@ -38,8 +40,8 @@ export function ArchiveSheet({ project, onClose }: { project: Project | null; on
           <Button name="Cancel" look="filled" onPress={work.cancel} />
         ) : (
           <>
-            <Button name="Offer over Wi-Fi" text="Offer over Wi-Fi" icon={Wifi} onPress={() => make(offerFile)} />
-            <Button name="Save" look="primary" onPress={() => make(share.share)} />
+            <Button name="Offer over Wi-Fi" text="Offer over Wi-Fi" icon={Wifi} onPress={() => make(offerArchive)} />
+            <Button name="Save" look="primary" onPress={() => make(saveArchive)} />
           </>
         )
       }

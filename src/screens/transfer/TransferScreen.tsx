@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { space } from '@/ui/theme';
+import { KeepAwake } from '../KeepAwake';
 import { useLibrary } from '../LibraryContext';
 import { Page, column } from '../Page';
 import { JobList } from './JobList';
@@ -12,12 +12,6 @@ import { SessionCard } from './SessionCard';
 import { transferOf } from './transferOf';
 
 const NETWORK_CHECK_MS = 3000;
-
-/** A tablet that sleeps drops its connections. */
-function KeepAwake(): null {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-}
 
 export function TransferScreen(): ReactElement {
   const transfer = transferOf(useLibrary());
@@ -36,8 +30,8 @@ export function TransferScreen(): ReactElement {
       {listening && <KeepAwake />}
       <ScrollView contentContainerStyle={styles.content}>
         <SessionCard transfer={transfer} />
-        <JobList transfer={transfer} />
         <OfferList />
+        <JobList transfer={transfer} />
       </ScrollView>
     </Page>
   );

@@ -59,9 +59,17 @@ async function upload(api: Api, folders: readonly DroppedFolder[]): Promise<void
   progress.hidden = button.hidden = true;
 }
 
-async function download(api: Api, id: string): Promise<void> {
-  const { url } = await api<{ url: string }>('POST', `links/${id}`);
-  Object.assign(document.createElement('a'), { href: url, download: '' }).click();
+function offerRow(api: Api, { id, name, size }: Offers['files'][number]): HTMLLIElement {
+  const { item, detail } = newRow(name, formatBytes(size), 'Download', async () => {
+    try {
+      const { url } = await api<{ url: string }>('POST', `links/${id}`);
+      Object.assign(document.createElement('a'), { href: url, download: '' }).click();
+      [item.className, detail.textContent] = ['', formatBytes(size)];
+    } catch (error) {
+      [item.className, detail.textContent] = ['failed', explain(error)];
+    }
+  });
+  return item;
 }
 
 function showOffers(api: Api, { files }: Offers): void {
@@ -69,8 +77,7 @@ function showOffers(api: Api, { files }: Offers): void {
   const ids = files.map(({ id }) => id).join();
   if (list.dataset.ids === ids) return;
   list.dataset.ids = ids;
-  const get = (id: string) => (): void => void download(api, id).catch((error) => say(explain(error)));
-  list.replaceChildren(...files.map(({ id, name, size }) => newRow(name, formatBytes(size), 'Download', get(id)).item));
+  list.replaceChildren(...files.map((offer) => offerRow(api, offer)));
   byId('no-offers').hidden = files.length > 0;
 }
 

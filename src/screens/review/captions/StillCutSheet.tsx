@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { counted } from '@/export/report/wording';
 import { Button } from '@/ui/Button';
-import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
+import { WorkState } from '../../archive/WorkState';
 import { deliver } from '../../export/deliver';
 import { writeStoryboardPdf } from '../../export/reports/saveReports';
 import { useExporting } from '../../export/useExporting';
@@ -22,7 +22,8 @@ export function StillCutSheet({ onClose }: SheetProps): ReactElement {
   const { captions } = useSpoken();
   const spokenCount = useMarkup().notes.filter(({ source }) => source === 'voice').length;
   const [fromNotes, setFromNotes] = useState(spokenCount > 0);
-  const { progress, failure, run, cancel } = useExporting();
+  const work = useExporting();
+  const { progress, run, cancel } = work;
   const empty = (fromNotes ? spokenCount : captions.length) === 0;
 
   const save = (): void =>
@@ -69,12 +70,7 @@ export function StillCutSheet({ onClose }: SheetProps): ReactElement {
         {choice('Spoken notes', spokenCount, true)}
         {review.clip.sound && choice('Caption segments', captions.length, false)}
       </View>
-      {progress !== null && <ProgressBar name="Writing the PDF" fraction={progress} />}
-      {!!failure && (
-        <Text role="alert" tone="danger">
-          {failure}
-        </Text>
-      )}
+      <WorkState name="Writing the PDF" work={work} />
     </Sheet>
   );
 }

@@ -9,10 +9,10 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 import { ICON, colors, space } from '@/ui/theme';
 import { showError } from '@/ui/toast';
+import { KeepAwake } from '../../KeepAwake';
 import { speechServices } from '../../speech/speechServices';
 import { useReview } from '../review';
 import { followSpeech } from './followSpeech';
-import { KeepAwake } from './KeepAwake';
 import { useSpeechDesk } from './speechDesk';
 
 function Bar({ alarming, children }: { alarming: boolean; children: ReactNode }): ReactElement {

@@ -24,7 +24,8 @@ export function spokenOf(review: Review): Spoken {
   if (known?.speech === speech) return known.spoken;
   const { timing, facts } = assetOf(review);
   const clock = review.clip.timeline({ ...timing, rate: facts.detectedRate ?? timing.rate });
-  const transcript = transcriptOf(speech, review.assetId);
+  // A sequence's sound may have been taken off since.
+  const transcript = review.clip.sound ? transcriptOf(speech, review.assetId) : undefined;
   const captions = captionsOf(speech, transcript);
   const spoken = { transcript, captions, cuts: silenceCuts(captions, clock), clock };
   latest.set(review, { speech, spoken });
