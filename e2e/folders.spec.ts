@@ -3,7 +3,7 @@ import { cpSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { addPin, button, expect, field, fixture, goToFrame, stampOnStage, test } from './support/app';
 import { writeWav } from './support/sources';
-import { mediaCopied, recordStored, stored } from './support/stored';
+import { mediaCopied, recordStored, stallCopies, stored } from './support/stored';
 import { choose } from './support/versions';
 
 /** A folder made of fixtures, by the path that each gets in it. */
@@ -86,14 +86,7 @@ test('a dropped folder of folders becomes a playlist, and a PDF asks for no timi
 test('a sequence shows before its copy ends, and one that was cut short is relinked from its folder', async ({
   page,
 }) => {
-  await page.addInitScript(() => {
-    const handle = FileSystemFileHandle.prototype as unknown as { move(folder: unknown, name: string): Promise<void> };
-    const { move } = handle;
-    handle.move = function (folder, name) {
-      const stalled = name === '7.png' && !sessionStorage.getItem('copies finish');
-      return stalled ? new Promise(() => {}) : move.call(this, folder, name);
-    };
-  });
+  const letCopiesFinish = await stallCopies(page, '/7.png');
   await page.goto('/');
   await choose(page, 'Folder', 'sequence-padded');
   await button(page, 'Create project').click();
@@ -102,7 +95,7 @@ test('a sequence shows before its copy ends, and one that was cut short is relin
   expect(stamp).not.toBeNull();
   await addPin(page, 0.5, 0.5, 'Keep me');
   await recordStored(page, 'Keep me');
-  await page.evaluate(() => sessionStorage.setItem('copies finish', 'yes'));
+  await letCopiesFinish();
 
   await page.reload();
   await choose(page, 'Choose its folder', 'sequence-padded');

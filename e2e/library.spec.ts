@@ -12,7 +12,7 @@ import {
   stampOnStage,
   test,
 } from './support/app';
-import { mediaCopied, recordStored, stored } from './support/stored';
+import { mediaCopied, recordStored, stallCopies, stored } from './support/stored';
 import { choose } from './support/versions';
 
 const CLIP = 'h264-23976.mp4';
@@ -111,20 +111,12 @@ test('low storage blocks the import and shows the free space', async ({ page }) 
 });
 
 test('an interrupted import vanishes without notes; with notes it stays and relinks', async ({ page }) => {
-  // The media's copy never finishes, as with a large file.
-  await page.addInitScript(() => {
-    const handle = FileSystemFileHandle.prototype as unknown as { move(folder: unknown, name: string): Promise<void> };
-    const { move } = handle;
-    handle.move = function (folder, name) {
-      const stalled = name.startsWith('media.') && !sessionStorage.getItem('copies finish');
-      return stalled ? new Promise(() => {}) : move.call(this, folder, name);
-    };
-  });
+  const letCopiesFinish = await stallCopies(page, '/media.mp4');
   await importClip(page, 'open-gop.mp4');
   await importClip(page, CLIP);
   await addPin(page, 0.5, 0.5, 'Keep me');
   await recordStored(page, 'Keep me');
-  await page.evaluate(() => sessionStorage.setItem('copies finish', 'yes'));
+  await letCopiesFinish();
 
   await page.goto('/');
   await expect(cards(page)).toHaveText([/Media missing.*h264-23976.*1 open/]);

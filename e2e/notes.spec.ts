@@ -214,13 +214,19 @@ test.describe('by touch', () => {
       [1920, 1080],
     ]) {
       await page.setViewportSize({ width, height });
-      for (const name of [...names, 'Capture PNG', 'Export'])
-        await expect(button(page, name)).toBeInViewport({ ratio: 0.99 });
+      for (const name of [...names, 'More', 'Export']) await expect(button(page, name)).toBeInViewport({ ratio: 0.99 });
       await expect(field(page, 'Note')).toBeInViewport({ ratio: 0.99 });
       // The tool rail scrolls on a sideways phone.
       await button(page, 'Pin').scrollIntoViewIfNeeded();
       await expect(button(page, 'Pin')).toBeInViewport({ ratio: 0.9 });
       await expect(row(page, 'Tapped')).toBeInViewport();
+      // A phone's title bar has no room for it.
+      const underMore = Math.min(width, height) === 390;
+      if (underMore) await button(page, 'More').tap();
+      await button(page, 'Capture PNG').scrollIntoViewIfNeeded();
+      await expect(button(page, 'Capture PNG')).toBeInViewport({ ratio: 0.9 });
+      if (underMore) await page.keyboard.press('Escape');
+      await expect(page.getByRole('dialog')).toBeHidden();
     }
   });
 });

@@ -35,3 +35,18 @@ export async function limitStorage(page: Page, freeBytes: number) {
   await session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: usage + freeBytes });
   await page.evaluate(() => void (navigator.storage.estimate = async () => ({ quota: 1e10, usage: 0 })));
 }
+
+/**
+ * Files whose path ends like this never finish being written, as with a large copy. After the returned function, pages
+ * that load write them as usual.
+ */
+export async function stallCopies(page: Page, ending: string) {
+  await page.addInitScript((ending) => {
+    if (sessionStorage.getItem('copies finish')) return;
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (call, ...rest) {
+      if (call.name !== 'finish' || !call.args[1].endsWith(ending)) postMessage.call(this, call, ...rest);
+    };
+  }, ending);
+  return () => page.evaluate(() => sessionStorage.setItem('copies finish', 'yes'));
+}
