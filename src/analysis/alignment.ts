@@ -9,7 +9,7 @@ import { findBurnIns } from './burnIns';
 import { studyOf } from './exposureSheet';
 import { inSlices, stage, type Work } from './slices';
 
-export type { FrameMap, Place } from './align/frameMap';
+export type { FrameMap } from './align/frameMap';
 
 export interface Alignment {
   /** Each frame of the first version, in the second. */
