@@ -117,3 +117,30 @@ test('notes find their version, unknown media asks and is remapped, and a respon
   await button(page, 'Open').click();
   await expect(rows(page)).toHaveText([/Late for the first cut/]);
 });
+
+test('another device’s notes find an earlier version of a project that is not open, and say where they went', async ({
+  page,
+}) => {
+  await importClip(page, CLIP);
+  await addNote(page, 'On the first cut');
+  const { mediaFingerprint } = await exportNotes(page);
+  await addVersion(page, 'h264-23976-v2.mp4');
+  await importClip(page, 'one-frame.mp4');
+
+  const file = notesFile([fileNote('late', 3, 'Late for the first cut')], {
+    assetName: 'renamed.mp4',
+    mediaFingerprint,
+  });
+  await pickToMerge(page, { 'director.json': file, 'empty.json': '' });
+  await button(page, 'Hide message').click();
+  await expect(toast(page, 'cannot be merged')).toBeHidden();
+  await expect(page.getByTestId('merge-part')).not.toContainText('Which version');
+  await confirmMerge(page);
+  await expect(toast(page, 'Merged 1 note into “h264-23976 v1”.')).toBeVisible();
+  await expect(rows(page)).toHaveCount(0);
+
+  await page.goto('/');
+  await page.getByTestId('project-card').filter({ hasText: 'h264-23976' }).click();
+  await switchVersion(page, 'v1');
+  await expect(rows(page)).toHaveText([/On the first cut/, /Late for the first cut/]);
+});

@@ -144,6 +144,24 @@ test('the HTML report works from disk on a phone, and its response comes back as
   );
 });
 
+test('an HTML report shows a resolved note as done, sends no tick for it, and keeps a soft line break', async ({
+  page,
+}) => {
+  await importClip(page, 'h264-23976.mp4', { startFrame: 1001 });
+  await mergeReportNotes(page, CLIP, [
+    { frame: 1011, text: 'From\va slide', status: 'resolved' },
+    { frame: 1011, text: 'Straße sign' },
+  ]);
+  const report = await openReport(page, await saveExport(page, 'HTML report'));
+  expect(await report.locator('.text').first().textContent()).toBe('From\na slide');
+  await expect(report.getByRole('checkbox', { name: 'Done: frame 1011, note 1' })).toBeChecked();
+  await expect(report.locator('#progress')).toHaveText('1 of 2 done');
+  await report.getByRole('searchbox').fill('strasse');
+  await report.getByRole('checkbox', { name: 'Done: frame 1011, note 2' }).check();
+  const { shots } = JSON.parse((await download(report, 'Save response')).bytes.toString());
+  expect(shots[0].items).toHaveLength(1);
+});
+
 test('12. a Loop GIF refuses Out before In, and otherwise is the range with its drawings, for as long', async ({
   page,
 }) => {

@@ -18,15 +18,15 @@ it.each([
   [{ search: 'CAFE' }, ['a']],
   [{ search: 'cafe\u0301 strasse' }, ['a']],
   [{ search: 'ёлка' }, ['b']],
-  [{ search: 'sound soren' }, ['b']],
+  [{ search: 'sound regissor' }, ['b']],
   [{ search: 'done' }, ['a']],
   [{ search: '.*' }, []],
   [{ labels: [0, 2] }, ['a']],
-  [{ reviewers: ['Søren'], labels: [1] }, ['b']],
+  [{ reviewers: ['Regissør'], labels: [1] }, ['b']],
 ])('finds notes by %j', (filter, ids) => {
   const notes = [
     aNote({ id: 'a', text: 'Café, Straße' }),
-    aNote({ id: 'b', text: 'ЕЛКА', label: 1, reviewer: 'Søren' }),
+    aNote({ id: 'b', text: 'ЕЛКА', label: 1, reviewer: 'Regissør' }),
   ];
   const markup = markupOf({ notes, replies: [{ noteId: 'a', text: 'Done', reviewer: '' }] });
   const passes = noteTest({ labels: [], reviewers: [], search: '', ...filter }, markup, ['Picture', 'Sound']);

@@ -7,6 +7,7 @@ import {
   limitNoteText,
   newNote,
   restoreNote,
+  rewriteNote,
   signNotes,
   toggleResolved,
 } from './noteRules';
@@ -119,6 +120,17 @@ test('text is cut to 2,000 code points, never inside one', () => {
   expect(limitNoteText('🎬'.repeat(2000))).toBe('🎬'.repeat(2000));
   expect(limitNoteText(`a${'🎬'.repeat(2000)}`)).toBe(`a${'🎬'.repeat(1999)}`);
   expect(limitNoteText('a'.repeat(2001))).toHaveLength(2000);
+});
+
+test.each([
+  ['at the start', (full) => `XY${full}`, (full) => `X${full}`],
+  ['in the middle', (full) => full.replace('END', '🎬🎬END'), (full) => full.replace('END', '🎬END')],
+  ['at the end', (full) => `${full}XY`, (full) => `${full}X`],
+  ['over all of it', () => 'b'.repeat(2500), () => 'b'.repeat(2000)],
+])('typing past the limit %s keeps the words that were there', (_, type, expected) => {
+  const text = `${'🎬'.repeat(1996)}END`;
+  const [note] = withNotes([{ index: 0 }]).notes;
+  expect(rewriteNote({ ...note, text }, type(text)).put).toMatchObject([{ text: expected(text) }]);
 });
 
 test('resolving stamps the time, and reopening clears it', () => {

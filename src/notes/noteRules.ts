@@ -43,6 +43,16 @@ export function limitNoteText(text: string): string {
   return text.length <= NOTE_TEXT_LIMIT ? text : Array.from(text).slice(0, NOTE_TEXT_LIMIT).join('');
 }
 
+/** The text after an edit. What does not fit is cut from what was just put in, never from the words after it. */
+export function limitTyping(before: string, typed: string): string {
+  if (typed.length <= NOTE_TEXT_LIMIT) return typed;
+  const [old, now] = [Array.from(before), Array.from(typed)];
+  let tail = 0;
+  while (tail < Math.min(old.length, now.length) && old.at(-1 - tail) === now.at(-1 - tail)) tail++;
+  const end = now.length - tail;
+  return [...now.slice(0, Math.min(end, NOTE_TEXT_LIMIT - tail)), ...now.slice(end)].join('');
+}
+
 function placeOn(markup: Markup, index: FrameIndex): { order: number; pinNumber: number } {
   const siblings = markup.notes.filter((note) => note.index === index);
   return {
@@ -117,7 +127,7 @@ export function movePin(note: Note, at: PicturePoint): Edit {
 }
 
 export function rewriteNote(note: Note, text: string): Edit {
-  return change(note, { text: limitNoteText(text) });
+  return change(note, { text: limitTyping(note.text, text) });
 }
 
 export function relabelNote(note: Note, label: Label): Edit {

@@ -1,5 +1,6 @@
 import { clamp, type FrameNumber } from '@/time/frames';
-import { canDropFrame, formatRate } from '@/time/rate';
+import { formatRate } from '@/time/rate';
+import { isDropFrame } from '@/time/timecode';
 import type { Timeline } from '@/time/timeline';
 import { toDataUri } from './embeddedImage';
 import { inFrameOrder, noteById } from './noteRules';
@@ -116,7 +117,7 @@ function fileArc(arc: Arc, timeline: Timeline): object {
 
 export function notesFile(source: NotesSource, scope: Scope): NotesFileParts {
   const { asset, timeline, labelNames } = source;
-  const { rate, dropFrame, startFrame } = timeline.timing;
+  const { rate, startFrame } = timeline.timing;
   const markup = markupInScope(source.markup, scope);
   const notes = inFrameOrder(markup.notes);
   return {
@@ -126,7 +127,7 @@ export function notesFile(source: NotesSource, scope: Scope): NotesFileParts {
       fps: Number(formatRate(rate)),
       startFrame,
       rate: { num: rate.num, den: rate.den },
-      dropFrame: dropFrame && canDropFrame(rate),
+      dropFrame: isDropFrame(timeline.timing),
       startTimecode: asset.facts.type === 'pdf' ? undefined : timeline.timecodeOf(0),
       frameCount: timeline.frameCount,
       mediaKind: asset.facts.type,

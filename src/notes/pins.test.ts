@@ -19,3 +19,12 @@ it.each<[number, Scope, string[]]>([
 ])('index %i with scope %s shows %j', (index, scope, ids) => {
   expect(pinsOn(notes, index, scope).map(({ id }) => id)).toEqual(ids);
 });
+
+it('shows pins that lie on one spot side by side, within the picture', () => {
+  const xs = (x: number) => {
+    const stack = [1, 2, 3].map((pinNumber) => aNote({ index: 0, pinNumber, pinAt: { x, y: 0.5 } }));
+    return pinsOn(stack, 0, 'all').map(({ pinAt }) => Number(pinAt.x.toFixed(3)));
+  };
+  expect(xs(0)).toEqual([0, 0.045, 0.09]);
+  expect(xs(1)).toEqual([1, 0.955, 0.91]);
+});

@@ -6,9 +6,13 @@ export interface TimecodeMode {
   dropFrame: boolean;
 }
 
+export function isDropFrame({ rate, dropFrame }: TimecodeMode): boolean {
+  return dropFrame && canDropFrame(rate);
+}
+
 /** Labels skipped at the start of each minute but every tenth. */
-function droppedLabels({ rate, dropFrame }: TimecodeMode): number {
-  return dropFrame && canDropFrame(rate) ? nominalFps(rate) / 15 : 0;
+function droppedLabels(mode: TimecodeMode): number {
+  return isDropFrame(mode) ? nominalFps(mode.rate) / 15 : 0;
 }
 
 function countAtMinute(minutes: number, mode: TimecodeMode): number {

@@ -45,6 +45,11 @@ test('a clip that runs past midnight is found by its wrapped timecode', () => {
   expect(timeline({ startTimecode: 24 * 86400 - 10 }, 48).find('00:00:00:05')).toEqual({ index: 15 });
 });
 
+test('a frame number with its thousands set off is not taken for seconds and frames', () => {
+  const clip = timeline({ startFrame: 1001 }, 48);
+  expect(['1,010', '1.010', '1.10'].map((text) => clip.find(text))).toEqual([9, 9, 34].map((index) => ({ index })));
+});
+
 test('times outside the clip name its ends', () => {
   expect([-1, 2, 99].map((seconds) => timeline({}, 48).indexAt(seconds))).toEqual([0, 47, 47]);
 });

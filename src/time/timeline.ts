@@ -13,6 +13,9 @@ export type FrameLookup = { index: FrameIndex } | { error: string };
 /** In frames; absorbs the float error of a clock that stands exactly on a frame's start. */
 const CLOCK_SLACK = 1e-6;
 
+/** Plain, or with its thousands set off: "1,010". */
+const FRAME_NUMBER = /^-?(?:\d+|[1-9]\d{0,2}(?:[,.]\d{3})+)$/;
+
 /** Converts a clip's indices to and from frame numbers, timecode and playing time. */
 export class Timeline {
   constructor(
@@ -56,8 +59,8 @@ export class Timeline {
   /** Finds a typed frame number or timecode. */
   find(text: string): FrameLookup {
     const typed = text.trim();
-    if (/^-?\d+$/.test(typed)) {
-      const index = Number(typed) - this.timing.startFrame;
+    if (FRAME_NUMBER.test(typed)) {
+      const index = Number(typed.replace(/[,.]/g, '')) - this.timing.startFrame;
       if (index === this.clamp(index)) return { index };
       return { error: `Frames run from ${this.numberOf(0)} to ${this.numberOf(this.lastIndex)}.` };
     }
@@ -72,7 +75,7 @@ export class Timeline {
 
   /** Finds a typed page number. Pages have no timecode. */
   findPage(text: string): FrameLookup {
-    const found = /^\s*\d+\s*$/.test(text) ? this.find(text) : null;
+    const found = FRAME_NUMBER.test(text.trim()) ? this.find(text) : null;
     if (found && 'index' in found) return found;
     return { error: `Pages run from ${this.numberOf(0)} to ${this.numberOf(this.lastIndex)}.` };
   }

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,14 +12,16 @@ import { ICON, TOUCH_TARGET, colors, radius, space } from './theme';
 interface ToastAction {
   name: string;
   run(): void;
+  /** Keeps the toast up for longer, for what cannot be done in another way. */
+  lingers?: boolean;
 }
 
-const VISIBLE_MS = { success: 4000, error: 9000 };
+const VISIBLE_MS = { brief: 4000, lingering: 9000 };
 
 interface Notice {
-  type: keyof typeof VISIBLE_MS;
+  type: 'success' | 'error';
   text1: string;
-  props: { action?: ToastAction };
+  props: { action?: ToastAction; lingers: boolean };
 }
 
 /** In the order of their mounting. */
@@ -28,12 +31,12 @@ let showing: { notice: Notice; host: object | undefined } | null = null;
 function present(notice: Notice): void {
   const shown = (showing = { notice, host: hosts.at(-1) });
   const onHide = (): void => void (showing === shown && (showing = null));
-  Toast.show({ ...notice, visibilityTime: VISIBLE_MS[notice.type], onHide });
+  Toast.show({ ...notice, visibilityTime: VISIBLE_MS[notice.props.lingers ? 'lingering' : 'brief'], onHide });
 }
 
 function show(type: Notice['type'], text1: string, action?: ToastAction): void {
   // A sheet that is opening brings a host of its own, so let it come first.
-  setTimeout(() => present({ type, text1, props: { action } }));
+  setTimeout(() => present({ type, text1, props: { action, lingers: type === 'error' || !!action?.lingers } }));
 }
 
 /** A toast outlives the sheet that it appeared on, by moving to the host beneath. */
@@ -59,22 +62,18 @@ export function showError(error: unknown): void {
   if (!(error instanceof Error && error.name === 'AbortError')) show('error', messageOf(error));
 }
 
-function ToastView({
-  type,
-  text1,
-  props,
-  isVisible,
-  hide,
-}: ToastConfigParams<{ action?: ToastAction }>): ReactElement | null {
+function ToastView({ type, text1, props, isVisible, hide }: ToastConfigParams<Notice['props']>): ReactElement | null {
   if (!isVisible) return null;
-  const { action } = props;
+  const { action, lingers } = props;
   return (
     <View role="alert" style={styles.toast}>
-      {type === 'error' ? (
-        <CircleAlert {...ICON} color={colors.danger} />
-      ) : (
-        <CircleCheck {...ICON} color={colors.text} />
-      )}
+      <View>
+        {type === 'error' ? (
+          <CircleAlert {...ICON} color={colors.danger} />
+        ) : (
+          <CircleCheck {...ICON} color={colors.text} />
+        )}
+      </View>
       <Text style={styles.text}>{text1}</Text>
       {action && (
         <Button
@@ -85,6 +84,7 @@ function ToastView({
           }}
         />
       )}
+      {lingers && <Button name="Hide message" icon={X} onPress={() => hide()} />}
     </View>
   );
 }

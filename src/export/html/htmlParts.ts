@@ -2,6 +2,7 @@ import type { Asset } from '@/library/records';
 import type { Size } from '@/notes/geometry';
 import { LABEL_COLORS, LABELS, NOTE_TEXT_LIMIT, type Note } from '@/notes/records';
 import { exportFileName } from '../fileName';
+import { plainBreaks } from '../markers/text';
 import type { Report } from '../report/report';
 import type { Entry, Section, Thread } from '../report/sections';
 import {
@@ -127,14 +128,14 @@ export function thread(asset: Asset, { note, replies }: Thread, position: number
   const name = `${placeOf(asset, index).toLowerCase()}, note ${position + 1}`;
   const answers = replies.map(
     (reply) =>
-      tags`<blockquote><bdi>${reply.reviewer || 'Reply'}</bdi><p class="text" dir="auto">${reply.text}</p></blockquote>`,
+      tags`<blockquote><bdi>${reply.reviewer || 'Reply'}</bdi><p class="text" dir="auto">${plainBreaks(reply.text)}</p></blockquote>`,
   );
   return tags`<li class="note ${status}" data-note="${id}" data-label="${label}" data-reviewer="${reviewer}" style="--label:${LABEL_COLORS[label]}">
 <span class="pin${pinNumber === null && ' none'}">${pinNumber}</span><div class="words">
 <p class="facts"><bdi class="label">${labelNames[label]}</bdi> ${lastIndex > index && tags`<span>${placeOf(asset, index, lastIndex)}</span> `}${reviewer !== '' && tags`<bdi>${reviewer}</bdi> `}<span class="status">${STATUS_NAMES[status]}</span></p>
-<p class="text" dir="auto">${text}</p>${answers}
+<p class="text" dir="auto">${plainBreaks(text)}</p>${answers}
 <details class="scripted"><summary>Reply</summary><textarea rows="3" maxlength="${NOTE_TEXT_LIMIT}" dir="auto" aria-label="Reply to ${name}"></textarea></details></div>
-<label class="tick"><input type="checkbox" aria-label="Done: ${name}"></label></li>\n`;
+<label class="tick"><input type="checkbox" aria-label="Done: ${name}"${status === 'resolved' && ' checked disabled'}></label></li>\n`;
 }
 
 export function closing({ script }: PageCode): Html {

@@ -1,5 +1,4 @@
-import { canDropFrame } from '@/time/rate';
-import { formatTimecode, type TimecodeMode } from '@/time/timecode';
+import { formatTimecode, isDropFrame, type TimecodeMode } from '@/time/timecode';
 import { oneLine } from './text';
 
 /** Event numbers have three digits. */
@@ -17,10 +16,6 @@ export interface EdlEvent {
   length: number;
   /** The lines below the event. None may begin with a digit, which would make it an event. */
   comments: readonly string[];
-}
-
-export function isDropFrame({ rate, dropFrame }: TimecodeMode): boolean {
-  return dropFrame && canDropFrame(rate);
 }
 
 function eventLines(event: EdlEvent, number: number, mode: TimecodeMode): string[] {

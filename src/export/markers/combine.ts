@@ -1,5 +1,6 @@
+import { groupBy } from '@/notes/groupBy';
 import type { Label } from '@/notes/records';
-import { groupBy, type Marker } from './markerList';
+import type { Marker } from './markerList';
 import { fullTextOf, nameOf, type Lacks } from './wording';
 
 /** All the notes that start on one frame, for tools that keep one marker there. */

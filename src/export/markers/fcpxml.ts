@@ -1,5 +1,5 @@
 import type { Rate } from '@/time/rate';
-import { isDropFrame } from './cmx3600';
+import { isDropFrame } from '@/time/timecode';
 import { combine } from './combine';
 import type { MarkerList } from './markerList';
 import { element, xmlDocument } from './xml';

@@ -1,4 +1,5 @@
 import type { Size } from '@/notes/geometry';
+import { groupBy } from '@/notes/groupBy';
 import { inFrameOrder } from '@/notes/noteRules';
 import { isInScope } from '@/notes/pins';
 import type { Label, Markup, Scope } from '@/notes/records';
@@ -42,16 +43,6 @@ export interface MarkerSource {
   timeline: Timeline;
   markup: Pick<Markup, 'notes' | 'replies'>;
   labelNames: readonly string[];
-}
-
-export function groupBy<T, K>(items: readonly T[], keyOf: (item: T) => K): Map<K, T[]> {
-  const groups = new Map<K, T[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return groups;
 }
 
 /** Where the rate varies, a marker lies at its picture's time on the nominal rate, as it would in an editor. */

@@ -1,6 +1,5 @@
 import { nominalFps } from '@/time/rate';
-import { formatTimecode } from '@/time/timecode';
-import { isDropFrame } from './cmx3600';
+import { formatTimecode, isDropFrame } from '@/time/timecode';
 import type { Marker, MarkerList } from './markerList';
 import { bodyOf, headingOf } from './wording';
 import { element, fields, xmlDocument, type XmlElement } from './xml';

@@ -1,3 +1,4 @@
+import { LABEL_COLOR_NAMES } from '@/notes/labelNames';
 import type { Marker } from './markerList';
 
 /** By label, as Resolve and OpenTimelineIO call them. */
@@ -15,12 +16,12 @@ export function nameOf({ pinNumber }: Marker): string {
   return pinNumber === null ? 'Note' : `Pin ${pinNumber}`;
 }
 
-/** "Pin 1 (Ana, Lighting, resolved)". It always begins with a fixed word, which an EDL relies on. */
+/** "Pin 1 (Director, Lighting, resolved)". It always begins with a fixed word, which an EDL relies on. */
 export function headingOf(marker: Marker, lacks: Lacks = {}): string {
   const { reviewer, label, labelName, length, resolved } = marker;
   const details = [
     reviewer,
-    (lacks.color || labelName !== COLOR_NAMES[label]) && labelName,
+    (lacks.color || labelName !== LABEL_COLOR_NAMES[label]) && labelName,
     lacks.length && length > 1 && `${length} frames`,
     resolved && 'resolved',
   ].filter(Boolean);

@@ -23,6 +23,7 @@ test('wrapping loses nothing, and no line is too wide', () => {
 
 test('lines break between words, and keep the breaks that were typed', () => {
   expect(wrap('aa bb cc\r\n\nabcabcabc', 5)).toEqual(['aa bb', 'cc', '', 'abcab', 'cabc']);
+  expect(wrap('a\vb\fc\u0085a\u2028b', 9)).toEqual(['a', 'b', 'c', 'a', 'b']);
   expect(type.shorten('aa bb cc', style, 6).text).toBe('aa bb…');
 });
 

@@ -1,5 +1,6 @@
 import { isRightToLeft } from '@/platform/lettering/direction';
 import type { LetteringPort, LetterStyle } from '@/platform/lettering/port';
+import { plainBreaks } from '../markers/text';
 import { advanceOf, type FontName, type Fonts } from './pdfFont';
 import { clustersOf, hasRightToLeft, wordsOf } from './scripts';
 
@@ -26,7 +27,6 @@ export interface Run {
 
 const CONTROL = /^\p{Cc}/u;
 const CONTROLS = /\p{Cc}/gu;
-const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 /** In font sizes. */
 const CONTROL_WIDTH = 0.05;
 const KEPT_WIDTHS = 20_000;
@@ -80,7 +80,7 @@ export class Typesetter {
 
   /** Keeps the text's own line breaks. A word that is wider than a line breaks between its characters. */
   wrap(text: string, style: TextStyle, width: number): Line[] {
-    const paragraphs = text.normalize('NFC').replace(/\t/g, '    ').trim().split(LINE_BREAK);
+    const paragraphs = plainBreaks(text).normalize('NFC').replace(/\t/g, '    ').trim().split('\n');
     return paragraphs.flatMap((paragraph) => {
       const pieces = wordsOf(paragraph).flatMap((word) =>
         this.widthOf(word.trimEnd(), style) > width ? clustersOf(word) : [word],

@@ -1,5 +1,6 @@
 import { groupBy } from '@/notes/groupBy';
 import { annotatedFrames, inFrameOrder, repliesTo } from '@/notes/noteRules';
+import { isInScope } from '@/notes/pins';
 import type { Markup, Note, Reply, Scope } from '@/notes/records';
 import { lastAtMost, type FrameIndex } from '@/time/frames';
 import type { Report, Shot } from './report';
@@ -50,7 +51,7 @@ function describeHeldOver({ asset }: Shot, pins: readonly Note[]): string | null
 }
 
 function sectionOf(shot: Shot, scope: Scope): Section {
-  const notes = inFrameOrder(shot.markup.notes.filter(({ status }) => scope === 'all' || status === 'open'));
+  const notes = inFrameOrder(shot.markup.notes.filter((note) => isInScope(note, scope)));
   const notesAt = groupBy(notes, ({ index }) => index);
   let pins: Note[] = [];
   const entries = reportedFrames(shot.markup, scope).map((index): Entry => {

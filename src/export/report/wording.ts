@@ -24,8 +24,8 @@ export function shotName({ name, asset }: Shot): string {
   return `${name} ${asset.name}`;
 }
 
-export function counted(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+export function counted(count: number, one: string, several = `${one}s`): string {
+  return `${count.toLocaleString('en')} ${count === 1 ? one : several}`;
 }
 
 /** "Review notes · Open notes only · 6 January 2027". */

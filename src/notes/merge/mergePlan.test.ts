@@ -49,6 +49,19 @@ it('numbers incoming pins after the existing ones, in their own order', () => {
   ]);
 });
 
+it('makes no empty note and no second drawing from the marks of a note that was cut out of the file', async () => {
+  const desk = newDesk('own');
+  const notes = [fileNote({ id: 'cut', pinNumber: 1 }), fileNote({ id: 'kept', text: 'Kept' })];
+  desk.merge(plainFile({ notes, annotations: [pinOf('cut'), fileAnnotation({ noteId: 'cut' })] }));
+  const file = await desk.export();
+  const trimmed = { ...file, notes: file.notes.slice(1) };
+
+  expect(desk.merge(trimmed).edit.put).toEqual([]);
+  const other = newDesk('other');
+  other.merge(trimmed);
+  expect(texts(other)).toEqual(['Kept']);
+});
+
 it('brings a reply home to its note without a conflict, and only once', async () => {
   const [director, animator] = [threeNotes(), newDesk('animator')];
   animator.merge(await director.export());

@@ -58,7 +58,8 @@ export class MergePlan {
       plan.orders.set(index, Math.max(plan.orders.get(index) ?? -1, order));
       plan.pinNumbers.set(index, Math.max(plan.pinNumbers.get(index) ?? 0, pinNumber ?? 0));
     });
-    yield* forEachStep(drawingsOf.get(null) ?? [], (loose) => plan.drawings.add(loose, drawingFingerprint(loose)));
+    // A note's drawings too: they arrive loose from a file that has lost the note.
+    yield* forEachStep(markup.drawings, (drawing) => plan.drawings.add(drawing, drawingFingerprint(drawing)));
     yield* forEachStep(markup.replies, (reply) => plan.replies.add(reply, replyFingerprint(reply)));
     yield* forEachStep(markup.arcs, (arc) => plan.arcs.add(arc, arcFingerprint(arc)));
     return plan;

@@ -17,7 +17,8 @@ function parse(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new InvalidFileError(`It is not valid JSON: ${(error as Error).message.replace(/\s+/g, ' ').slice(0, 120)}.`);
+    const cause = (error as Error).message.replace(/ is not valid JSON$/, '').replace(/\s+/g, ' ');
+    throw new InvalidFileError(`It is not valid JSON: ${cause.slice(0, 120)}.`);
   }
 }
 

@@ -114,10 +114,11 @@ class NotesReader {
     this.arcs.push({ kind: 'arc', ...this.shared('arc', arc, place), color: arc.color, points });
   }
 
-  /** Here a pin is part of a note, so a pin without a note of its own gets one. */
+  /** Here a pin is part of a note. One that never had a note gets one; one whose note is not in the file goes with it. */
   private placePin(pin: Annotation, { x, y }: InkPoint, place: string): void {
     const { id, frame, createdAt = null, text } = pin;
     let note = this.notes.get(pin.noteId ?? '');
+    if (!note && pin.noteId && !text) return;
     if (!note || note.pinAt) {
       this.readNote({ id, frame, createdAt, text: text ?? '', label: 0, status: 'open', reviewer: '' }, place);
       note = this.notes.get(id)!;

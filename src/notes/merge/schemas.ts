@@ -100,7 +100,11 @@ export const itemSchema = type({ noteId: id, ticked: 'boolean', reply: text });
 /** The value, or an error that names the field. `place` says where it lies in the file: "notes[3]". */
 export function valid<T>(result: T | ArkErrors, place = ''): T {
   if (!(result instanceof type.errors)) return result as T;
-  const [{ path, problem }] = result;
+  const [{ path, problem, data }] = result;
   const field = [place, ...path.map(String)].filter(Boolean).join('.');
-  throw new InvalidFileError(`${field} ${problem.slice(0, 160)}.`);
+  // Arktype repeats the key of a choice between words, and gives a wrong kind of value by its kind alone.
+  const cause = problem
+    .replace(/^\w+ (?=must be)/, '')
+    .replace(/\(was a (?:string|number)\)/, () => `(was ${JSON.stringify(data).slice(0, 60)})`);
+  throw new InvalidFileError(`${field} ${cause.slice(0, 160)}.`);
 }

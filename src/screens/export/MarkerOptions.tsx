@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isDropFrame } from '@/export/markers/cmx3600';
 import { MARKER_TARGETS, type MarkerTarget } from '@/export/markers/targets';
 import { oneHour } from '@/export/markers/timelineStart';
 import { formatRate } from '@/time/rate';
-import { formatTimecode, parseTimecode } from '@/time/timecode';
+import { formatTimecode, isDropFrame, parseTimecode } from '@/time/timecode';
 import { Chip, ChipRow } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { Text } from '@/ui/Text';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { counted } from '@/export/report/wording';
 import { LABEL_COLOR_NAMES, tidyLabelNames } from '@/notes/labelNames';
 import type { Tally } from '@/notes/merge/tally';
 import { CheckRow } from '@/ui/CheckRow';
 import type { Part } from './mergeParts';
 import type { MergeSession } from './mergeSession';
-import { counted } from './wording';
 
 /** The first label names in the files that someone chose, unless this device has them already. */
 export function otherLabelNames(parts: readonly Part[], own: readonly string[]): readonly string[] | undefined {

@@ -79,6 +79,11 @@ export function MergeSheet({ offer }: { offer: MergeOffer }): ReactElement {
         </>
       }
     >
+      {refusals.map((refusal, position) => (
+        <Text key={position} variant="caption" tone="danger">
+          {refusal}
+        </Text>
+      ))}
       {tallies.length > 0 && <Totals tallies={tallies} />}
       {parts.map((part, position) => (
         <PartCard
@@ -89,11 +94,6 @@ export function MergeSheet({ offer }: { offer: MergeOffer }): ReactElement {
           onChange={(changes) => session.changePart(position, changes)}
           onChooseProject={() => setChoosingFor(position)}
         />
-      ))}
-      {refusals.map((refusal, position) => (
-        <Text key={position} variant="caption" tone="danger">
-          {refusal}
-        </Text>
       ))}
       <MergeOptions
         session={session}

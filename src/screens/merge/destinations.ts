@@ -1,9 +1,12 @@
 import type { Library } from '@/library/library';
 import type { OpenProject } from '@/library/openProject';
 import type { Asset } from '@/library/records';
+import { throwIfAborted } from '@/media/waiting';
 import { foldText } from '@/notes/foldText';
 import type { Incoming, VersionHints } from '@/notes/merge/incoming';
 import type { VersionRef } from './mergeQueue';
+
+type Shelf = Pick<Library, 'cards' | 'openProject'>;
 
 export interface Destination {
   project: OpenProject;
@@ -21,6 +24,10 @@ function tests({ assetId, mediaFingerprint, mediaName }: VersionHints): ((asset:
   ];
 }
 
+function matchAmong(assets: readonly Asset[], hints: VersionHints): Asset | undefined {
+  return tests(hints).flatMap((test) => assets.filter(test))[0];
+}
+
 export function destinationOf(project: OpenProject, asset: Asset, hints: VersionHints): Destination {
   return { project, asset, matches: tests(hints).some((test) => test(asset)) };
 }
@@ -29,25 +36,50 @@ export function destinationOf(project: OpenProject, asset: Asset, hints: Version
 export function destinationIn(project: OpenProject, hints: VersionHints, preferredId?: string): Destination {
   const state = project.state.getState();
   const preferred = state.assets.find(({ id }) => id === (preferredId ?? state.project.currentAssetId))!;
-  const [match] = tests(hints).flatMap((test) => [preferred, ...state.assets].filter(test));
-  return destinationOf(project, match ?? preferred, hints);
+  return destinationOf(project, matchAmong([preferred, ...state.assets], hints) ?? preferred, hints);
 }
 
-/** Looks in the project under review, then in the library. With no match it suggests the version under review. */
-export async function findDestination(
-  hints: Incoming,
+/** A project's other versions are known only while it is open, so this opens each that has some, in turn. */
+async function everyVersion(library: Shelf, signal: AbortSignal): Promise<Asset[]> {
+  const versions: Asset[] = [];
+  for (const {
+    project: { id },
+    versionCount,
+  } of library.cards.getState()) {
+    if (versionCount === 1) continue;
+    throwIfAborted(signal);
+    const project = await library.openProject(id);
+    versions.push(...project.state.getState().assets);
+    project.close();
+  }
+  return versions;
+}
+
+/**
+ * Looks in the project under review, then in the one that the file names, then among the library's current versions,
+ * and last among its others. With no match it suggests the version under review.
+ */
+export function destinationFinder(
   from: VersionRef | null,
-  library: Pick<Library, 'cards'>,
+  library: Shelf,
   open: (projectId: string) => Promise<OpenProject>,
-): Promise<Destination | null> {
-  const here = from && destinationIn(await open(from.projectId), hints, from.assetId);
-  // Notes suit any project with their media; answers suit only the one that holds their notes.
-  if (here?.matches && (hints.kind === 'notes' || here.asset.id === hints.assetId)) return here;
-  const cards = library.cards.getState();
-  const [card] = [
-    ...cards.filter(({ project }) => project.id === hints.projectId),
-    ...(here?.matches ? [] : tests(hints).flatMap((test) => cards.filter(({ asset }) => test(asset)))),
-  ];
-  const elsewhere = card && destinationIn(await open(card.project.id), hints);
-  return elsewhere?.matches ? elsewhere : (here ?? elsewhere ?? null);
+  signal: AbortSignal,
+): (hints: Incoming) => Promise<Destination | null> {
+  let versions: Promise<Asset[]> | undefined;
+  return async (hints) => {
+    const here = from && destinationIn(await open(from.projectId), hints, from.assetId);
+    // Notes suit any project with their media; answers suit only the one that holds their notes.
+    if (here?.matches && (hints.kind === 'notes' || here.asset.id === hints.assetId)) return here;
+    const cards = library.cards.getState();
+    const isNamed = cards.some(({ project }) => project.id === hints.projectId);
+    const named = isNamed ? destinationIn(await open(hints.projectId!), hints) : null;
+    if (named?.matches) return named;
+    if (here?.matches) return here;
+    const match =
+      matchAmong(
+        cards.map(({ asset }) => asset),
+        hints,
+      ) ?? matchAmong(await (versions ??= everyVersion(library, signal)), hints);
+    return match ? destinationOf(await open(match.projectId), match, hints) : (here ?? named);
+  };
 }

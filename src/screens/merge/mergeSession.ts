@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { inSlices } from '@/analysis/slices';
 import type { Library } from '@/library/library';
 import type { OpenProject } from '@/library/openProject';
 import { delay, throwIfAborted } from '@/media/waiting';
@@ -10,8 +11,7 @@ import type { LocalFile, Task } from '@/platform/files/port';
 import { picker } from '@/platform/picker/picker';
 import { messageOf, showError, showMessage } from '@/ui/toast';
 import { commitMerge, isStale, mergeSaved, undoMerge } from './commitMerge';
-import { findDestination } from './destinations';
-import { inSlices } from './inSlices';
+import { destinationFinder } from './destinations';
 import { previewMerge, type Part, type Preview } from './mergeParts';
 import { dropOffer, type MergeOffer } from './mergeQueue';
 import { describeOutcome } from './wording';
@@ -85,8 +85,10 @@ export class MergeSession {
       const saved = await mergeSaved(preview);
       this.close();
       if (!saved) return showError('The merged notes are not saved yet. Keep the app open, and free some storage.');
-      const undo = { name: 'Undo merge', run: () => void undoMerge(preview, this.library).catch(showError) };
-      showMessage(describeOutcome(records, preview), records.length > 0 ? undo : undefined);
+      const elsewhere = records.some(({ assetId }) => assetId !== this.offer.from?.assetId);
+      const run = (): void => void undoMerge(preview, this.library).catch(showError);
+      const undo = records.length > 0 ? { name: 'Undo merge', run, lingers: elsewhere } : undefined;
+      showMessage(describeOutcome(records, preview, elsewhere), undo);
     } finally {
       if (!task.signal.aborted) this.state.setState({ work: null });
     }
@@ -111,6 +113,7 @@ export class MergeSession {
   private async read(): Promise<void> {
     const { files, from } = this.offer;
     const task = this.begin('Reading files');
+    const findDestination = destinationFinder(from, this.library, (id) => this.openProject(id), task.signal);
     const parts: Part[] = [];
     const refusals: string[] = [];
     try {
@@ -121,7 +124,7 @@ export class MergeSession {
         });
         for (const incoming of found) {
           throwIfAborted(task.signal);
-          const destination = await findDestination(incoming, from, this.library, (id) => this.openProject(id));
+          const destination = await findDestination(incoming);
           parts.push({ fileName: file.name, incoming, destination, keepFrames: false });
         }
         throwIfAborted(task.signal);

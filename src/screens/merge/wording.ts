@@ -1,11 +1,8 @@
+import { counted } from '@/export/report/wording';
 import type { Tally } from '@/notes/merge/tally';
 import type { MarkupRecord } from '@/notes/records';
 import { formatRate } from '@/time/rate';
 import { differingRates, type Part, type Preview } from './mergeParts';
-
-export function counted(count: number, one: string, several = `${one}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? one : several}`;
-}
 
 /** What the user should know before this part is merged. */
 export function warningsOf(part: Part, tally: Tally | null): string[] {
@@ -43,21 +40,30 @@ export function describeTally({ notes, drawings, replies }: Tally): string {
   return phrases.filter(Boolean).join(' · ') || 'Nothing to add';
 }
 
-/** `records` are those that the merge put. */
-export function describeOutcome(records: readonly MarkupRecord[], { plans }: Preview): string {
+/** "“sh010 v1”", or "3 versions". */
+function placeOf(records: readonly MarkupRecord[], { plans }: Preview): string {
+  const ids = new Set(records.map(({ assetId }) => assetId));
+  if (ids.size > 1) return counted(ids.size, 'version');
+  const { project, assets } = plans.find(({ plan }) => ids.has(plan.markup.assetId))!.project.state.getState();
+  return `“${project.name} ${assets.find(({ id }) => ids.has(id))!.name}”`;
+}
+
+/** `records` are those that the merge put. `elsewhere` says that some are not on the version under review. */
+export function describeOutcome(records: readonly MarkupRecord[], preview: Preview, elsewhere: boolean): string {
   if (records.length === 0) return 'Nothing new to merge.';
-  const existing = new Set(plans.flatMap(({ plan }) => plan.markup.notes.map(({ id }) => id)));
+  const existing = new Set(preview.plans.flatMap(({ plan }) => plan.markup.notes.map(({ id }) => id)));
   const added = records.filter(({ id }) => !existing.has(id));
   const count = (...kinds: string[]): number => added.filter(({ kind }) => kinds.includes(kind)).length;
   const [notes, replies, drawings] = [count('note'), count('reply'), count('drawing', 'arc')];
   const resolved = records.length - added.length;
+  const into = elsewhere ? ` into ${placeOf(records, preview)}` : '';
   const phrases = [
     notes > 0 && counted(notes, 'note'),
     replies > 0 && counted(replies, 'reply', 'replies'),
     drawings > 0 && counted(drawings, 'drawing'),
   ];
   return [
-    added.length > 0 && `Merged ${phrases.filter(Boolean).join(', ')}.`,
+    added.length > 0 && `Merged ${phrases.filter(Boolean).join(', ')}${into}.`,
     resolved > 0 && `Resolved ${counted(resolved, 'note')}.`,
   ]
     .filter(Boolean)

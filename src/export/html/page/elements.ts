@@ -19,7 +19,7 @@ export function itemOf(element: HTMLElement): Item {
   return { id: element.dataset.note!, element, tick, reply };
 }
 
-/** Ticked here, or resolved before the report was made. */
-export function isDone({ tick, element }: Item): boolean {
-  return tick.checked || element.classList.contains('resolved');
+/** By the recipient. The box of a note that was resolved before the report was made is checked too, and disabled. */
+export function isTicked({ tick }: Item): boolean {
+  return tick.checked && !tick.disabled;
 }

@@ -1,5 +1,5 @@
 // Runs in the recipient's browser. scripts/prepare/reportPage.mjs bundles it, and every report carries it.
-import { all, byId, isDone, itemOf, type Item } from './elements';
+import { all, byId, isTicked, itemOf, type Item } from './elements';
 import { applyFilters } from './filters';
 import { recall, remember } from './memory';
 import { saveResponse } from './response';
@@ -9,7 +9,8 @@ const drawings = byId<HTMLInputElement>('drawings');
 const responder = byId<HTMLInputElement>('responder');
 
 function showProgress(): void {
-  if (items.length > 0) byId('progress').textContent = `${items.filter(isDone).length} of ${items.length} done`;
+  if (items.length > 0)
+    byId('progress').textContent = `${items.filter(({ tick }) => tick.checked).length} of ${items.length} done`;
 }
 
 /** The style sheet prints the reply from the attribute, since a text area would cut it short. */
@@ -24,7 +25,7 @@ function showDrawings(): void {
 
 function restore(): void {
   for (const item of items) {
-    item.tick.checked = recall(`tick/${item.id}`) !== '';
+    item.tick.checked = item.tick.disabled || recall(`tick/${item.id}`) !== '';
     item.reply.value = recall(`reply/${item.id}`);
     if (item.reply.value !== '') item.reply.closest('details')!.open = true;
     showAnswer(item);
@@ -37,7 +38,7 @@ function restore(): void {
 
 for (const item of items) {
   item.element.addEventListener('input', () => {
-    remember(`tick/${item.id}`, item.tick.checked ? 'done' : '');
+    remember(`tick/${item.id}`, isTicked(item) ? 'done' : '');
     remember(`reply/${item.id}`, item.reply.value);
     showAnswer(item);
     showProgress();

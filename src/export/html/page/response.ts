@@ -1,11 +1,11 @@
 import { RESPONSE_KIND, type ResponseFile, type ResponseShot } from '@/notes/responseFile';
-import { all, byId, itemOf } from './elements';
+import { all, byId, isTicked, itemOf } from './elements';
 
 function answersIn(shot: HTMLElement): ResponseShot {
   const { project, asset, fingerprint, name } = shot.dataset as Record<string, string>;
   const items = all('.note', shot)
     .map(itemOf)
-    .map(({ id, tick, reply }) => ({ noteId: id, ticked: tick.checked, reply: reply.value.trim() }))
+    .map((item) => ({ noteId: item.id, ticked: isTicked(item), reply: item.reply.value.trim() }))
     .filter(({ ticked, reply }) => ticked || reply !== '');
   return { projectId: project, assetId: asset, mediaFingerprint: fingerprint, name, items };
 }

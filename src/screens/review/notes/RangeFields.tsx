@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { setNoteRange } from '@/notes/noteRules';
 import type { Note } from '@/notes/records';
+import type { FrameLookup } from '@/time/timeline';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Text } from '@/ui/Text';
@@ -21,11 +22,10 @@ export function RangeFields({ note }: { note: Note }): ReactElement {
   const unchanged = typed.First === stored.First && typed.Last === stored.Last;
 
   function apply(): void {
-    const [first, last] = [timeline.find(typed.First), timeline.find(typed.Last)];
-    const pages =
-      unit === 'page' && `Pages run from ${timeline.numberOf(0)} to ${timeline.numberOf(timeline.lastIndex)}.`;
-    if ('error' in first) return setProblem(pages || first.error);
-    if ('error' in last) return setProblem(pages || last.error);
+    const find = (text: string): FrameLookup => (unit === 'page' ? timeline.findPage(text) : timeline.find(text));
+    const [first, last] = [find(typed.First), find(typed.Last)];
+    if ('error' in first) return setProblem(first.error);
+    if ('error' in last) return setProblem(last.error);
     if (last.index < first.index) return setProblem(`The last ${unit} must not be before the first.`);
     review.project.apply(setNoteRange(markupOf(review), note, { first: first.index, last: last.index }));
   }

@@ -2,7 +2,7 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { limitNoteText, repliesTo } from '@/notes/noteRules';
+import { limitTyping, repliesTo } from '@/notes/noteRules';
 import type { Note } from '@/notes/records';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
@@ -48,7 +48,7 @@ export function Replies({ note, draft, onDraft, onSend }: Props): ReactElement {
           enterKeyHint="send"
           submitBehavior="submit"
           value={draft}
-          onChangeText={(text) => onDraft(limitNoteText(text))}
+          onChangeText={(text) => onDraft(limitTyping(draft, text))}
           onSubmitEditing={onSend}
           containerStyle={styles.fill}
         />
