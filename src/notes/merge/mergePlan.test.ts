@@ -142,6 +142,23 @@ it('turns a response into replies once, and resolves the ticked notes when asked
   expect(again.edit.put).toMatchObject([{ id: 'n1', status: 'resolved' }]);
 });
 
+it('keeps a later tick on a conflicting copy apart from the tick on its original', async () => {
+  const desk = threeNotes();
+  const file = await desk.export();
+  file.notes[0].text = 'Changed';
+  desk.merge(file);
+  const copyId = desk.markup.notes[3].id;
+  const ticking = (...ids) => {
+    const items = ids.map((noteId) => ({ noteId, ticked: true, reply: '' }));
+    const shots = [{ projectId: 'project', assetId: 'asset', mediaFingerprint: 'f00d', name: 'cut v1', items }];
+    return { kind: 'frame-review-response', schema: 1, responder: 'Comp', savedAt: NOW, shots };
+  };
+
+  desk.merge(ticking('n1'));
+  expect(desk.merge(ticking('n1', copyId)).replies).toMatchObject({ new: 1, duplicate: 1 });
+  expect(desk.markup.replies.map(({ noteId }) => noteId)).toEqual(['n1', copyId]);
+});
+
 const fraction = fc.double({ min: 0, max: 1, noNaN: true }).map((value) => value + 0);
 const words = fc.string({ unit: 'binary', maxLength: 12 });
 const anyDrawing = fc.record({

@@ -39,6 +39,8 @@ export class MergePlan {
   private readonly drawings = new Lineage<Drawing>();
   private readonly replies = new Lineage<Reply>();
   private readonly arcs = new Lineage<Arc>();
+  /** Each reply's note and fingerprint. An answer has no id of its own, and is known by these. */
+  private readonly answers = new Set<string>();
   /** The highest in use on each frame. */
   private readonly pinNumbers = new Map<FrameIndex, number>();
   private readonly orders = new Map<FrameIndex, number>();
@@ -60,7 +62,7 @@ export class MergePlan {
     });
     // A note's drawings too: they arrive loose from a file that has lost the note.
     yield* forEachStep(markup.drawings, (drawing) => plan.drawings.add(drawing, drawingFingerprint(drawing)));
-    yield* forEachStep(markup.replies, (reply) => plan.replies.add(reply, replyFingerprint(reply)));
+    yield* forEachStep(markup.replies, (reply) => plan.enrolReply(reply));
     yield* forEachStep(markup.arcs, (arc) => plan.arcs.add(arc, arcFingerprint(arc)));
     return plan;
   }
@@ -102,21 +104,20 @@ export class MergePlan {
   }
 
   *addResponse({ items, responder, savedAt }: IncomingResponse): Steps<Tally> {
-    const pass = { tally: emptyTally(), enrolments: [] as Pass['enrolments'] };
+    const tally = emptyTally();
     yield* forEachStep(items, ({ noteId, ticked, reply }) => {
       const note = this.notes.withId(noteId);
-      if (!note) return void pass.tally.strayAnswers++;
+      if (!note) return void tally.strayAnswers++;
       for (const [position, text] of [reply, ticked ? TICK_REPLY : ''].entries()) {
         const now = (): string => new Date(Date.parse(savedAt) + position).toISOString();
         const author = { reviewer: responder, newId: () => `answer to ${rootId(note).slice(0, 190)}`, now };
-        if (text) this.addReply(newReply(note, author, text), note, pass);
+        if (text) this.addAnswer(newReply(note, author, text), tally);
       }
       if (!ticked || note.status !== 'open') return;
-      pass.tally.ticked++;
+      tally.ticked++;
       if (this.choices.resolveTicked) this.resolve(note);
     });
-    yield* forEachStep(pass.enrolments, (enrol) => enrol());
-    return pass.tally;
+    return tally;
   }
 
   /** Returns the note that stands for it in this version. */
@@ -180,12 +181,25 @@ export class MergePlan {
     enrolments.push(() => this.arcs.add(copy, fingerprint));
   }
 
-  private addReply(reply: Reply, note: Note, { tally, enrolments }: Pick<Pass, 'tally' | 'enrolments'>): void {
+  private addReply(reply: Reply, note: Note, { tally, enrolments }: Pass): void {
     const fingerprint = replyFingerprint(reply);
     if (this.replies.alike(reply, fingerprint)) return void tally.replies.duplicate++;
     tally.replies.new++;
     const copy = this.adopt({ ...reply, noteId: note.id }, fingerprint);
-    enrolments.push(() => this.replies.add(copy, fingerprint));
+    enrolments.push(() => this.enrolReply(copy));
+  }
+
+  private addAnswer(answer: Reply, tally: Tally): void {
+    const fingerprint = replyFingerprint(answer);
+    if (this.answers.has(`${fingerprint}\n${answer.noteId}`)) return void tally.replies.duplicate++;
+    tally.replies.new++;
+    this.enrolReply(this.adopt(answer, fingerprint));
+  }
+
+  private enrolReply(reply: Reply): void {
+    const fingerprint = replyFingerprint(reply);
+    this.replies.add(reply, fingerprint);
+    this.answers.add(`${fingerprint}\n${reply.noteId}`);
   }
 
   /** Counts a drawing or an arc, and says whether it is to be added. */
