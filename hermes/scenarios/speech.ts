@@ -27,6 +27,7 @@ export const speech = {
       whisper: standInWhisper(said),
       model: null,
       fromSec: 0,
+      earlier: [],
       language: 'auto',
       signal: new AbortController().signal,
       onAdvance: (advance) => phrases.push(...advance.phrases),

@@ -20,6 +20,10 @@ const PAUSE_HOPS = 9;
 const SYLLABLE_HOPS = 5;
 /** In dB. Speech swings by much more; a tone or a hiss, by less. */
 const STEADY = 3;
+/** A room's own sound stays within this many dB for this long, and speech does not. */
+const ROOM = { swing: 8, hops: 30 };
+/** In dB below the peak. A louder steady sound may be a held note. */
+const ROOM_BELOW_PEAK = 12;
 
 /** The level of each 20 ms, in dB below full scale. */
 async function levelsOf(samples: Int16Array, pace: Pacer): Promise<number[]> {
@@ -49,14 +53,27 @@ function swings(levels: readonly number[]): boolean {
   return high - low > STEADY;
 }
 
+/** Marks the hops that hold a room's sound alone. One floor cannot do that where a slate or a quieter scene sets it. */
+function roomSound(levels: readonly number[], peak: number): boolean[] {
+  const marks = levels.map(() => false);
+  for (let first = 0; first + ROOM.hops <= levels.length; first++) {
+    const stretch = levels.slice(first, first + ROOM.hops);
+    const high = Math.max(...stretch);
+    if (high < peak - ROOM_BELOW_PEAK && high - Math.min(...stretch) < ROOM.swing)
+      marks.fill(true, first, first + ROOM.hops);
+  }
+  return marks;
+}
+
 /** Finds where the sound stands out from its own background. It cannot tell speech from music; Whisper does that. */
 export async function findBursts(samples: Int16Array, pace: Pacer): Promise<Burst[]> {
   const levels = await levelsOf(samples, pace);
   const [floor, peak] = percentiles(levels, 0.1, 0.99);
   const threshold = Math.max(QUIETEST, floor + clamp((peak - floor) / 4, STEADY, 12));
+  const room = roomSound(levels, peak);
   const runs: { first: number; last: number; loud: number }[] = [];
   levels.forEach((level, hop) => {
-    if (level <= threshold) return;
+    if (level <= threshold || room[hop]) return;
     const run = runs.at(-1);
     if (run && hop - run.last <= PAUSE_HOPS) Object.assign(run, { last: hop, loud: run.loud + 1 });
     else runs.push({ first: hop, last: hop, loud: 1 });

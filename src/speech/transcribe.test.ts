@@ -14,6 +14,7 @@ async function run(sound, whisper, options = {}) {
     whisper,
     model: null,
     fromSec: 0,
+    earlier: [],
     language: 'auto',
     signal,
     onAdvance: (step) => advances.push(step),
@@ -62,8 +63,28 @@ test('sentences get the times at which they were said, though the segments abut'
   expect(whisper.calls.map(({ language }) => language).slice(0, 3)).toEqual(['auto', 'de', 'de']);
 });
 
-test('a cancelled run goes on where it stopped', async () => {
-  const said = script(Array.from({ length: 9 }, () => ({ words: 14, pause: 0.5 })));
+test.each([
+  ['a silent slate', 0],
+  ['a quieter room', 12],
+])('pauses are found under a room’s hiss that follows %s', async (_, levelBefore) => {
+  const said = script(Array(4).fill({ words: 5, pause: 2 }), 6);
+  const voice = soundOfScript(said, durationOf(said));
+  let seed = 1;
+  const hiss = (i) => ((seed = (seed * 16_807) % 2_147_483_647) / 2 ** 30 - 1) * (i < 5 * 16_000 ? levelBefore : 300);
+  const read = async (...stretch) => (await voice.read(...stretch)).map((level, i) => level || hiss(i));
+  const phrases = await run({ ...voice, read }, standInWhisper(said));
+  expect(phrases).toEqual(
+    [6, 10, 14, 18].map((sec) => span(expect.closeTo(sec, 1), expect.closeTo(sec + 2, 1), expect.any(String))),
+  );
+});
+
+test.each([
+  [14, 0.5],
+  [14, 0],
+  [9, 0],
+  [200, 0],
+])('a cancelled run goes on where it stopped, in sentences of %d words %d s apart', async (words, pause) => {
+  const said = script(Array(Math.ceil(120 / words)).fill({ words, pause }));
   const [sound, whisper, job] = [soundOfScript(said, durationOf(said)), standInWhisper(said), new AbortController()];
   let first;
   const onAdvance = (advance) => {
@@ -71,8 +92,9 @@ test('a cancelled run goes on where it stopped', async () => {
     job.abort();
   };
   await expect(run(sound, whisper, { signal: job.signal, onAdvance })).rejects.toMatchObject({ name: 'AbortError' });
-  const rest = await run(sound, whisper, { fromSec: first.resumeSec });
+  const rest = await run(sound, whisper, { fromSec: first.resumeSec, earlier: first.phrases });
   expect(textOf([...first.phrases, ...rest])).toBe(textOf(said));
+  expect(rest[0].startSec).toBeGreaterThanOrEqual(first.phrases.at(-1).endSec);
 });
 
 test.each([

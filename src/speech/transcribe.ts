@@ -11,14 +11,14 @@ import {
 import { findBursts, type Burst } from './bursts';
 import { fitWords } from './fitWords';
 import { groupWords, phraseOf } from './phrases';
-import { spliceWords } from './spliceWords';
+import { spliceWords, wordsAfter } from './spliceWords';
 
 export interface Sound {
   durationSec: number;
   read(startSec: number, durationSec: number): Promise<Int16Array<ArrayBuffer>>;
 }
 
-/** What one chunk has added. To go on later, pass `resumeSec` and `language` back in. */
+/** What one chunk has added. To go on later, pass `resumeSec`, `language` and all the phrases back in. */
 export interface Advance {
   phrases: Segment[];
   /** Null at the end. */
@@ -29,6 +29,8 @@ export interface Advance {
 export interface Transcription {
   sound: Sound;
   fromSec: number;
+  /** The phrases before `fromSec`, in order. */
+  earlier: readonly Segment[];
   language: string;
   whisper: WhisperPort;
   model: LocalFile;
@@ -81,6 +83,12 @@ function moved<T extends Burst>(spans: readonly T[], bySec: number): T[] {
   return spans.map((span) => ({ ...span, startSec: span.startSec + bySec, endSec: span.endSec + bySec }));
 }
 
+/** The last words before `sec`, if a run stopped there in unbroken speech, where their times are only estimates. */
+function wordsRunningInto(sec: number, phrases: readonly Segment[]): Segment[] {
+  if (sec - (phrases.at(-1)?.endSec ?? -Infinity) > MARGIN_SEC / 4) return [];
+  return phrases.filter(({ endSec }) => endSec > sec - OVERLAP_SEC).flatMap((phrase) => fitWords([phrase], [phrase]));
+}
+
 /** Holds one chunk of sound at a time, whatever the length. Whisper never hears a stretch in which nothing stands out. */
 export async function transcribe(job: Transcription): Promise<void> {
   const { sound, signal } = job;
@@ -106,7 +114,8 @@ export async function transcribe(job: Transcription): Promise<void> {
   try {
     // Words near an end that was no pause wait for the next chunk's reading of them.
     let waiting: Segment[] = [];
-    for (let atSec = job.fromSec, ended = false; !ended;) {
+    let stored = wordsRunningInto(job.fromSec, job.earlier);
+    for (let atSec = Math.max(0, job.fromSec - (stored.length > 0 ? OVERLAP_SEC : 0)), ended = false; !ended;) {
       const lengthSec = Math.min(CHUNK_SEC, sound.durationSec - atSec);
       ended = lengthSec < CHUNK_SEC || atSec + lengthSec >= sound.durationSec;
       const samples = await sound.read(atSec, lengthSec);
@@ -123,7 +132,9 @@ export async function transcribe(job: Transcription): Promise<void> {
       );
       throwIfAborted(signal);
 
-      const groups = groupWords(waiting.length > 0 ? spliceWords(waiting, heard, atSec, atSec + OVERLAP_SEC) : heard);
+      const fresh = stored.length > 0 ? wordsAfter(stored, heard, atSec) : heard;
+      stored = [];
+      const groups = groupWords(waiting.length > 0 ? spliceWords(waiting, fresh, atSec, atSec + OVERLAP_SEC) : fresh);
       atSec += pauseSec ?? CHUNK_SEC - OVERLAP_SEC;
       const settled = groups.filter((words) => pauseSec !== null || words[words.length - 1].endSec < atSec - 1);
       waiting = groups.slice(settled.length).flat();

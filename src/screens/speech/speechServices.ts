@@ -37,7 +37,8 @@ function start(library: Library): SpeechServices {
   const voiceNotes = new VoiceNotes({
     files,
     library,
-    transcribe: (job) => withModel({ ...job, fromSec: 0, language: library.settings.getState().speechLanguage }),
+    transcribe: (job) =>
+      withModel({ ...job, fromSec: 0, earlier: [], language: library.settings.getState().speechLanguage }),
     newId: randomUUID,
     onNotes: (count) => showMessage(count === 1 ? 'Added a spoken note.' : `Added ${count} spoken notes.`),
   });

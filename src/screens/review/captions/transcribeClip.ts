@@ -15,7 +15,7 @@ export async function transcribeClip(review: Review, { afresh = false } = {}): P
   const { library, project, clip } = review;
   const desk = speechDeskOf(review);
   if (desk.getState().run) return;
-  const { transcript: earlier, clock } = spokenOf(review);
+  const { transcript: earlier, captions, clock } = spokenOf(review);
   const chosen = library.settings.getState().speechLanguage;
   const resumed = !afresh && earlier?.resumeSec != null;
   const transcript = resumed ? earlier : newTranscript(markupOf(review), project.author, chosen);
@@ -47,6 +47,7 @@ export async function transcribeClip(review: Review, { afresh = false } = {}): P
       sound,
       signal,
       fromSec: transcript.resumeSec!,
+      earlier: resumed ? captions : [],
       language: chosen === 'auto' ? transcript.language : chosen,
       onAdvance(advance) {
         const edit = advanceTranscript(project.state.getState().speech, transcript, project.author, advance);
