@@ -147,6 +147,9 @@ test('talk becomes notes on the frames where it began, and a failed recording ou
   await goToFrame(page, 10);
   await button(page, 'Talk to notes').click();
   await say();
+  // A slip of the finger beside Stop costs nothing.
+  await button(page, 'Cancel recording').click();
+  await button(page, 'Keep recording').click();
   await goToFrame(page, 50);
   await say();
   await button(page, 'Stop recording').click();

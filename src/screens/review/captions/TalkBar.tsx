@@ -13,7 +13,10 @@ import { KeepAwake } from '../../KeepAwake';
 import { speechServices } from '../../speech/speechServices';
 import { useReview } from '../review';
 import { followSpeech } from './followSpeech';
-import { useSpeechDesk } from './speechDesk';
+import { useSpeechDesk, type Talk } from './speechDesk';
+
+/** A shorter recording is cancelled without a question. */
+const FALSE_START_SEC = 2;
 
 function Bar({ alarming, children }: { alarming: boolean; children: ReactNode }): ReactElement {
   return (
@@ -42,14 +45,27 @@ function Meter(): ReactElement {
   );
 }
 
-function Recording(): ReactElement | null {
-  const end = useSpeechDesk(({ talk }) => talk?.end);
-  if (!end) return null;
+function Doubt({ onKeep, onDelete }: { onKeep(): void; onDelete(): void }): ReactElement {
   return (
     <Bar alarming>
-      <KeepAwake />
+      <Text variant="label" style={styles.words}>
+        Delete this recording for good?
+      </Text>
+      <Button name="Confirm delete" text="Delete" look="danger" onPress={onDelete} />
+      <Button name="Keep recording" text="Keep" look="filled" onPress={onKeep} />
+    </Bar>
+  );
+}
+
+/** The microphone stays open while it asks. */
+function Recording({ end }: Pick<Talk, 'end'>): ReactElement {
+  const begun = useSpeechDesk(({ talk }) => !!talk && talk.seconds >= FALSE_START_SEC);
+  const [doubting, setDoubting] = useState(false);
+  if (doubting) return <Doubt onKeep={() => setDoubting(false)} onDelete={() => end('discard')} />;
+  return (
+    <Bar alarming>
       <Meter />
-      <Button name="Cancel recording" text="Cancel" onPress={() => end('discard')} />
+      <Button name="Cancel recording" text="Cancel" onPress={() => (begun ? setDoubting(true) : end('discard'))} />
       <Button name="Stop recording" text="Stop" look="filled" onPress={() => end('keep')} />
     </Bar>
   );
@@ -79,22 +95,8 @@ function WaitingRecording({
       </Bar>
     );
   }
-  if (doubting) {
-    return (
-      <Bar alarming>
-        <Text variant="label" style={styles.words}>
-          Delete this recording for good?
-        </Text>
-        <Button name="Keep recording" text="Keep" onPress={() => setDoubting(false)} />
-        <Button
-          name="Confirm delete"
-          text="Delete"
-          look="danger"
-          onPress={() => void voiceNotes.discard(path).catch(showError)}
-        />
-      </Bar>
-    );
-  }
+  if (doubting)
+    return <Doubt onKeep={() => setDoubting(false)} onDelete={() => void voiceNotes.discard(path).catch(showError)} />;
   return (
     <Bar alarming={problem !== null}>
       <View role="alert" style={styles.words}>
@@ -123,11 +125,12 @@ export function TalkBar(): ReactElement {
     ({ assetId }) => assetId === review.assetId,
   );
   const transcribing = useSpeechDesk(({ run }) => run !== null);
+  const endTalk = useSpeechDesk(({ talk }) => talk?.end);
   const shown = all.find(({ progress }) => progress !== null) ?? all[0];
   return (
     <>
-      {transcribing && <KeepAwake />}
-      <Recording />
+      {(transcribing || endTalk) && <KeepAwake />}
+      {endTalk && <Recording end={endTalk} />}
       {shown && <WaitingRecording key={shown.path} waiting={shown} more={all.length - 1} />}
     </>
   );

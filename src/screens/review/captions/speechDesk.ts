@@ -2,6 +2,15 @@ import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { useReview, type Review } from '../review';
 
+export interface Talk {
+  /** Once the microphone is open. */
+  live: boolean;
+  seconds: number;
+  /** 0–1. */
+  level: number;
+  end(how: 'keep' | 'discard'): void;
+}
+
 /** What Captions and talk-to-notes are doing in one review. */
 export interface SpeechDesk {
   /** What shows in the Notes panel's place, if anything. */
@@ -13,8 +22,8 @@ export interface SpeechDesk {
   /** The caption that the 'caption' sheet shows. */
   captionId: string | null;
   skipSilences: boolean;
-  /** Set from the press of the button; `live` once the microphone is open. `level` is 0–1. */
-  talk: { live: boolean; seconds: number; level: number; end(how: 'keep' | 'discard'): void } | null;
+  /** Set from the press of the button. */
+  talk: Talk | null;
 }
 
 const FRESH: SpeechDesk = { panel: null, run: null, problem: null, captionId: null, skipSilences: false, talk: null };
