@@ -7,7 +7,7 @@ import {
   type SkPaint,
   type SkTypeface,
 } from '@shopify/react-native-skia';
-import type { FrameRect } from '@/notes/frameRect';
+import type { FrameRect, Rect } from '@/notes/frameRect';
 import type { ScreenPoint, Size } from '@/notes/geometry';
 import type { LetteringPort } from '@/platform/lettering/port';
 
@@ -37,6 +37,13 @@ export function withPaint(color: string, lineWidth: number | null, draw: (paint:
   }
   draw(paint);
   paint.dispose();
+}
+
+/** Lays a space of `size` units over `box`, until the canvas is restored. */
+export function stretchOver(canvas: SkCanvas, box: Rect, size: Size, mirrored = false): void {
+  canvas.save();
+  canvas.translate(mirrored ? box.x + box.width : box.x, box.y);
+  canvas.scale((mirrored ? -box.width : box.width) / size.width, box.height / size.height);
 }
 
 /** SVG's notation carries a whole path to Skia in one call. */

@@ -1,12 +1,11 @@
-import { FilterMode, MipmapMode, Skia, type SkCanvas } from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
 import { layOutLabel, LINE_HEIGHT, linesOf, lineWidthOf, rectOf, type MeasureLine } from '@/notes/drawingShapes';
-import { boxAround, cornersOf, grown, toScreen, type Rect } from '@/notes/frameRect';
-import type { Size } from '@/notes/geometry';
+import { boxAround, cornersOf, grown, toScreen } from '@/notes/frameRect';
 import type { Drawing } from '@/notes/records';
 import type { Painting } from '@/platform/layers/port';
 import type { LetteringPort } from '@/platform/lettering/port';
 import type { Picture } from '@/platform/pictures/port';
-import { paintLines, paintPath, withPaint, type MarkupScene } from './markupScene';
+import { paintLines, paintPath, stretchOver, withPaint, type MarkupScene } from './markupScene';
 import { strokeOutline } from './strokeOutline';
 
 /** Of the font size, from the top of a line. */
@@ -14,13 +13,6 @@ const BASELINE = 0.98;
 
 export function labelMeasure(lettering: LetteringPort): MeasureLine {
   return (line) => lettering.measure(line, { size: 100, color: '#000000', bold: true }) / 100;
-}
-
-/** Lays a space of `size` units over `box`, until the canvas is restored. */
-function stretchOver(canvas: SkCanvas, box: Rect, size: Size, mirrored = false): void {
-  canvas.save();
-  canvas.translate(mirrored ? box.x + box.width : box.x, box.y);
-  canvas.scale((mirrored ? -box.width : box.width) / size.width, box.height / size.height);
 }
 
 function strokePainting(stroke: Drawing, { frame, size }: MarkupScene): Painting {

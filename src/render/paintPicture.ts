@@ -1,6 +1,7 @@
 import { FilterMode, MipmapMode, Skia, type SkCanvas } from '@shopify/react-native-skia';
 import type { Rect } from '@/notes/frameRect';
 import type { Picture } from '@/platform/pictures/port';
+import { stretchOver } from './markupScene';
 
 export interface Sampling {
   /** Shows pixels as squares. */
@@ -14,11 +15,9 @@ export function paintPicture(canvas: SkCanvas, picture: Picture, frame: Rect, { 
   const black = Skia.Paint();
   canvas.drawRect(frame, black);
   black.dispose();
-  canvas.drawImageRectOptions(
-    picture.image(),
-    { x: 0, y: 0, width: picture.width, height: picture.height },
-    frame,
-    crisp ? FilterMode.Nearest : FilterMode.Linear,
-    fine ? MipmapMode.Linear : MipmapMode.None,
-  );
+  stretchOver(canvas, frame, picture);
+  // `drawImageRectOptions` would ignore the mipmaps, and thin lines would drop out.
+  const filter = crisp ? FilterMode.Nearest : FilterMode.Linear;
+  canvas.drawImageOptions(picture.image(), 0, 0, filter, fine ? MipmapMode.Linear : MipmapMode.None);
+  canvas.restore();
 }

@@ -143,3 +143,11 @@ it('subtracts black where B has no frame, and beside a narrower B', () => {
   const others = [{ picture, place: fitted(picture, { width: 4, height: 1 }) }];
   expect(painted(look, [row], { others, exact: true })).toEqual([50, 5, 5, 80].map(gray));
 });
+
+test('a thin line survives in a picture that is shown small', () => {
+  const lined = Array.from({ length: 16 }, (_, x) => gray(x % 8 === 0 ? 0 : 255));
+  const data = skia.Skia.Data.fromBytes(bytesOf(Array(8).fill(lined).flat()));
+  const image = skia.Skia.Image.MakeImage({ ...rowInfo(16), height: 8 }, data, 64)!;
+  const picture = { width: 16, height: 8, image: () => image } as Picture;
+  for (const [red] of painted(null, [[gray(0), gray(0)]], { picture })) expect(Math.abs(red - 223)).toBeLessThan(2);
+});

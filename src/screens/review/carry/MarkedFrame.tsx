@@ -59,7 +59,7 @@ async function render(
       const zoom = density * PIN_SCALE;
       const frame = { x: 0, y: 0, width: size.width / zoom, height: size.height / zoom };
       canvas.scale(zoom, zoom);
-      paintPicture(canvas, picture, frame);
+      paintPicture(canvas, picture, frame, { fine: true });
       marks?.paint(canvas, frame);
     });
     return await pictures.encode(image, size, PREVIEW_ENCODING).finally(() => image.dispose());
