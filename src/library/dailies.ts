@@ -4,6 +4,7 @@ import type { LocalFile } from '@/platform/files/port';
 import type { Rate } from '@/time/rate';
 import { suggestTiming } from './forms';
 import type { Library, ProjectCard } from './library';
+import type { Asset } from './records';
 import { projectOfShot, shotKey, shotNameOf, suggestName } from './shotNames';
 
 /** What one of many picked clips could be a new version of. */
@@ -37,6 +38,13 @@ export interface DailiesTiming {
   startFrame: number | null;
 }
 
+async function versionsOf(library: Library, projectId: string): Promise<readonly Asset[]> {
+  const project = await library.openProject(projectId);
+  const { assets } = project.state.getState();
+  project.close();
+  return assets;
+}
+
 /** Resolves to the shot's project, and to whether the files were taken over: what is there already is not added twice. */
 export async function importShot(
   library: Library,
@@ -45,8 +53,15 @@ export async function importShot(
 ): Promise<{ projectId: string; taken: boolean }> {
   const cards = library.cards.getState();
   const current = cards.find(({ project }) => project.id === projectId)?.asset;
-  if (current?.facts.fingerprint === probed.facts.fingerprint && current.fileName === pick.name)
-    return { projectId: current.projectId, taken: false };
+  const isSame = ({ facts, fileName }: Asset): boolean =>
+    facts.fingerprint === probed.facts.fingerprint && fileName === pick.name;
+  // A clip that was offered as a version, and kept apart, is wanted as a project of its own.
+  const elsewhere = projectOfShot(cards, pick.name) ? [] : cards.map(({ asset }) => asset);
+  const known = (current ? await versionsOf(library, current.projectId) : elsewhere).find(isSame);
+  if (known) {
+    if (current && known.id !== current.id) await library.switchVersion(known.projectId, known.id);
+    return { projectId: known.projectId, taken: false };
+  }
 
   const timing = suggestTiming(probed.facts, rate, current);
   if (pick.type === 'video' && startFrame !== null) timing.startFrame = startFrame;

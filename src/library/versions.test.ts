@@ -1,3 +1,4 @@
+import { importShot } from './dailies';
 import { importFile, inspected, newDevice, pickedFile, put, remove, settle } from './testing/device';
 
 let device, library, shot;
@@ -31,6 +32,21 @@ test('each version has its own notes, the card counts the current one’s, and a
   library = await device.start();
   expect(card()).toMatchObject({ versionCount: 3, asset: { name: 'v3' }, project: { openNotes: 1 } });
   expect((await library.openProject(shot.id)).state.getState().assets[1].name).toBe('Client cut');
+});
+
+test('dailies that are picked again add no version, and show the one that was picked', async () => {
+  await addVersion('sh010_v004.mov');
+  const again = async (name, projectId = shot.id) => {
+    const picked = { ...(await inspected(library, pickedFile(name))), projectId };
+    const { taken } = await importShot(library, picked, { rate: picked.timing.rate, startFrame: null });
+    return [taken, card().asset.name, card().versionCount];
+  };
+  expect(await again('sh010_v003.mov')).toEqual([false, 'v3', 2]);
+  expect(await again('sh010_v004.mov')).toEqual([false, 'v4', 2]);
+  expect(await again('sh010_v005.mov')).toEqual([true, 'v5', 3]);
+
+  await again('unnumbered.mov', null);
+  expect([await again('unnumbered.mov', null), library.cards.getState().length]).toEqual([[false, 'v1', 1], 2]);
 });
 
 test('a removed version leaves no record, file or preview, and neither Undo nor late work brings any back', async () => {
