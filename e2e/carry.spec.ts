@@ -210,3 +210,45 @@ test('one tap is tracked into an arc that stops at the cut, and is charted', asy
   );
   await expect(page.getByTestId('frame-number')).toHaveText('60');
 });
+
+test('a tap that corrects an arc is what Track goes on from', async ({ page }) => {
+  await importClip(page, 'cut-v1.mp4');
+  await goToFrame(page, 14);
+  await button(page, 'Set Out').click();
+  await goToFrame(page, 8);
+  await button(page, 'Arc').click();
+  for (const frame of [9, 10, 11]) {
+    await page.mouse.click(...(await spotOf(page, { x: 20 * frame, y: 170 })));
+    await expect(page.getByTestId('frame-number')).toHaveText(String(frame));
+  }
+  const tapAndTrack = async (frame: number, tracked: number) => {
+    await goToFrame(page, frame);
+    await page.mouse.click(...(await spotOf(page, ballAt(frame))));
+    await button(page, 'Track').click();
+    await expect(page.getByRole('alert')).toContainText(`Tracked ${tracked} frames`);
+  };
+  await tapAndTrack(9, 6);
+  // Ahead of the arc, it goes back alone.
+  await tapAndTrack(7, 8);
+
+  const [{ points }] = (await exportNotes(page)).arcs;
+  const astray = points.filter(
+    ({ frame, x, y }) => Math.hypot(x * WIDTH - ballAt(frame).x, y * HEIGHT - ballAt(frame).y) >= 2,
+  );
+  expect([points.length, astray.map(({ frame }) => frame)]).toEqual([15, [8]]);
+});
+
+test('guesses can be carried all at once, from a list that shows nothing else', async ({ page }) => {
+  await importClip(page, 'cut-v1.mp4');
+  const notes = [44, 45].map((frame) => fileNote(`n${frame}`, frame, 'Torn apart', { lastFrame: 78 }));
+  await merge(page, notesFile([...notes, fileNote('sure', 10, 'Ease out')], { assetName: 'cut-v1.mp4', fps: 24 }));
+  await addVersion(page, 'cut-v2.mp4');
+  await button(page, 'Carry notes forward').click();
+  await button(page, 'Skip all').click();
+  await button(page, 'Carry all').click();
+  await expect(page.getByText('Carry 1 note', { exact: true })).toBeVisible();
+  await button(page, 'Unsure 2').click();
+  await button(page, 'Carry all here').click();
+  await button(page, 'Confirm carry').click();
+  await expect(page.getByTestId('note-row').filter({ hasText: 'placed by hand' })).toHaveCount(2);
+});

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
+import { exportNotes } from './notesFiles';
 import {
   addPin,
   button,
@@ -412,4 +413,20 @@ test('a PDF page takes drawings too, and keeps them to itself', async ({ page })
   expect((top + bottom) / 2 / picture.height).toBeCloseTo(0.6, 2);
   await page.keyboard.press('ArrowRight');
   await expectShown(page, '');
+});
+
+test('a label’s key takes the ink back from white, and its field keeps clear of the label', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await importClip(page, 'cut-v1.mp4');
+  await button(page, 'Colour and width').click();
+  await button(page, 'White').click();
+  await expect(button(page, 'White')).toBeHidden();
+  await page.keyboard.press('1');
+  await button(page, 'Text').click();
+  const [x, y] = (await pictureSpots(page))(0.1, 0.05);
+  await page.mouse.click(x, y);
+  await field(page, 'Label text').fill('Lift');
+  expect((await field(page, 'Label text').boundingBox())!.y).toBeGreaterThan(y + 40);
+  await field(page, 'Label text').press('Enter');
+  expect((await exportNotes(page)).annotations).toMatchObject([{ text: 'Lift', color: '#F2555A' }]);
 });

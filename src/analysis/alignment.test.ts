@@ -92,6 +92,19 @@ test('pages follow any shuffle', async () => {
   );
 });
 
+test('pages of one template are followed through a redrawn panel, and blank ones keep their order', async () => {
+  /** Four panels side by side, each a strip of one setup. */
+  const page = (...panels: number[]) => flat(0).map((_, at) => 180 + shot(panels[(at % 64) >> 4], 0, 1)[0][at] / 4);
+  const board = (number: number) => page(...counting(4 * number, 4 * number + 4));
+  const blank = flat(255);
+  const old = [board(0), board(1), board(2), blank, blank, board(3), board(4), board(5), board(6)];
+  const fresh = [board(0), board(7), page(4, 5, 90, 7), board(2), blank, blank, board(6), board(4), board(5)];
+  const [first, second] = [old, fresh].map((lumas) => printsOf(lumas, { noise: 0 }));
+  const { forward, backward } = await alignVersions(first, second, { pages: true });
+  expect(placesOf(forward)).toEqual([0, 2, 3, 4, 5, 'removed', 7, 8, 6]);
+  expect(placesOf(backward)).toEqual([0, 'removed', 1, 2, 3, 4, 8, 6, 7]);
+});
+
 test('missing frames, black clips and unrelated clips give unsure places inside the other clip', async () => {
   const whole = shot(0, 0, 30);
   const gapped = await alignVersions(printsOf(whole.map((luma, i) => (i === 12 ? null : luma))), printsOf(whole));
@@ -103,9 +116,33 @@ test('missing frames, black clips and unrelated clips give unsure places inside 
   }
 });
 
+test('sequences that hold only every second frame align on the frames that they have', async () => {
+  const onTwos = (first: number) => printsOf(shot(0, first, 41).map((luma, i) => (i % 2 ? null : luma)));
+  const { forward } = await alignVersions(onTwos(0), onTwos(4));
+  expect(placesOf(forward, 4)).toEqual(counting(0, 37).map((index) => (index % 2 ? 'unsure' : index)));
+  const toGaps = await alignVersions(printsOf(shot(0, 4, 41)), onTwos(4));
+  expect(placesOf(toGaps.forward).filter((_, index) => index % 2)).toEqual(Array(18).fill('unsure'));
+});
+
+test('a shot that is animated afresh to another length keeps its frames, as guesses', async () => {
+  const around = (middle: Uint8Array[]) => printsOf([...shot(1, 0, 10), ...middle, ...shot(3, 0, 10)]);
+  const { forward } = await alignVersions(around(shot(0, 0, 40)), around(shot(0, 0, 47, 1)));
+  expect(counting(10, 50).map((index) => forward.placeOf(index))).toEqual(
+    counting(10, 50).map((index) => ({ index, status: 'unsure' })),
+  );
+});
+
+test('one short pencil line is a change between clean pages', async () => {
+  const pages = counting(0, 5).map((setup) => shot(setup, 0, 1)[0]);
+  const touched = pages[3].map((level, at) => (at >= 1300 && at < 1302 ? level - 30 : level));
+  const [old, fresh] = [pages, pages.with(3, touched)].map((lumas) => printsOf(lumas, { noise: 0 }));
+  const { backward } = await alignVersions(old, fresh);
+  expect(await changedRanges(fresh, old, backward, [], { clean: true })).toEqual([{ first: 3, last: 3 }]);
+});
+
 test('it can be cancelled', async () => {
   const control = new AbortController();
   control.abort();
   const prints = printsOf(shot(0, 0, 3));
-  await expect(alignVersions(prints, prints, control)).rejects.toThrow('Cancelled');
+  await expect(alignVersions(prints, prints, { signal: control.signal })).rejects.toThrow('Cancelled');
 });

@@ -9,6 +9,8 @@ const LIMIT = { least: 8, most: 24 };
 export interface Tolerance {
   share: number;
   times: number;
+  /** In levels: another lower bound. */
+  least?: number;
 }
 
 const REFITS = 3;
@@ -17,14 +19,16 @@ const REFITS = 3;
 export class CellChanges {
   /** The second version's level for each of the first's. A grade lasts, so it is fitted again only when it fails. */
   private readonly curve = Float32Array.from({ length: 256 }, (_, level) => level);
-  private limit = LIMIT.least;
+  private limit: number;
 
   constructor(
     private readonly first: Fingerprints,
     private readonly second: Fingerprints,
     private readonly tolerance: Tolerance,
     private readonly cells: readonly number[] = Array.from({ length: CELLS }, (_, cell) => cell),
-  ) {}
+  ) {
+    this.limit = tolerance.least ?? LIMIT.least;
+  }
 
   between(index: FrameIndex, match: FrameIndex): number[] {
     if (this.strays(index, match).length === 0) return [];
@@ -66,6 +70,10 @@ export class CellChanges {
       }
       gaps = to.map((level, i) => Math.abs(level - curve[from[i]]));
     }
-    this.limit = clamp(this.tolerance.times * quantile(gaps, this.tolerance.share), LIMIT.least, LIMIT.most);
+    this.limit = clamp(
+      this.tolerance.times * quantile(gaps, this.tolerance.share),
+      this.tolerance.least ?? LIMIT.least,
+      LIMIT.most,
+    );
   }
 }

@@ -12,18 +12,21 @@ import { eachOf, inSlices, type Work } from './slices';
 const BRIDGED = 2;
 /** A colour grade moves a few strongly coloured cells much further than the rest. */
 const TOLERANCE = { share: 0.9, times: 4 };
+/** Where no encoding disturbs the pictures, a short pencil line is enough. */
+const CLEAN_TOLERANCE = { ...TOLERANCE, least: 1.5 };
 
 function* findChanges(
   own: Fingerprints,
   other: Fingerprints,
   map: FrameMap,
   burnIns: readonly Rect[],
+  clean: boolean,
 ): Work<FrameRange[]> {
   const cells = Array.from({ length: CELLS }, (_, cell) => cell).filter((cell) => {
     const { x, y, width, height } = rectOfCell(cell);
     return !burnIns.some((burnIn) => contains(burnIn, { x: x + width / 2, y: y + height / 2 }));
   });
-  const changes = new CellChanges(own, other, TOLERANCE, cells);
+  const changes = new CellChanges(own, other, clean ? CLEAN_TOLERANCE : TOLERANCE, cells);
   const changed = new Uint8Array(own.frameCount);
   const judge = (index: number): void => {
     const { index: match, status } = map.placeOf(index);
@@ -42,14 +45,15 @@ function* findChanges(
 
 /**
  * The frames of one version that the other lacks, or shows differently, in order. `map` leads from `own` to `other`.
- * Another size, encode or grade is no change, and nor is a burn-in.
+ * Another size, encode or grade is no change, and nor is a burn-in. Two versions are `clean` when they have one size
+ * and neither is video.
  */
 export function changedRanges(
   own: Fingerprints,
   other: Fingerprints,
   map: FrameMap,
   burnIns: readonly Rect[],
-  task?: Task,
+  { clean = false, ...task }: Task & { clean?: boolean } = {},
 ): Promise<FrameRange[]> {
-  return inSlices(findChanges(own, other, map, burnIns), task);
+  return inSlices(findChanges(own, other, map, burnIns, clean), task);
 }

@@ -42,6 +42,12 @@ test('a fade is no cut and no hold, and a missing frame is neither black nor a f
   const faded = await exposureSheetOf(printsOf(fade));
   expect(faded.shots).toEqual([0]);
   expect(faded.drawings.length).toBeGreaterThan(20);
-  const gapped = await exposureSheetOf(printsOf([picture, picture, null, picture]));
-  expect(gapped).toMatchObject({ shots: [0], drawings: [0, 2, 3], black: [], flashes: [] });
+  const gapped = await exposureSheetOf(printsOf([picture, picture, null, null, null, null, picture]));
+  expect(gapped).toMatchObject({ shots: [0], drawings: [0, 2, 6], black: [], flashes: [] });
+});
+
+test('a sequence that holds only every second frame is on twos, and has its cuts', async () => {
+  const lumas = [...shot(0, 0, 12), ...shot(3, 0, 9)].map((luma, index) => (index % 2 ? null : luma));
+  const drawings = Array.from({ length: 11 }, (_, drawing) => 2 * drawing);
+  expect(await exposureSheetOf(printsOf(lumas))).toMatchObject({ shots: [0, 12], drawings, black: [], flashes: [] });
 });

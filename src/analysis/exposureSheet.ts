@@ -5,6 +5,7 @@ import { findBreaks } from './cuts';
 import { findDrawings } from './drawings';
 import { MIDDLE_CELLS, levelsOf, middleOf, type Levels } from './middle';
 import { rangesWhere } from './numbers';
+import { heldOverGaps } from './shortGaps';
 import { inSlices, stage, type Work } from './slices';
 
 /** In levels. No cell of a black frame's middle band is brighter. */
@@ -42,6 +43,7 @@ function isBlack(prints: Fingerprints, { mean }: Levels, index: FrameIndex): boo
 
 /** A clip's fingerprints, with all that is learnt from them alone. */
 export interface Study {
+  /** With short gaps filled. */
   prints: Fingerprints;
   levels: Levels;
   sheet: ExposureSheet;
@@ -49,16 +51,17 @@ export interface Study {
 
 const studies = new WeakMap<Fingerprints, Study>();
 
-export function* studyOf(prints: Fingerprints): Work<Study> {
-  const known = studies.get(prints);
+export function* studyOf(taken: Fingerprints): Work<Study> {
+  const known = studies.get(taken);
   if (known) return known;
+  const prints = heldOverGaps(taken);
   const { frameCount } = prints;
   const levels = yield* stage(levelsOf(prints), 0, 0.7);
   const { cuts, flashes } = yield* stage(findBreaks(prints, levels), 0.7, 0.8);
   const drawings = yield* stage(findDrawings(prints), 0.9, 0.9);
   const black = rangesWhere(frameCount, (index) => isBlack(prints, levels, index));
   const study = { prints, levels, sheet: { frameCount, shots: [0, ...cuts], drawings, black, flashes } };
-  studies.set(prints, study);
+  studies.set(taken, study);
   return study;
 }
 

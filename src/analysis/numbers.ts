@@ -5,6 +5,8 @@ export function quantile(values: ArrayLike<number>, share: number): number {
   return Float32Array.from(values).sort()[Math.floor((values.length - 1) * share)] ?? 0;
 }
 
+export const lengthOf = ({ first, last }: FrameRange): number => last - first + 1;
+
 /** The longest ranges within `count` frames on which `holds` is true throughout, in order. */
 export function rangesWhere(count: number, holds: (index: number) => boolean): FrameRange[] {
   const ranges: FrameRange[] = [];

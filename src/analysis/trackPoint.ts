@@ -29,9 +29,12 @@ export async function trackPoint(
   const frame = { width: clip.facts.width, height: clip.facts.height };
   const points = [tap];
 
-  /** Null for a missing or unreadable frame. */
-  async function withPicture<T>(index: FrameIndex, look: (read: PatchReader) => T | Promise<T>): Promise<T | null> {
-    const picture = await clip.fullPicture(index, signal).catch(() => null);
+  /** Undefined for a missing or unreadable frame. */
+  async function withPicture<T>(
+    index: FrameIndex,
+    look: (read: PatchReader) => T | Promise<T>,
+  ): Promise<T | undefined> {
+    const picture = await clip.fullPicture(index, signal).catch(() => undefined);
     try {
       throwIfAborted(signal);
       return picture && (await look(patchReader(picture, frame, pixels)));
@@ -43,7 +46,9 @@ export async function trackPoint(
   async function follow(follower: Follower, step: 1 | -1): Promise<FrameIndex | null> {
     for (let index = tap.index + step; step > 0 ? index <= range.last : index >= range.first; index += step) {
       const place = await withPicture(index, (read) => inSlices(follower.next(read), { signal }));
-      if (!place) return index;
+      // There would be nothing to tap on a frame with no picture, so the point is looked for on the next.
+      if (place === undefined) continue;
+      if (place === null) return index;
       points.push({ index, x: place.x / frame.width, y: place.y / frame.height });
       onProgress?.(Math.min(1, points.length / (range.last - range.first + 1)));
     }

@@ -21,11 +21,3 @@ export function partOf<R extends Rect>(rect: R, place: Rect): R {
     height: place.height * rect.height,
   };
 }
-
-/** Null when they do not meet. */
-export function overlap(a: Rect, b: Rect): Rect | null {
-  const [x, y] = [Math.max(a.x, b.x), Math.max(a.y, b.y)];
-  const width = Math.min(a.x + a.width, b.x + b.width) - x;
-  const height = Math.min(a.y + a.height, b.y + b.height) - y;
-  return width > 0 && height > 0 ? { x, y, width, height } : null;
-}

@@ -1,3 +1,4 @@
+import type { Fingerprints } from '@/media/fingerprints/fingerprints';
 import { clamp, type FrameIndex, type FrameRange } from '@/time/frames';
 import type { Study } from '../exposureSheet';
 import { rangesWhere } from '../numbers';
@@ -9,6 +10,7 @@ import type { Keys } from './keys';
 import { UNRELATED, type Likeness } from './likeness';
 import { choosePath, type Choice } from './path';
 import { provenRuns, runsOf } from './proof';
+import { slotOf } from './redone';
 import { fillSlots } from './slots';
 
 /**
@@ -85,12 +87,11 @@ export function* placeFrames(
  * Gives the frames that matched nothing the place where they would be. They are unsure, not removed, if the other
  * version has new pictures in that very place, which may be the same shot redone; so is a frame with no picture.
  */
-export function* placeLeftovers(map: FrameMap, back: FrameMap, { prints }: Study): Work<void> {
+export function* placeLeftovers(map: FrameMap, back: FrameMap, prints: Fingerprints): Work<void> {
   const lastThere = back.frameCount - 1;
   const gaps = rangesWhere(map.frameCount, (index) => map.placeOf(index).status === 'removed');
   const place = ({ first, last }: FrameRange): void => {
-    const start = first === 0 ? 0 : map.placeOf(first - 1).index + 1;
-    const end = last === map.frameCount - 1 ? lastThere : map.placeOf(last + 1).index - 1;
+    const { first: start, last: end } = slotOf({ first, last }, map, back);
     const whole = last - first + 1 === map.frameCount;
     const redone = whole || (end - start === last - first && !back.isSure(start) && !back.isSure(end));
     for (let index = first; index <= last; index++) {

@@ -24,6 +24,12 @@ function* findAnchors(map: FrameMap): Work<Uint8Array> {
   return anchored;
 }
 
+export function isSameSetup(likeness: Likeness, { first, last }: FrameRange, offset: number): boolean {
+  const indices = SAMPLED_AT.map((share) => first + Math.round(share * (last - first)));
+  const misfits = indices.map((index) => likeness.misfit(index, index + offset));
+  return quantile(misfits, 0.5) < SAME_SETUP;
+}
+
 /**
  * New acting has no motion in common with the old. It still keeps its place where the stretch is as long as before and
  * fixed at both ends, by sure frames or by cuts, and shows the same setup.
@@ -36,16 +42,6 @@ export function* fillSlots(likeness: Likeness, map: FrameMap, back: FrameMap): W
     spanAt(there.shots, there.frameCount, first + offset).last >= last + offset &&
     ((anchored[first - 1] === 1 && map.offsetAt(first - 1) === offset) || bothCut(likeness, first, offset)) &&
     ((anchored[last + 1] === 1 && map.offsetAt(last + 1) === offset) || bothCut(likeness, last + 1, offset));
-
-  function isSameSetup({ first, last }: FrameRange, offset: number): boolean {
-    const indices = SAMPLED_AT.map((share) => first + Math.round(share * (last - first)));
-    return (
-      quantile(
-        indices.map((index) => likeness.misfit(index, index + offset)),
-        0.5,
-      ) < SAME_SETUP
-    );
-  }
 
   function fill(index: FrameIndex, match: FrameIndex): void {
     const misfit = likeness.misfit(index, match);
@@ -65,7 +61,7 @@ export function* fillSlots(likeness: Likeness, map: FrameMap, back: FrameMap): W
     for (let first = gap.first, last = first; first <= gap.last; first = last + 1) {
       last = Math.min(gap.last, spanAt(shots, frameCount, first).last);
       const offset = offsets.find((each) => isFixed({ first, last }, each));
-      if (offset === undefined || !isSameSetup({ first, last }, offset)) yield 1;
+      if (offset === undefined || !isSameSetup(likeness, { first, last }, offset)) yield 1;
       else
         yield* stage(
           eachOf(last - first + 1, (i) => fill(first + i, first + i + offset), 16),

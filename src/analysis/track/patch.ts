@@ -10,6 +10,8 @@ export interface Patch {
   reach: number;
   /** Pixels from one sample to the next. */
   pitch: number;
+  /** Whether a sample lies wholly on the picture. Beside it there is black. */
+  onPicture(column: number, row: number): boolean;
 }
 
 export type PatchReader = (centre: ScreenPoint, reach: number, pitch: number) => Patch;
@@ -26,6 +28,10 @@ export function patchReader(picture: Picture, frame: Size, pixels: PixelsPort): 
       width: span / frame.width,
       height: span / frame.height,
     };
-    return { rgba: pixels.read(picture, region, { width: side, height: side }), centre, reach, pitch };
+    const fits = (sample: number, middle: number, length: number): boolean =>
+      Math.abs(middle + (sample - reach) * pitch - length / 2) <= length / 2 - pitch;
+    const onPicture: Patch['onPicture'] = (column, row) =>
+      fits(column, centre.x, frame.width) && fits(row, centre.y, frame.height);
+    return { rgba: pixels.read(picture, region, { width: side, height: side }), centre, reach, pitch, onPicture };
   };
 }

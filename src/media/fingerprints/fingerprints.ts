@@ -58,6 +58,12 @@ export class Fingerprints {
     return this.bytes[index * RECORD_BYTES + STEPS_AT + BANDS[band]];
   }
 
+  /** Gives a frame the picture of the one before it, unmoved. */
+  repeat(index: FrameIndex): void {
+    const start = index * RECORD_BYTES;
+    this.bytes.copyWithin(start, start - RECORD_BYTES, start).fill(0, start + STEPS_AT, start + STATE_AT);
+  }
+
   /** From the luma of a frame's sample and of the one before it. Null stands for a frame with no picture. */
   take(index: FrameIndex, luma: Uint8Array | null, before: Uint8Array | null): void {
     const record = this.bytes.subarray(index * RECORD_BYTES, (index + 1) * RECORD_BYTES).fill(0);

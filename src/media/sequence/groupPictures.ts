@@ -1,3 +1,4 @@
+import { groupBy } from '@/notes/groupBy';
 import type { LocalFile } from '@/platform/files/port';
 import { START_FRAME_LIMIT } from '@/time/frames';
 import type { MediaPick } from '../mediaPick';
@@ -12,25 +13,19 @@ interface Numbered extends NumberedName {
   number: number;
 }
 
-function groupBy<T>(items: readonly T[], keyOf: (item: T) => unknown): T[][] {
-  const groups = new Map<unknown, T[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)!.push(item);
-  }
-  return [...groups.values()];
-}
+const groupsOf = (run: Numbered[], keyOf: (member: Numbered) => unknown): Numbered[][] => [
+  ...groupBy(run, keyOf).values(),
+];
 
 const repeatsNumbers = (run: Numbered[]): boolean => new Set(run.map(({ number }) => number)).size < run.length;
 
 function byFormat(run: Numbered[]): Numbered[][] {
-  return groupBy(run, ({ file }) => extensionOf(file).replace('jpeg', 'jpg').replace('tiff', 'tif'));
+  return groupsOf(run, ({ file }) => extensionOf(file).replace('jpeg', 'jpg').replace('tiff', 'tif'));
 }
 
 function byPadding(run: Numbered[]): Numbered[][] {
   const widths = new Set(run.filter(({ digits }) => /^-?0\d/.test(digits)).map(({ digits }) => digits.length));
-  return groupBy(run, ({ digits }) => (widths.has(digits.length) ? digits.length : 0));
+  return groupsOf(run, ({ digits }) => (widths.has(digits.length) ? digits.length : 0));
 }
 
 function countsFrames(run: Numbered[]): boolean {
@@ -46,7 +41,7 @@ function runsOf(files: readonly LocalFile[], choice: number): Numbered[][] {
     const name = numbersIn(stemOf(file)).at(choice);
     return name ? [{ ...name, file, number: Number(name.digits) }] : [];
   });
-  return groupBy(numbered, ({ before, after }) => fold(`${before}/${after}`))
+  return groupsOf(numbered, ({ before, after }) => fold(`${before}/${after}`))
     .flatMap((run) => (repeatsNumbers(run) ? byFormat(run) : [run]))
     .flatMap((run) => (repeatsNumbers(run) ? byPadding(run) : [run]))
     .map((run) => run.sort((a, b) => a.number - b.number))

@@ -1,5 +1,6 @@
 import { withPoints } from '../arcs';
 import { arcPointNear, reachOf } from './hits';
+import type { Contact } from './pointers';
 import { carryArcPoint, panning, putting, spotAt, tapOrDrag } from './presses';
 import type { Tool } from './tool';
 
@@ -17,9 +18,16 @@ export const arcTool: Tool = (host, at) => {
     if (!spot) return;
     const plotted = withPoints(arc ?? host.newArc(), [{ ...spot, index }]);
     host.apply(putting(plotted));
-    host.select({ id: plotted.id });
+    host.select({ id: plotted.id, index });
     host.advance();
   }
   const near = arcPointNear(host, at, reachOf(at));
-  return tapOrDrag(at, plot, near ? carryArcPoint(host, near.arc, near.point, at) : panning(host, at));
+  if (!near) return tapOrDrag(at, plot, panning(host, at));
+  const drag = carryArcPoint(host, near.arc, near.point, at);
+  function drop(to: Contact): void {
+    drag.release(to);
+    // The tapped point is no longer the latest correction.
+    if (arc) host.select({ id: arc.id });
+  }
+  return tapOrDrag(at, plot, { ...drag, release: drop });
 };

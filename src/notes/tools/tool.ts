@@ -16,7 +16,7 @@ export interface Marks {
 /** A drawing or an arc. */
 export interface Selection {
   id: string;
-  /** The frame of the arc's point, where one is selected. */
+  /** The frame of the arc's point, where one is selected or has just been tapped. */
   index?: FrameIndex;
 }
 

@@ -6,7 +6,7 @@ import type { Asset } from '@/library/records';
 import type { Clip } from '@/media/clip';
 import type { Player } from '@/media/playback/playerState';
 import type { Markup } from '@/notes/records';
-import type { FrameIndex } from '@/time/frames';
+import type { FrameIndex, FrameRange } from '@/time/frames';
 import type { Timeline } from '@/time/timeline';
 import type { Desk } from './desk';
 import type { StageControl } from './stage/stageControl';
@@ -50,6 +50,14 @@ export function markupOf({ project, assetId }: Version): Markup {
 
 export function timelineOf(review: Version & Pick<Review, 'clip'>): Timeline {
   return review.clip.timeline(assetOf(review).timing);
+}
+
+/** In to Out, or the whole clip where they are not set or Out is before In. */
+export function playRangeOf(review: Version): FrameRange {
+  const { inIndex, outIndex, facts } = assetOf(review);
+  const whole = { first: 0, last: facts.frameCount - 1 };
+  const marked = { first: inIndex ?? whole.first, last: outIndex ?? whole.last };
+  return marked.last < marked.first ? whole : marked;
 }
 
 export function useAsset(): Asset {

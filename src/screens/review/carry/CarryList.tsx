@@ -18,15 +18,21 @@ import { VERDICTS } from './wording';
 /** In points. */
 const WIDE_WINDOW = 760;
 
-/** Skips or carries all that is listed. Guesses are confirmed one by one. */
+/** Skips or carries all that is listed. Guesses are taken only from a list that shows nothing else. */
 function AllButton({ listed }: { listed: readonly Proposal[] }): ReactElement | null {
   const review = useReview();
   const chosen = asChosen(listed, useStore(choicesOf(review)));
-  const skipping = chosen.some(({ carried }) => carried);
-  const changing = chosen.filter(({ carried }, position) => (skipping ? carried : listed[position].carried));
+  const guesses = listed.every(({ verdict }) => verdict === 'unsure');
+  const skipping = guesses ? chosen.every(({ carried }) => carried) : chosen.some(({ carried }) => carried);
+  const changing = chosen.filter(({ carried }, position) => (skipping ? carried : guesses || listed[position].carried));
   if (changing.length === 0 || listed.length < 2) return null;
   const changed = (): Proposal[] => changing.map((proposal) => ({ ...proposal, carried: !skipping }));
-  return <Button name={skipping ? 'Skip all' : 'Carry all'} onPress={() => choose(review, changed())} />;
+  return (
+    <Button
+      name={skipping ? 'Skip all' : guesses ? 'Carry all here' : 'Carry all'}
+      onPress={() => choose(review, changed())}
+    />
+  );
 }
 
 interface Props {

@@ -2,18 +2,12 @@ import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { frameOfMarkChange } from '@/notes/changedFrame';
 import { LABEL_COLOR_NAMES } from '@/notes/labelNames';
-import { coversFrame, noteById, relabelNote } from '@/notes/noteRules';
-import { LABELS, type Label } from '@/notes/records';
-import { finishWriting, writingNoteOf } from '../notes/writing';
+import { coversFrame, noteById } from '@/notes/noteRules';
+import { LABELS } from '@/notes/records';
+import { finishWriting } from '../notes/writing';
 import { markupOf, type Review } from '../review';
+import { chooseLabelInk } from '../tools/ink';
 import type { Command } from './command';
-
-/** The label of the notes to come, and of the one being written. */
-export function chooseLabel(review: Review, label: Label): void {
-  review.desk.setState({ label });
-  const note = writingNoteOf(review);
-  if (note && note.label !== label) review.project.apply(relabelNote(note, label));
-}
 
 /** Goes to the frame that changed, so that nothing is undone out of sight. */
 function travel(review: Review, way: 'undo' | 'redo'): void {
@@ -55,5 +49,5 @@ export const noteCommands = {
 export const labelCommands: readonly Command[] = LABELS.map((label) => ({
   name: `${LABEL_COLOR_NAMES[label]} label`,
   keys: [String(label + 1)],
-  run: (review) => chooseLabel(review, label),
+  run: (review) => chooseLabelInk(review, label),
 }));

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { spanAt, type ExposureSheet } from '@/analysis/exposureSheet';
+import { lengthOf } from '@/analysis/numbers';
 import { lastAtMost, type FrameIndex } from '@/time/frames';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { CommandButton } from '../commands/CommandButton';
 import { useReview } from '../review';
-import { cadenceOf, flagsOf, lengthOf } from './cadence';
+import { cadenceOf, flagsOf } from './cadence';
 import { exposureCommands } from './exposureCommands';
 import { hasExposure } from './followExposure';
 

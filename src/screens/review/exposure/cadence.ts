@@ -1,10 +1,9 @@
 import type { ExposureSheet } from '@/analysis/exposureSheet';
+import { lengthOf } from '@/analysis/numbers';
 import type { FrameIndex, FrameRange } from '@/time/frames';
 
 export const CADENCES = ['ones', 'twos', 'threes', 'hold'] as const;
 export type Cadence = (typeof CADENCES)[number];
-
-export const lengthOf = ({ first, last }: FrameRange): number => last - first + 1;
 
 export function cadenceOf(drawing: FrameRange): Cadence {
   return CADENCES[Math.min(lengthOf(drawing), CADENCES.length) - 1];

@@ -2,15 +2,14 @@ import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { Library } from '@/library/library';
 import type { OpenProject } from '@/library/openProject';
-import type { Asset } from '@/library/records';
 import type { Clip } from '@/media/clip';
 import { createPlayer } from '@/media/playback/player';
 import { annotatedFrames } from '@/notes/noteRules';
 import { onInterruption } from '@/platform/audio/interruptions';
-import type { FrameIndex, FrameRange } from '@/time/frames';
+import type { FrameIndex } from '@/time/frames';
 import { FRESH_DESK, type Desk } from '../desk';
 import { followWriting } from '../notes/writing';
-import { assetOf, changeAsset, markupOf, timelineOf, type Review } from '../review';
+import { assetOf, changeAsset, markupOf, playRangeOf, timelineOf, type Review } from '../review';
 import { followStage } from '../stage/followStage';
 import { createStageControl } from '../stage/stageControl';
 import { createToolState } from '../tools/toolState';
@@ -19,11 +18,6 @@ import { watch } from './watch';
 const PLAYHEAD_REST_MS = 400;
 
 type Stop = () => void;
-
-function playRange({ inIndex, outIndex }: Asset, lastIndex: FrameIndex): FrameRange | null {
-  const range = { first: inIndex ?? 0, last: outIndex ?? lastIndex };
-  return (inIndex === null && outIndex === null) || range.last < range.first ? null : range;
-}
 
 function configurePlayer(review: Review): Stop {
   const read = (): unknown[] => {
@@ -34,7 +28,7 @@ function configurePlayer(review: Review): Stop {
   return watch([review.project.state, review.desk], read, () => {
     const timeline = timelineOf(review);
     const { loop, muted } = review.desk.getState();
-    review.player.configure({ timeline, range: playRange(assetOf(review), timeline.lastIndex), loop, muted });
+    review.player.configure({ timeline, range: playRangeOf(review), loop, muted });
   });
 }
 

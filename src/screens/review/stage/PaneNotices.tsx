@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
-import type { Rect } from '@/notes/frameRect';
-import { overlap } from '@/notes/placing';
+import { overlapOf, type Rect } from '@/notes/frameRect';
 import { Text } from '@/ui/Text';
 import { colors, space } from '@/ui/theme';
 import { matchedCuts, useAssetB } from '../compare/comparing';
@@ -57,7 +56,7 @@ function Tags({ state, problemB }: { state: StageState; problemB: Problem }): Re
     <>
       {panes.map((pane) => {
         const [asset, part] = [assets[pane.side], parts[pane.side]];
-        const box = overlap(pictureFrame(state, pane), pane.visible);
+        const box = overlapOf(pictureFrame(state, pane), pane.visible);
         if (!asset || !box) return null;
         const number = part?.picture ? ` · ${asset.timing.startFrame + part.index}` : '';
         const guessed = pane.side === 'b' && shown && matchedCuts(state)?.placeOf(shown.index).status === 'unsure';
@@ -92,7 +91,7 @@ export function PaneNotices(): ReactElement {
         pane.side === 'a' ? (
           <Cover key="a" box={pane.visible} problem={problemA} color={colors.stage} />
         ) : (
-          <Cover key="b" box={overlap(pane.frame, pane.visible)} problem={problemB} color="black" />
+          <Cover key="b" box={overlapOf(pane.frame, pane.visible)} problem={problemB} color="black" />
         ),
       )}
       {state.compare && <Tags state={state} problemB={problemB} />}

@@ -23,6 +23,7 @@ interface Props {
 
 function OnionOptions({ view, change }: Props): ReactElement {
   const timed = hasExposure(useReview());
+  const { narrow, short } = useLayout();
   return (
     <Box style={styles.wrapping}>
       {[1, 2, 3].map((reach) => (
@@ -40,9 +41,12 @@ function OnionOptions({ view, change }: Props): ReactElement {
           onPress={() => change({ onionByDrawing: !view.onionByDrawing })}
         />
       )}
-      <Text variant="caption" tone="secondary">
-        Past is red, future green
-      </Text>
+      {/* On a phone it would take a row from the picture. */}
+      {!narrow && !short && (
+        <Text variant="caption" tone="secondary">
+          Past is red, future green
+        </Text>
+      )}
     </Box>
   );
 }

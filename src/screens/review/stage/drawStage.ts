@@ -1,6 +1,7 @@
 import { isFull } from '@/media/playback/ensemble';
 import type { Companion, Shown } from '@/media/playback/playerState';
-import { overlap, WHOLE } from '@/notes/placing';
+import { overlapOf } from '@/notes/frameRect';
+import { WHOLE } from '@/notes/placing';
 import type { PictureLayerHandle, PlacedScene, Scene, Source } from '@/platform/layers/picturePort';
 import { lookOf } from '@/render/look';
 import { paintScene } from '@/render/paintScene';
@@ -25,7 +26,7 @@ function sceneOf(pane: StagePane, shown: Shown, playing: boolean, state: StageSt
   const b = shownB(shown, state);
   const part = pane.side === 'a' ? shown : b;
   const frame = pictureFrame(state, pane);
-  const [bounds, visible] = [overlap(frame, pane.area), overlap(frame, pane.visible)];
+  const [bounds, visible] = [overlapOf(frame, pane.area), overlapOf(frame, pane.visible)];
   if (!part?.picture || !bounds || !visible) return null;
 
   const gain = compare?.mode === 'diff' ? compare.gain : null;

@@ -3,7 +3,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { pointOn } from '@/notes/arcs';
 import { LABEL_TEXT_LIMIT, rewriteLabel } from '@/notes/drawings';
+import { boxAround, toScreen } from '@/notes/frameRect';
+import type { PicturePoint } from '@/notes/geometry';
 import type { Arc, Drawing } from '@/notes/records';
 import { putting } from '@/notes/tools/presses';
 import { Button } from '@/ui/Button';
@@ -14,7 +17,8 @@ import { colors, radius, space, useNarrow } from '@/ui/theme';
 import { CommandButton, useReviewValue } from '../commands/CommandButton';
 import { useLayout } from '../layout/useLayout';
 import { useTyping } from '../notes/useTyping';
-import { markupOf, useDesk, useReview } from '../review';
+import { markupOf, useDesk, useReview, type Review } from '../review';
+import { markupPane } from '../stage/markupPane';
 import { selectedMark } from './shownMarks';
 import { arcCommands, toolCommands } from './toolCommands';
 
@@ -95,10 +99,25 @@ export function SelectionActions({ mark }: { mark: Drawing | Arc }): ReactElemen
   );
 }
 
+/** In points, down from the top of the stage: the bar, and some room to work in. */
+const CLEARANCE = 90;
+
+/** Whether the bar, at the top, would lie over what is being typed, changed or plotted. */
+function isInTheWay(review: Review): boolean {
+  const { label, selection } = review.tools.getState();
+  const [mark, pane] = [label ?? selectedMark(review), markupPane(review)];
+  if (!mark || !pane) return false;
+  const points: readonly PicturePoint[] =
+    mark.kind === 'arc' ? [pointOn(mark, selection?.index ?? -1) ?? mark.points.at(-1)!] : mark.points;
+  const { y, height } = boxAround(points.map((point) => toScreen(point, pane.frame)));
+  return y + height / 2 < Math.min(CLEARANCE, pane.area.height / 2);
+}
+
 /** Floats over a corner of the stage. A phone's picture has no corner to spare, so there the tool row has the actions. */
 export function SelectionBar(): ReactElement | null {
   const label = useStore(useReview().tools, (state) => state.label);
   const mark = useReviewValue(selectedMark);
+  const low = useReviewValue(isInTheWay);
   const narrow = useNarrow();
   const hasToolRow = useDesk(({ fullScreen }) => narrow && !fullScreen);
   const content = label ? (
@@ -106,13 +125,12 @@ export function SelectionBar(): ReactElement | null {
   ) : (
     mark && !hasToolRow && <SelectionActions mark={mark} />
   );
-  return content ? <View style={styles.bar}>{content}</View> : null;
+  return content ? <View style={[styles.bar, low ? styles.low : styles.high]}>{content}</View> : null;
 }
 
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
-    top: space.xs,
     left: space.s,
     flexDirection: 'row',
     alignItems: 'center',
@@ -121,6 +139,8 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.raised,
   },
+  high: { top: space.xs },
+  low: { bottom: space.xs },
   field: { width: 260 },
   words: { paddingLeft: space.m, paddingRight: space.s },
   actions: { flexDirection: 'row', alignItems: 'center' },

@@ -21,7 +21,7 @@ import { useReviewValue } from '../commands/CommandButton';
 import { useReview, type Review } from '../review';
 import { pasteImage } from './clipboardActions';
 import { keepMarkupDrawn } from './drawMarkup';
-import { followInk } from './ink';
+import { endLabelWithFrame } from './ink';
 import { KeyPointer } from './KeyPointer';
 import { createLaser } from './laser';
 import { pinTypeface } from './pinTypeface';
@@ -84,7 +84,7 @@ export function ToolArea({ children }: { children: ReactNode }): ReactElement {
     const laser = createRef<PaintLayerHandle>();
     return { draft, laser, input: stageInput(review, { draft, shine: createLaser(review, laser) }) };
   }, [review]);
-  useEffect(() => followInk(review), [review]);
+  useEffect(() => endLabelWithFrame(review), [review]);
   useEffect(
     () => clipboard.onPaste?.((image) => void pasteImage(review, Promise.resolve(image)).catch(showError)),
     [review],

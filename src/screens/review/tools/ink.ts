@@ -1,9 +1,9 @@
 import { newDrawing } from '@/notes/drawings';
+import { relabelNote } from '@/notes/noteRules';
 import { isInScope } from '@/notes/pins';
 import { LABEL_COLORS, type Drawing, type Label } from '@/notes/records';
 import { putting } from '@/notes/tools/presses';
 import type { FrameIndex } from '@/time/frames';
-import { chooseLabel } from '../commands/noteCommands';
 import { writingNoteOf } from '../notes/writing';
 import { markupOf, type Review } from '../review';
 import { selectedMark } from './shownMarks';
@@ -40,19 +40,17 @@ export function chooseNeutralInk(review: Review, neutralInk: string | null): voi
   restyle(review, { color: inkColorOf(review) });
 }
 
+/** The label of the notes to come and of the one being written, and the ink with it. */
 export function chooseLabelInk(review: Review, label: Label): void {
-  chooseLabel(review, label);
+  review.desk.setState({ label });
+  const note = writingNoteOf(review);
+  if (note && note.label !== label) review.project.apply(relabelNote(note, label));
   chooseNeutralInk(review, null);
 }
 
-/** Makes the ink follow a label that is chosen by its key, and ends a text label with its frame. Returns a way to stop. */
-export function followInk(review: Review): () => void {
-  const { desk, player, tools } = review;
-  const stops = [
-    desk.subscribe(({ label }, before) => label !== before.label && chooseNeutralInk(review, null)),
-    player.state.subscribe(({ target }, before) => {
-      if (target !== before.target && tools.getState().label) tools.setState({ label: null });
-    }),
-  ];
-  return () => stops.forEach((stop) => stop());
+/** Ends the typing of a text label when its frame is left. Returns a way to stop. */
+export function endLabelWithFrame({ player, tools }: Review): () => void {
+  return player.state.subscribe(({ target }, before) => {
+    if (target !== before.target && tools.getState().label) tools.setState({ label: null });
+  });
 }

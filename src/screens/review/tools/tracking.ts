@@ -1,19 +1,26 @@
 import { trackPoint, type Track } from '@/analysis/trackPoint';
-import { withPoints } from '@/notes/arcs';
+import { pointOn, withPoints } from '@/notes/arcs';
 import type { Arc, ArcPoint } from '@/notes/records';
 import { putting } from '@/notes/tools/presses';
 import { pixels } from '@/platform/pixels/pixels';
 import type { FrameRange } from '@/time/frames';
 import { showMessage } from '@/ui/toast';
 import { counted } from '../../import/mediaWords';
-import { assetOf, markupOf, timelineOf, type Review } from '../review';
+import { markupOf, playRangeOf, timelineOf, type Review } from '../review';
 
-/** From an arc's first point both ways; from a later one only onwards, so that what was put right stays right. */
-function rangeToTrack(review: Review, arc: Arc, { index }: ArcPoint): FrameRange {
-  const { inIndex, outIndex } = assetOf(review);
-  const [first, last] = [inIndex ?? 0, outIndex ?? timelineOf(review).lastIndex];
+/** A tap steps on, so its point lies a frame back, whatever point this frame has. */
+function justTapped({ tools, player }: Review, arc: Arc): ArcPoint | undefined {
+  const { tool, selection } = tools.getState();
+  const before = player.state.getState().target - 1;
+  return tool === 'arc' && selection?.index === before ? pointOn(arc, before) : undefined;
+}
+
+/** What was put right stays right: a later point is tracked only onwards, and a tap ahead of an arc only back. */
+function rangeToTrack(review: Review, arc: Arc, { index }: ArcPoint, tapped: boolean): FrameRange {
+  const { first, last } = playRangeOf(review);
   if (index < first || index > last) throw new Error('This point is outside In–Out. Move those, or clear them.');
-  return { first: index === arc.points[0].index ? first : index, last };
+  if (index !== arc.points[0].index) return { first: index, last };
+  return { first, last: tapped && arc.points.length > 1 && index > first ? index : last };
 }
 
 /** Says where the point was lost, and goes there unless a cut explains it. */
@@ -33,9 +40,11 @@ function reportLoss(review: Review, arc: Arc, { lostBefore, lostAfter }: Track):
 }
 
 /** Follows a point of an arc through In–Out, and adds the result to the arc as one step of Undo. */
-export async function trackArc(review: Review, arc: Arc, point: ArcPoint): Promise<void> {
+export async function trackArc(review: Review, arc: Arc, inHand: ArcPoint): Promise<void> {
   const { tools, project, player, clip } = review;
-  const range = rangeToTrack(review, arc, point);
+  const tapped = justTapped(review, arc);
+  const point = tapped ?? inHand;
+  const range = rangeToTrack(review, arc, point, tapped !== undefined);
   const control = new AbortController();
   const cancel = (): void => control.abort();
   const onProgress = (fraction: number): void => tools.setState({ tracking: { fraction, cancel } });

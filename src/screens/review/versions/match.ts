@@ -52,8 +52,16 @@ async function findMatch(review: Review, otherId: string, { signal, onProgress }
           .finally(() => (read[side] = 1)),
       ),
     );
-    const { forward, backward, burnIns } = await alignVersions(other, own, stage(ENDS.prints, ENDS.aligning));
-    const changes = await changedRanges(own, other, backward, burnIns, stage(ENDS.aligning, 1));
+    const pages = [review.clip, otherClip].every(({ facts }) => facts.type === 'pdf');
+    const { forward, backward, burnIns } = await alignVersions(other, own, {
+      ...stage(ENDS.prints, ENDS.aligning),
+      pages,
+    });
+    const { width, height } = review.clip.facts;
+    const clean = [review.clip, otherClip].every(
+      ({ facts }) => facts.type !== 'video' && facts.width === width && facts.height === height,
+    );
+    const changes = await changedRanges(own, other, backward, burnIns, { ...stage(ENDS.aligning, 1), clean });
     return { toOther: backward, fromOther: forward, burnIns, changes };
   } finally {
     loan.release();

@@ -1,7 +1,7 @@
 import type { Library } from '@/library/library';
 import { playlistHolding } from '@/library/playlists';
 import type { Playlist } from '@/library/records';
-import { assetOf, type Review } from '../review';
+import { playRangeOf, type Review } from '../review';
 import type { Sitting } from '../session/sitting';
 
 /** A project's place among the shots of a sitting. */
@@ -50,12 +50,6 @@ function playNext(place: ShotPlace): void {
   );
 }
 
-function playRange(review: Review): { first: number; last: number } {
-  const { inIndex, outIndex, facts } = assetOf(review);
-  const [first, last] = [inIndex ?? 0, outIndex ?? facts.frameCount - 1];
-  return last < first ? { first: 0, last: facts.frameCount - 1 } : { first, last };
-}
-
 function roll(review: Review): void {
   if (review.clip.facts.type === 'pdf') return playNext(placeOf(review));
   // A shot that loops would never end.
@@ -69,7 +63,7 @@ export function cueShot(review: Review, sitting: Sitting): void {
   sittings.set(review, sitting);
   review.desk.setState(desk);
   review.stage.state.setState({ view });
-  if (rolling) review.player.seek(playRange(review).first);
+  if (rolling) review.player.seek(playRangeOf(review).first);
 }
 
 /** Plays each shot into the next while play-through is on. Returns the function that stops following. */
@@ -77,7 +71,7 @@ export function followPlayThrough(review: Review, sitting: Sitting): () => void 
   const { player, desk } = review;
   const stopPlayer = player.state.subscribe(({ speed, target }, before) => {
     if (speed !== 0 || before.speed <= 0 || !sitting.state.getState().playThrough) return;
-    const { last } = playRange(review);
+    const { last } = playRangeOf(review);
     // Nobody is taken away from a note or a sheet.
     const { typing, sheet } = desk.getState();
     if (target === last && before.shown?.index === last && !typing && sheet === null) playNext(placeOf(review));
