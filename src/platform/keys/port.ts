@@ -1,7 +1,7 @@
 export interface KeyPress {
   /** As in `KeyboardEvent.key`, with letters in upper case and "Space"; "Mod" is Ctrl or ⌘: "Mod+Shift+Z". */
   chord: string;
-  /** The key is being held. iOS reports no repeats. */
+  /** The key is being held. */
   repeat: boolean;
 }
 
