@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   PointerType,
@@ -7,6 +7,7 @@ import {
   useSimultaneousGestures,
   type PanGestureConfig,
 } from 'react-native-gesture-handler';
+import { PencilForce } from './PencilForce.native';
 import { findPen, type Recogniser } from './penFinder';
 import type { PointerAreaProps } from './port';
 
@@ -35,17 +36,27 @@ function panFor(to: Recogniser): PanGestureConfig {
 
 export function PointerArea({ pointers, children }: PointerAreaProps): ReactElement {
   const [enabled, setEnabled] = useState(false);
-  const { first, late } = useMemo(() => findPen(pointers, Date.now, setEnabled), [pointers]);
+  const { first, late, forced } = useMemo(() => findPen(pointers, Date.now, setEnabled), [pointers]);
   // A new config would be sent to a recogniser in mid-stroke.
-  const gesture = useSimultaneousGestures(
-    usePanGesture(useMemo(() => panFor(first), [first])),
-    usePanGesture(useMemo(() => ({ ...panFor(late), enabled }), [late, enabled])),
+  const firstPan = usePanGesture(useMemo(() => panFor(first), [first]));
+  const latePan = usePanGesture(useMemo(() => ({ ...panFor(late), enabled }), [late, enabled]));
+  const gesture = useSimultaneousGestures(firstPan, latePan);
+  const tags = useMemo(() => [firstPan.handlerTag, latePan.handlerTag], [firstPan.handlerTag, latePan.handlerTag]);
+  const area = (
+    <View collapsable={false} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
   );
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
-        {children}
-      </View>
+      {/* Some iPhones feel a finger's force, and none takes a pen. */}
+      {Platform.OS === 'ios' && Platform.isPad ? (
+        <PencilForce beside={tags} lateListening={enabled} onForce={forced}>
+          {area}
+        </PencilForce>
+      ) : (
+        area
+      )}
     </GestureDetector>
   );
 }

@@ -112,3 +112,25 @@ test('the late recogniser starts afresh when more of the hand lands', () => {
   late.up(0, at(1));
   expect(stage.marks).toEqual(['pen 1']);
 });
+
+test('iPad: a pen that the pans take for a finger is found by its force, and a palm never is', () => {
+  const { stage, first, late, forced } = aStage();
+  // The pans are reading a palm that rests outside the stage.
+  first.down(0, at(1));
+  first.began();
+  forced(at(2), 0.3);
+  first.move(0, at(2));
+  forced(at(90), 0.6);
+  first.move(0, at(90));
+  first.up(0, at(90));
+  // Force comes by another channel than touches, and so may be early or late.
+  first.down(0, PALM);
+  forced(at(90), 0.1);
+  forced(at(5), 0.2);
+  late.down(0, at(5));
+  forced(at(6), 0.4);
+  late.move(0, at(6));
+  late.up(0, at(6));
+  first.up(0, PALM);
+  expect(stage.marks).toEqual(['pen 1@0.3 2@0.3 90@0.6', 'pen 5@0.4 6@0.4']);
+});

@@ -1,3 +1,4 @@
+import { distance } from '@/notes/frameRect';
 import type { ScreenPoint } from '@/notes/geometry';
 import type { Contact, PointerSink } from '@/notes/tools/pointers';
 
@@ -26,6 +27,9 @@ interface LateTouch extends Touch {
 /** Added to the late recogniser's ids, which iOS counts from 0 again. */
 const LATE_IDS = 100;
 
+/** In points: how far a pen may have come by its first reading of force. A palm lies farther from its tip. */
+const FIRST_MOVE = 30;
+
 const samePlace = (a: ScreenPoint, b: ScreenPoint): boolean => Math.abs(a.x - b.x) + Math.abs(a.y - b.y) < 1;
 
 /**
@@ -34,12 +38,13 @@ const samePlace = (a: ScreenPoint, b: ScreenPoint): boolean => Math.abs(a.x - b.
  * One recogniser is not enough when a palm is down: Android reads the pen from its first touch alone, and iOS hides from
  * it every touch of another type than its first. So a late one listens from the moment that the first is busy. On Android
  * the pen is then its first touch. On iOS, a touch that only one of them sees is of the type that the other is not holding.
+ * `forced` takes an iPad's reading of its pen, which is known by its place.
  */
 export function findPen(
   to: PointerSink,
   now: () => number,
   setLateListening: (listening: boolean) => void,
-): { first: Recogniser; late: Recogniser } {
+): { first: Recogniser; late: Recogniser; forced(at: ScreenPoint, pressure: number): void } {
   const firsts = new Map<number, Touch>();
   const lates = new Map<number, LateTouch>();
   let newest: Touch | null = null;
@@ -118,7 +123,14 @@ export function findPen(
     };
   }
 
+  function forced(at: ScreenPoint, force: number): void {
+    const touch = [...firsts.values(), ...lates.values()].find(({ start }) => distance(start, at) < FIRST_MOVE);
+    if (pen || touch) pressure = force;
+    promote(touch);
+  }
+
   return {
+    forced,
     first: {
       ...following(0),
       down(id, start) {
