@@ -54,7 +54,8 @@ export async function checkAndroidProject(project, linked) {
   assert.equal(application.$['android:allowBackup'], 'false');
   checkActivity(application.activity[0]);
 
-  // whisper.rn's C++ finds its Java by name, and the library brings no rules of its own.
+  // The C++ of whisper.rn and of Skia finds its Java by name, and neither brings rules of its own.
+  assert.match(text('app/proguard-rules.pro'), /^-keep class com\.reactnative\.skia\.\*\* \{ \*; \}$/m);
   assert.match(text('app/proguard-rules.pro'), /^-keep class com\.rnwhisper\.\*\* \{ \*; \}$/m);
   assert.match(text('app/proguard-rules.pro'), /^-dontwarn javax\.naming\.\*\*$/m);
   assert.match(text('app/src/main/res/values/styles.xml'), /defaultFocusHighlightEnabled"[^>]*>false</);
