@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, expect, test } from './support/app';
+import { button, expect, importClip, test } from './support/app';
 
 const verdict = (page: Page) => page.getByTestId('self-test-verdict');
 const details = async (page: Page) => (await page.getByTestId('self-test-details').textContent())!;
@@ -35,13 +35,21 @@ test('the self-test passes with the real decoder, can be cancelled, and its resu
   expect(copied.match(/Step [\d.]+ ms, back [\d.]+ ms\s+Jump [\d.]+ ms, preview [\d.]+ ms/g)).toHaveLength(5);
 });
 
-test('the self-test fails with a decoder that is one frame off', async ({ page }) => {
+test('the self-test fails with a decoder that is one frame off, and no video opens until it passes', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await importClip(page, 'h264-23976.mp4');
+  const review = page.url();
   // Orders to the real decoder ask for a frame too early: in one clip for full pictures, and in another for previews.
   await page.addInitScript(() => {
     const post = Worker.prototype.postMessage;
     Worker.prototype.postMessage = function (order, ...rest) {
       if (order?.type === 'open') this.clip = order.file.name;
-      const faulty = order?.type === 'frame' && this.clip.startsWith(order.previewSide ? 'variableRate' : 'editList');
+      const faulty =
+        !sessionStorage.mended &&
+        order?.type === 'frame' &&
+        this.clip.startsWith(order.previewSide ? 'variableRate' : 'editList');
       post.call(
         this,
         faulty ? { ...order, time: Math.max(order.time - 0.001, order.previewSide ? 0 : -1) } : order,
@@ -52,7 +60,10 @@ test('the self-test fails with a decoder that is one frame off', async ({ page }
   await page.route('**/rotation*', (route) => route.fulfill({ status: 404 }));
   await openSettings(page);
   await button(page, 'Run self-test').click();
-  await expect(verdict(page)).toHaveText('Failed: 3 of 5 clips did not show the right frames.', { timeout: 90_000 });
+  await expect(verdict(page)).toHaveText(
+    'Failed: 3 of 5 clips did not show the right frames. Videos stay closed here until the self-test passes.',
+    { timeout: 90_000 },
+  );
   const [bFrames, editList, fractional, variable, rotation] = (await details(page)).split('\n\n');
   expect([bFrames, fractional].map((text) => text.slice(0, 4))).toEqual(['PASS', 'PASS']);
   expect(editList).toMatch(/^FAIL Edit list\s+Full pictures: 0 of 34 right\s+Index 0 shows 5, not 6/);
@@ -61,4 +72,14 @@ test('the self-test fails with a decoder that is one frame off', async ({ page }
     /^FAIL Variable rate\s+Full pictures: 34 of 34 right\s+Previews: 1 of 24 right\s+Index 1 shows 0, not 1/,
   );
   expect(rotation).toMatch(/^FAIL Rotation\s+Stopped: .* is missing/);
+
+  await page.goto(review);
+  await expect(page.getByText('This device gave wrong frames in the self-test.')).toBeVisible();
+  await page.evaluate('sessionStorage.mended = true');
+  await page.unroute('**/rotation*');
+  await openSettings(page);
+  await button(page, 'Run self-test').click();
+  await expect(verdict(page)).toContainText('Passed', { timeout: 90_000 });
+  await page.goto(review);
+  await expect(page.getByTestId('frame-number')).toHaveText('0');
 });

@@ -1,10 +1,10 @@
-// The very page that makes Android's previews, on file://, driven by the app's own code.
+// The very page that makes Android's pictures, on file://, driven by the app's own code.
 import type { Page } from '@playwright/test';
 import { readStamps } from '../src/media/selfTest/stamps.mjs';
 import { readVideo } from '../src/media/video/readVideo';
 import type { VideoCalls } from '../src/platform/hiddenPage/page/video.page';
-import { PagePreviews } from '../src/platform/video/pagePreviews';
-import { expect, test, truth } from './support/app';
+import { PageDecoder } from '../src/platform/video/pageDecoder';
+import { colourAt, expect, readPng, test, truth } from './support/app';
 import { addressOf, readable, startPage } from './support/hiddenPage';
 
 const ADDRESS = addressOf('video');
@@ -25,10 +25,10 @@ const count = (length: number, first = 0) => Array.from({ length }, (_, i) => fi
 
 async function open(link, file: ReturnType<typeof readable>) {
   const { facts, table } = await readVideo({ ...file, name: 'clip', location: '' });
-  return new PagePreviews(link, file, table, facts, (job) => job());
+  return new PageDecoder(link, file, table, facts, (job) => job());
 }
 
-/** Each JPEG's stamp and size, as a page of the browser's own decodes it. */
+/** Each image's stamp and size, as a page of the browser's own decodes it. */
 async function look(viewer: Page, jpegs: Uint8Array[]) {
   const pictures = await viewer.evaluate(
     async ([files, { width, height }]) => {
@@ -64,7 +64,7 @@ test('the video page gives the right preview and sample of every frame of awkwar
     const order = [...count(frameCount - 64, 64), ...count(64)];
     for (let at = 0; at < frameCount; at += 8) {
       const indices = order.slice(at, at + 8);
-      const made = await previews.make(indices, { longestSide: 320, sampling });
+      const made = await previews.previews(indices, { longestSide: 320, sampling });
       expect(made, `${name}: ${previews.describe()}`).not.toBeNull();
       indices.forEach((index, position) => (jpegs[index] = made![position]));
     }
@@ -77,6 +77,26 @@ test('the video page gives the right preview and sample of every frame of awkwar
   expect(fetched.filter((url) => url !== ADDRESS && !url.startsWith('blob:'))).toEqual([]);
 });
 
+test('the video page gives upright full pictures in any order, in their true colours', async ({ page, context }) => {
+  const { link, load } = await startPage<VideoCalls>(page, ADDRESS);
+  const viewer = await context.newPage();
+  await load();
+  for (const name of [...AWKWARD, 'bt601.mp4', 'full-range.mp4']) {
+    const { stamps, frameCount } = truth.videos[name];
+    const decoder = await open(link, readable(name));
+    const indices = [0, 1, frameCount - 1, 40, 39, 38, 0];
+    const pngs = [];
+    for (const index of indices) pngs.push(Buffer.from((await decoder.picture(index))!, 'base64'));
+    decoder.close();
+    expect((await look(viewer, pngs)).stamps, name).toEqual(indices.map((index) => stamps[index]));
+    const first = readPng(pngs[0]);
+    const errors = truth.patches.flatMap((patch, i) =>
+      colourAt(first, (i + 0.5) / 5, 0.92).map((level, channel) => Math.abs(level - patch[channel])),
+    );
+    expect(Math.max(...errors), name).toBeLessThanOrEqual(3);
+  }
+});
+
 test('the video page reads only the ranges it needs, and hands over what it cannot do', async ({ page, context }) => {
   const { link, load, reportLoad } = await startPage<VideoCalls>(page, ADDRESS);
   const viewer = await context.newPage();
@@ -86,7 +106,7 @@ test('the video page reads only the ranges it needs, and hands over what it cann
   const watched = { ...file, read: (start, end) => ((bytesRead += end - start), onRead(), file.read(start, end)) };
   const previews = await open(link, watched);
   const stampsAt = async (...indices: number[]) => {
-    const jpegs = await previews.make(indices, { longestSide: 320 });
+    const jpegs = await previews.previews(indices, { longestSide: 320 });
     return jpegs && (await look(viewer, jpegs)).stamps;
   };
 
@@ -108,12 +128,12 @@ test('the video page reads only the ranges it needs, and hands over what it cann
   const bytes = Buffer.from(await file.read(0, file.size));
   bytes.write('zzzz', bytes.lastIndexOf('avc1'));
   const unknown = { size: file.size, read: async (start, end) => bytes.subarray(start, end) };
-  const lacking = new PagePreviews(link, unknown, table, facts, (job) => job());
-  expect(await lacking.make([0, 1], { longestSide: 320 })).toBeNull();
+  const lacking = new PageDecoder(link, unknown, table, facts, (job) => job());
+  expect(await lacking.previews([0, 1], { longestSide: 320 })).toBeNull();
   expect(lacking.describe()).toMatch(/^the system.*lacks its codec/);
 
   // A web view too old for the script still loads the page.
   await page.evaluate('delete window.receiveFromApp');
-  expect(await lacking.make([0, 1], { longestSide: 320 })).toBeNull();
+  expect(await lacking.previews([0, 1], { longestSide: 320 })).toBeNull();
   expect(lacking.describe()).toContain('too old');
 });

@@ -1,14 +1,18 @@
 // What the acceptance checks leave out, where the native adapters do the work.
+import { setTimeout } from 'node:timers/promises';
+import { system } from './native/system';
 import {
   addNote,
   goToFrame,
   importClip,
   install,
+  key,
   pick,
   press,
   reads,
   sees,
   shared,
+  shownText,
   showsStamps,
   stagePicture,
   textsOf,
@@ -37,6 +41,37 @@ test('a pen stroke stays on its own frame', async () => {
   await showsStamps(1);
   expect(redAround(stagePicture(), 0.5, 0.6)).toBe(0);
 });
+
+if (wantedPlatform === 'ios')
+  test('the pen draws while the pan is reading a palm that rests beside the stage', async () => {
+    // A pen has been seen, so a finger would only move the picture.
+    const points = [0.4, 0.41, 0.5, 0.6].map((x) => [x, 0.7]);
+    touchStage(points, 0.8, true);
+    await until(() => expect(redAround(stagePicture(), 0.5, 0.7)).toBeGreaterThan(20));
+  });
+
+test('keys still step after the keyboard’s pointer has come and gone', async () => {
+  key('P', 'onKeyPress', true);
+  key('P', 'onKeyRelease', true);
+  await sees('Escape ends');
+  await until(() => expect(system.keys.views).toBe(1));
+  key('Escape', 'onKeyPress');
+  key('Escape', 'onKeyRelease');
+  await until(() => expect([shownText().includes('Escape ends'), system.keys.views]).toEqual([false, 1]));
+  key('ArrowRight', 'onKeyPress');
+  key('ArrowRight', 'onKeyRelease');
+  await showsStamps(2);
+});
+
+if (wantedPlatform === 'ios')
+  test('a held key repeats until it is released', async () => {
+    key('ArrowRight', 'onKeyPress');
+    await until(() => expect(frameNumber()).toBeGreaterThan(4));
+    key('ArrowRight', 'onKeyRelease');
+    await goToFrame(2);
+    await setTimeout(600);
+    expect(frameNumber()).toBe(2);
+  });
 
 test('the system player uncovers its view, and a pause shows the frame that the readout names', async () => {
   await press('Play');

@@ -7,6 +7,12 @@ const INSETS = { top: 24, right: 0, bottom: 20, left: 0 };
 
 export const system = { clipboard: {} as { text?: string; png?: string }, notBackedUp: [] as string[], keys: null };
 
+export const KEY_CODES = {
+  ArrowRight: { ios: '79', android: '22' },
+  P: { ios: '19', android: '44' },
+  Escape: { ios: '41', android: '111' },
+};
+
 export const safeArea = () => ({ insets: INSETS, frame: { x: 0, y: 0, ...device.screen } });
 
 const blobUtil = {
@@ -26,9 +32,17 @@ const blobUtil = {
 export function systemModules() {
   const window = { ...device.screen, scale: 2, fontScale: 1 };
   system.keys = expoModule({
-    startListening: () => void (system.keys.listening = true),
-    stopListening: () => void (system.keys.listening = false),
+    views: 0,
+    // Android adds a view at every start, and can remove only the last.
+    startListening: () => void (system.keys.views = device.os === 'ios' ? 1 : system.keys.views + 1),
+    stopListening: () => void (system.keys.views = Math.max(0, system.keys.views - 1)),
   });
+  const platform = require('react-native/Libraries/BatchedBridge/NativeModules').default.PlatformConstants;
+  const constants = {
+    ...platform.getConstants(),
+    interfaceIdiom: Math.min(window.width, window.height) > 700 ? 'pad' : 'phone',
+  };
+  platform.getConstants = () => constants;
   return {
     DeviceInfo: { getConstants: () => ({ Dimensions: { window, screen: window } }) },
     RNCSafeAreaContext: { getConstants: () => ({ initialWindowMetrics: safeArea() }) },

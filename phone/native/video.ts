@@ -4,11 +4,14 @@ import { device, expoModule, later, pathOf, SharedObject } from './device';
 import { movieAt, type Movie } from './ffmpeg';
 import { ImageRef } from './imageManipulator';
 
+/** In frames: how far from the right picture the system's decoder lands. */
+export const decoder = { shift: 0 };
+
 function thumbnailAt({ starts, duration, png }: Movie, time: number, limit) {
   const ios = device.os === 'ios';
   const covering = starts.findLastIndex((start) => start <= time);
   const nearest = starts[covering + 1] - time < time - starts[covering] ? covering + 1 : covering;
-  const index = Math.max(0, ios ? covering : nearest);
+  const index = Math.min(Math.max(0, ios ? covering : nearest) + decoder.shift, starts.length - 1);
   const whole = new ImageRef(png(index));
   const scale = Math.min(1, (limit?.maxWidth ?? Infinity) / whole.width, (limit?.maxHeight ?? Infinity) / whole.height);
   const average = duration / starts.length;

@@ -1,6 +1,16 @@
 // react-native-webview's view is a page in Chromium.
 import { device, later } from './device';
 
+/** Workers are made from blobs, and an init script does not reach them. */
+const WITHOUT_CODECS = `{
+  const Original = Blob;
+  const refusal = 'VideoDecoder.isConfigSupported = async () => ({ supported: false });';
+  Blob = function (parts, options) { return new Original([refusal, ...parts], options); };
+}`;
+
+/** `lacksCodecs` holds for the pages that start afterwards. */
+export const browser = { lacksCodecs: false };
+
 export function webView(React) {
   return function WebView({ ref, ...given }) {
     const props = React.useRef(given);
@@ -18,6 +28,7 @@ export function webView(React) {
           later(() => page.ended || props.current.onMessage({ nativeEvent: { data } })),
         );
         await page.addInitScript('window.ReactNativeWebView = { postMessage: (text) => void toApp(text) }');
+        if (browser.lacksCodecs) await page.addInitScript(WITHOUT_CODECS);
         await page.goto(props.current.source.uri);
         if (!page.ended) props.current.onLoad?.({ nativeEvent: {} });
       });

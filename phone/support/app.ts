@@ -7,6 +7,7 @@ import { user } from '../native/pickers';
 import { systemSheet } from '../native/presenter';
 import { photograph } from '../native/skia';
 import { shop } from '../native/store';
+import { KEY_CODES, system } from '../native/system';
 import { focus, STAGE } from '../native/views';
 import { startProcess } from '../runtime/process';
 import { stampsIn } from './pictures';
@@ -165,10 +166,16 @@ export function stagePicture() {
 export const showsStamps = (...stamps: number[]) => until(() => expect(stampsIn(stagePicture())).toEqual(stamps));
 
 /** Points are fractions of the stage. A pressure makes it a pen. */
-export function touchStage(points: [number, number][], pressure?: number) {
+export function touchStage(points: [number, number][], pressure?: number, readsPalm?: boolean) {
   const [detector] = hostsIn(withId('stage')[0], ({ props }) => panOf(props) !== undefined);
   const places = points.map(([x, y]) => ({ x: x * STAGE.width, y: y * STAGE.height }));
-  library.act(() => stroke(detector.props, places, pressure));
+  library.act(() => stroke(detector.props, places, pressure, readsPalm));
+}
+
+/** A hardware keyboard's key goes down or up, if the library's view is there to hear it. */
+export function key(name: keyof typeof KEY_CODES, event: 'onKeyPress' | 'onKeyRelease', shiftKey = false) {
+  const pressed = { key: KEY_CODES[name][device.os], character: '', shiftKey };
+  for (let view = 0; view < system.keys.views; view++) library.act(() => system.keys.emit(event, pressed));
 }
 
 export async function addNote(text: string) {

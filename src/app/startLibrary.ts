@@ -4,8 +4,11 @@ import { openLibrary } from '@/library/openLibrary';
 import { openRecordStore } from '@/library/storage/recordStore';
 import { PreviewStore } from '@/media/previews/previewStore';
 import { openMedia, probeMedia } from '@/media/readers';
+import { bundledClips } from '@/media/selfTest/bundledClips';
+import { guardedVideo } from '@/media/selfTest/guardedVideo';
 import { emptyMemoryTiers } from '@/media/tiers/memoryTier';
 import { audio } from '@/platform/audio/audio';
+import { openBundled } from '@/platform/bundled/bundled';
 import { database } from '@/platform/database/database';
 import { files } from '@/platform/files/files';
 import { host } from '@/platform/host/host';
@@ -16,6 +19,8 @@ import { pixels } from '@/platform/pixels/pixels';
 import { stills } from '@/platform/stills/stills';
 import { video } from '@/platform/video/video';
 import { showError } from '@/ui/toast';
+
+const trustedVideo = guardedVideo(bundledClips(openBundled), { video, pictures, pixels, files }, showError);
 
 let claim: Promise<void> | undefined;
 
@@ -33,7 +38,7 @@ export async function startLibrary(onWait: () => void): Promise<Library> {
       picker,
       previews,
       probe: (pick, task) => probeMedia(pick, ports, task?.signal),
-      openClip: (request) => openMedia(request, ports),
+      openClip: (request) => openMedia(request, { ...ports, video: trustedVideo }),
       newId: randomUUID,
       now: () => new Date().toISOString(),
       onError: showError,

@@ -29,12 +29,16 @@ export interface Reading {
   ms: number;
 }
 
+/** A picture without a readable stamp fails the self-test too, but does not show that frames are mixed up. */
+export const showsAnotherFrame = ({ expected, found }: Pick<Reading, 'expected' | 'found'>): boolean =>
+  found !== null && found !== expected;
+
 export type Way = 'forward' | 'back' | 'jump' | 'previews';
 
 export interface ClipResult {
   title: string;
   readings: Record<Way, Reading[]>;
-  previewsMadeBy?: string;
+  madeBy?: { pictures: string; previews: string };
   /** What stopped the check. */
   error?: string;
 }
@@ -46,7 +50,8 @@ const PREVIEW_SIDE = 1280;
 /** In pixels: enough for a stamp, and quick to search on a phone. */
 const READ_WIDTH = 120;
 
-function stampOf(picture: Picture, frame: Size, { pixels }: DecoderPorts): number | null {
+/** Takes over the picture. */
+export function stampOf(picture: Picture, frame: Size, { pixels }: DecoderPorts): number | null {
   try {
     const size = scaledBy(frame, READ_WIDTH / frame.width);
     return readStamps({ ...size, rgb: pixels.read(picture, WHOLE_PICTURE, size) })[0]?.value ?? null;
@@ -100,7 +105,7 @@ export async function checkClip(
     const ms = (performance.now() - started) / stamps.length;
     if (jpegs.length !== stamps.length) throw new Error(`The decoder gave ${jpegs.length} previews.`);
     for (const [index, jpeg] of jpegs.entries()) await record('previews', index, await ports.pictures.decode(jpeg), ms);
-    return { title, readings, previewsMadeBy: source.previewsMadeBy?.() };
+    return { title, readings, madeBy: source.madeBy?.() };
   } catch (error) {
     if (signal.aborted) throw abortError();
     return { title, readings, error: error instanceof Error ? error.message : String(error) };

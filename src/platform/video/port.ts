@@ -33,13 +33,22 @@ export interface FrameSource {
   picture(index: FrameIndex, signal: AbortSignal): Promise<Picture>;
   /** An upright JPEG of each frame in the range, in order. One call at a time, perhaps beside `picture`. */
   previews(request: PreviewRequest, signal: AbortSignal): Promise<Uint8Array[]>;
-  /** For people, where a platform has a choice of decoders: which made the previews so far. */
-  previewsMadeBy?(): string;
+  /** For people, where a platform has a choice of decoders: which have been used so far. */
+  madeBy?(): { pictures: string; previews: string };
   readonly systemPlayer?: SystemPlayer;
   close(): void;
+}
+
+/** A second decoder, which fills in where the first fails and does not say which frame it gave. */
+export interface Standby {
+  /** That decoder alone. */
+  video: VideoPort;
+  /** From now on, each use of it waits for `proof`, and fails with it. */
+  requireProof(proof: () => Promise<void>): void;
 }
 
 export interface VideoPort {
   /** `size` is the upright picture's, in square pixels. A codec that the device lacks fails here or at the first picture. */
   open(file: LocalFile, table: FrameTable, size: Size): Promise<FrameSource>;
+  readonly standby?: Standby;
 }

@@ -1,8 +1,3 @@
-import { Platform } from 'react-native';
-import { onInterruption } from '../audio/interruptions';
-import { phone } from './testing/nativeModules';
-import { video } from './video.native';
-
 // Jest compiles for the web, which turns the imports from react-native into these.
 jest.mock('react-native-web/dist/exports/Platform', () => ({ OS: 'ios' }));
 jest.mock('react-native-web/dist/exports/AppState', () => ({ addEventListener() {} }));
@@ -14,10 +9,13 @@ jest.mock('../hiddenPage/videoPage.native', () => ({
   videoPage: {
     lend: () => ({}),
     takeBack() {},
-    call: async (name, ...args) => name === 'previews' && mockPage(...args),
+    call: async (name, ...args) => name !== 'closeVideo' && mockPage(...args),
   },
 }));
-jest.mock('../pictures/pictures', () => ({ pictures: { decode: async (bytes) => JSON.parse(String(bytes)) } }));
+jest.mock('../pictures/pictures.native', () => ({
+  pictures: { decode: async (bytes) => JSON.parse(String(bytes)) },
+  base64Picture: (text) => JSON.parse(atob(text)),
+}));
 
 const mockPage = jest.fn();
 beforeEach(() => mockPage.mockReset().mockRejectedValue(new Error('The browser lacks its codec.')));
@@ -29,8 +27,16 @@ const turn = async () => {};
 const settled = () => new Promise((resolve) => setTimeout(resolve, 20));
 
 describe.each(['ios', 'android'])('on %s', (os) => {
+  let video, phone, onInterruption;
+  beforeEach(() => {
+    jest.resetModules();
+    jest.requireMock('react-native-web/dist/exports/Platform').OS = os;
+    ({ video } = jest.requireActual('./video.native'));
+    ({ phone } = jest.requireActual('./testing/nativeModules'));
+    ({ onInterruption } = jest.requireActual('../audio/interruptions'));
+  });
+
   const open = (starts = NTSC, traits = {}) => {
-    Platform.OS = os;
     phone.reset({ os, starts, ...traits });
     const file = { location: 'file:///data/My%20Clip%20%2350.mov' };
     return video.open(file, { starts: Float64Array.from(starts), packetTimes: starts }, { width: 1920, height: 1080 });
@@ -85,6 +91,23 @@ describe.each(['ios', 'android'])('on %s', (os) => {
       await expectNothingLeft(source);
     });
 
+    test('the hidden page gives full pictures too, so a system decoder that is out shows no wrong frame', async () => {
+      mockPage.mockImplementation(async (_, { time }) => btoa(JSON.stringify({ index: NTSC.indexOf(time) })));
+      const source = await open(NTSC, { shift: 1 });
+      for (const index of [7, 6, 39, 0]) expect(await source.picture(index, live)).toEqual({ index });
+      expect(phone.batches).toEqual([]);
+      await expectNothingLeft(source);
+    });
+
+    test('the system stands in only once it is proved', async () => {
+      video.standby.requireProof(() => Promise.reject(new Error('Unproved.')));
+      const source = await open();
+      await expect(source.picture(3, live)).rejects.toThrow('Unproved.');
+      await expect(previews(source, 0, 7, 960)).rejects.toThrow('Unproved.');
+      expect(phone.batches).toEqual([]);
+      await expectNothingLeft(source);
+    });
+
     test('a codec that only the hidden page has is still refused at import', async () => {
       mockPage.mockImplementation(fromPage);
       await expect(previews(await open(NTSC, { undecodable: true }), 0, 0, 960)).rejects.toThrow('Failed to generate');
@@ -120,7 +143,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     for (const index of [1, 2, 3]) {
       const request = new AbortController();
       const picture = source.picture(index, request.signal);
-      await Promise.resolve();
+      await new Promise((resolve) => process.nextTick(resolve));
       request.abort();
       await expect(picture).rejects.toBeDefined();
     }

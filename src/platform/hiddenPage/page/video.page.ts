@@ -4,9 +4,14 @@ import type { LentFile } from '../port';
 import { borrowed, servePage, startWorker } from './pageEnd';
 import type { DecoderCalls } from './video.worker';
 
-export interface PreviewsOrder {
+export interface PictureOrder {
   /** The upright picture's, in square pixels. */
   size: Size;
+  /** The picture's packet timestamp, in seconds. */
+  time: number;
+}
+
+export interface PreviewsOrder extends Pick<PictureOrder, 'size'> {
   /** Each picture's packet timestamp, in seconds. */
   times: number[];
   longestSide: number;
@@ -28,7 +33,7 @@ interface Decoder {
 /** By the lent file's id. Each starts when first asked for, so the app need not know that the page was restarted. */
 const decoders = new Map<number, Decoder>();
 
-/** Each clip has a worker: all pages share one thread, where a JPEG is encoded only in idle time. */
+/** Each lent file has a worker: all pages share one thread, where a JPEG is encoded only in idle time. */
 function startDecoder(file: LentFile): Decoder {
   const worker = startWorker();
   const send: Line = (message) => worker.postMessage(message);
@@ -46,12 +51,18 @@ function startDecoder(file: LentFile): Decoder {
   return { remote, stop };
 }
 
+function decoderOf(file: LentFile): Decoder['remote'] {
+  if (!decoders.has(file.id)) decoders.set(file.id, startDecoder(file));
+  return decoders.get(file.id)!.remote;
+}
+
+/** Each lent file takes one call at a time. */
 const calls = {
-  /** One call at a time for each file. */
-  async previews(file: LentFile, order: PreviewsOrder): Promise<TextPreview[]> {
-    if (!decoders.has(file.id)) decoders.set(file.id, startDecoder(file));
-    return decoders.get(file.id)!.remote.call('previews', file.size, order);
-  },
+  /** Resolves to an upright PNG, in base64. */
+  picture: async (file: LentFile, order: PictureOrder): Promise<string> =>
+    decoderOf(file).call('picture', file.size, order),
+  previews: async (file: LentFile, order: PreviewsOrder): Promise<TextPreview[]> =>
+    decoderOf(file).call('previews', file.size, order),
   closeVideo: async ({ id }: LentFile): Promise<void> => decoders.get(id)?.stop(),
 };
 
