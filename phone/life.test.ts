@@ -1,11 +1,14 @@
 // What a phone does to an app, as one sitting: each test builds on those before it.
 import { copyFileSync, existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { basename } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { fixture } from '../e2e/support/fixtures';
 import { interruptSound } from './native/audio';
 import { device, inSandbox, uriOf } from './native/device';
 import { moveAppTo, openAtNextLaunch, openLink, openWithApp, pressBack, warnOfMemory } from './native/lifecycle';
 import { user } from './native/pickers';
+import { system } from './native/system';
+import { decoder } from './native/video';
 import { endProcess } from './runtime/process';
 import {
   addNote,
@@ -21,6 +24,7 @@ import {
   shared,
   sheets,
   showsStamps,
+  textsOf,
   until,
 } from './support/app';
 import { aFile } from './support/files';
@@ -33,6 +37,9 @@ const filesIn = (path) =>
   (existsSync(path) ? readdirSync(path, { recursive: true, withFileTypes: true }) : []).filter((entry) =>
     entry.isFile(),
   );
+const storedRecordings = () =>
+  filesIn(inLibrary('projects')).filter(({ parentPath }) => parentPath.endsWith('recordings'));
+const spokenNotes = () => textsOf('note-row').filter((text) => /sound/i.test(text));
 const stall = (method) =>
   jest.spyOn(require('expo-file-system').File.prototype, method).mockReturnValue(new Promise(() => {}));
 
@@ -41,8 +48,13 @@ async function openProject() {
   await find('Note');
 }
 
-test('a clip opened with the app while it is not running is imported under its own name', async () => {
+test('from the first start, iOS keeps the library and its database out of backups', async () => {
   await install();
+  const folders = onIos ? ['library', 'SQLite'] : [];
+  expect(system.notBackedUp.map((path) => basename(path))).toEqual(folders);
+});
+
+test('a clip opened with the app while it is not running is imported under its own name', async () => {
   const original = aFile('sh010 [final] 100%.mp4', readFileSync(CLIP));
   openAtNextLaunch(original);
   await launch('Create project');
@@ -148,16 +160,38 @@ test('an update moves the sandbox, and the clip and its notes are still there', 
 
 test('killed while recording, the app offers to transcribe what it had stored', async () => {
   await press('Talk to notes');
-  await until(() =>
-    expect(filesIn(inLibrary('projects')).filter(({ parentPath }) => parentPath.endsWith('recordings'))).toHaveLength(
-      1,
-    ),
-  );
+  await until(() => expect(storedRecordings()).toHaveLength(1));
   await find('Stop recording');
   await launch();
   await openProject();
   await find('Transcribe recording');
 });
+
+test('that recording becomes a note, as does one that the background ends', async () => {
+  await press('Transcribe recording');
+  await until(() => expect([spokenNotes().length, storedRecordings()]).toEqual([1, []]));
+  await goToFrame(60);
+  await press('Talk to notes');
+  await until(() => expect(storedRecordings()).toHaveLength(1));
+  moveAppTo('background');
+  moveAppTo('active');
+  await until(() => expect([spokenNotes().length, storedRecordings()]).toEqual([2, []]));
+  expect(named('Stop recording')).toEqual([]);
+});
+
+if (onIos)
+  test('decoding that fails in the background runs again on return', async () => {
+    await press('Back', 'Import');
+    decoder.taken = true;
+    moveAppTo('background');
+    await pick('Files', 'trimmed.mp4');
+    await until(() => expect(decoder.refusals).toBe(1));
+    decoder.taken = false;
+    moveAppTo('active');
+    await find('Create project');
+    await press('Cancel');
+    await openProject();
+  });
 
 test('an archive opened with the app is restored on a new device', async () => {
   await press('Back', 'Back up');
@@ -165,7 +199,7 @@ test('an archive opened with the app is restored on a new device', async () => {
   await install();
   openWithApp(aFile(name, bytes));
   await press('Restore');
-  await reads('project-card', /sh010.*2 open/s);
+  await reads('project-card', /sh010.*4 open/s);
 });
 
 test('killed during an import, the app keeps the notes and asks for the media', async () => {

@@ -53,15 +53,19 @@ let listeners = [];
 export const interruptSound = () =>
   listeners.forEach((listener) => listener.event === 'interruption' && listener({ type: 'began' }));
 
+/** One word: a tone that swells from 0.3 s to 0.9 s, so that it is not taken for a beep. */
+const voiceAt = (seconds: number) => (seconds > 0.3 && seconds < 0.9 ? (seconds - 0.2) * Math.sin(2500 * seconds) : 0);
+
 export function audioModules() {
   listeners = [];
   function createAudioRecorder() {
     let wanted;
     let timer;
-    const hum = () =>
-      listeners[wanted.callbackId]({
-        buffer: bufferOf([new Float32Array(wanted.bufferLength).fill(0.1)], wanted.sampleRate),
-      });
+    let heard = 0;
+    const hum = () => {
+      const levels = Float32Array.from({ length: wanted.bufferLength }, () => voiceAt(heard++ / wanted.sampleRate));
+      listeners[wanted.callbackId]({ buffer: bufferOf([levels], wanted.sampleRate) });
+    };
     const succeed = (change) => (change(), { status: 'success' });
     return {
       setOnAudioReady: (options) => succeed(() => (wanted = options)),

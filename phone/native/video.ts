@@ -4,8 +4,8 @@ import { device, expoModule, later, pathOf, SharedObject } from './device';
 import { movieAt, type Movie } from './ffmpeg';
 import { ImageRef } from './imageManipulator';
 
-/** In frames: how far from the right picture the system's decoder lands. */
-export const decoder = { shift: 0 };
+/** `shift` is in frames: how far from the right picture it lands. It counts the requests that it refuses while `taken`. */
+export const decoder = { shift: 0, taken: false, refusals: 0 };
 
 function thumbnailAt({ starts, duration, png }: Movie, time: number, limit) {
   const ios = device.os === 'ios';
@@ -74,6 +74,7 @@ class VideoPlayer extends SharedObject {
   generateThumbnailsAsync(times, limit) {
     const { uri, status } = this.use();
     return later(async () => {
+      if (decoder.taken && ++decoder.refusals) throw new Error('Operation Interrupted');
       if (device.os === 'ios' && status !== 'readyToPlay') return [];
       // Android takes the text after the scheme as the path, without decoding it.
       const movie = await movieAt(device.os === 'ios' ? pathOf(uri) : uri.replace('file://', ''));

@@ -4,6 +4,8 @@ import { filesRoot } from '../files/files.native';
 import type { HostPort } from './port';
 
 async function keepOutOfICloud(): Promise<void> {
+  // Android's manifest switches backups off.
+  if (Platform.OS !== 'ios') return;
   // Linked on iOS alone, so Android must never load it.
   const { default: blobUtil } = await import('react-native-blob-util');
   for (const folder of [filesRoot, new Directory(Paths.document, 'SQLite')]) {
@@ -14,12 +16,11 @@ async function keepOutOfICloud(): Promise<void> {
 }
 
 export const host: HostPort = {
-  // A phone runs one copy of an app.
-  claimLibrary: async () => {},
+  // A phone runs one copy of an app. Files can arrive before any project does; `protectStorage` reports a failure.
+  claimLibrary: () => keepOutOfICloud().catch(console.warn),
 
   async protectStorage() {
-    // Android's manifest switches backups off.
-    if (Platform.OS === 'ios') await keepOutOfICloud();
+    await keepOutOfICloud();
     return true;
   },
 
