@@ -103,6 +103,9 @@ test('pages of one template are followed through a redrawn panel, and blank ones
   const { forward, backward } = await alignVersions(first, second, { pages: true });
   expect(placesOf(forward)).toEqual([0, 2, 3, 4, 5, 'removed', 7, 8, 6]);
   expect(placesOf(backward)).toEqual([0, 'removed', 1, 2, 3, 4, 8, 6, 7]);
+  expect(await changedRanges(second, first, backward, [], { clean: true, pages: true })).toEqual(
+    [1, 2].map((page) => ({ first: page, last: page })),
+  );
 });
 
 test('missing frames, black clips and unrelated clips give unsure places inside the other clip', async () => {
@@ -132,12 +135,14 @@ test('a shot that is animated afresh to another length keeps its frames, as gues
   );
 });
 
-test('one short pencil line is a change between clean pages', async () => {
+test('a faint mark is a change between clean pages, and a grade is not', async () => {
   const pages = counting(0, 5).map((setup) => shot(setup, 0, 1)[0]);
   const touched = pages[3].map((level, at) => (at >= 1300 && at < 1302 ? level - 30 : level));
   const [old, fresh] = [pages, pages.with(3, touched)].map((lumas) => printsOf(lumas, { noise: 0 }));
   const { backward } = await alignVersions(old, fresh);
   expect(await changedRanges(fresh, old, backward, [], { clean: true })).toEqual([{ first: 3, last: 3 }]);
+  const graded = printsOf(pages, { noise: 0, gamma: 1.2 });
+  expect(await changedRanges(graded, old, backward, [], { clean: true })).toEqual([]);
 });
 
 test('it can be cancelled', async () => {

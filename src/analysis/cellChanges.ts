@@ -9,7 +9,7 @@ const LIMIT = { least: 8, most: 24 };
 export interface Tolerance {
   share: number;
   times: number;
-  /** In levels: another lower bound. */
+  /** In levels: a lower bound of its own, at which every frame is first tried. */
   least?: number;
 }
 
@@ -19,18 +19,18 @@ const REFITS = 3;
 export class CellChanges {
   /** The second version's level for each of the first's. A grade lasts, so it is fitted again only when it fails. */
   private readonly curve = Float32Array.from({ length: 256 }, (_, level) => level);
-  private limit: number;
+  private limit = LIMIT.least;
 
   constructor(
     private readonly first: Fingerprints,
     private readonly second: Fingerprints,
     private readonly tolerance: Tolerance,
     private readonly cells: readonly number[] = Array.from({ length: CELLS }, (_, cell) => cell),
-  ) {
-    this.limit = tolerance.least ?? LIMIT.least;
-  }
+  ) {}
 
   between(index: FrameIndex, match: FrameIndex): number[] {
+    // One heavily changed frame must not hide a faint change in the next.
+    this.limit = this.tolerance.least ?? this.limit;
     if (this.strays(index, match).length === 0) return [];
     this.fitCurve(index, match);
     return this.strays(index, match);

@@ -12,15 +12,22 @@ import { eachOf, inSlices, type Work } from './slices';
 const BRIDGED = 2;
 /** A colour grade moves a few strongly coloured cells much further than the rest. */
 const TOLERANCE = { share: 0.9, times: 4 };
-/** Where no encoding disturbs the pictures, a short pencil line is enough. */
-const CLEAN_TOLERANCE = { ...TOLERANCE, least: 1.5 };
+/** Where no encoding disturbs the pictures, faint changes count. Any lower, and a new page number would. */
+const CLEAN_TOLERANCE = { share: 0.5, times: 12, least: 3 };
+
+interface Media {
+  /** The versions have one size, and neither is video. */
+  clean?: boolean;
+  /** Each page that differs is a change of its own. */
+  pages?: boolean;
+}
 
 function* findChanges(
   own: Fingerprints,
   other: Fingerprints,
   map: FrameMap,
   burnIns: readonly Rect[],
-  clean: boolean,
+  { clean, pages }: Media,
 ): Work<FrameRange[]> {
   const cells = Array.from({ length: CELLS }, (_, cell) => cell).filter((cell) => {
     const { x, y, width, height } = rectOfCell(cell);
@@ -34,6 +41,8 @@ function* findChanges(
     if (comparable ? changes.between(index, match).length > 0 : own.hasPicture(index)) changed[index] = 1;
   };
   yield* eachOf(own.frameCount, judge, 4);
+  if (pages)
+    return [...changed.keys()].filter((page) => changed[page] === 1).map((page) => ({ first: page, last: page }));
   const ranges: FrameRange[] = [];
   for (const range of rangesWhere(own.frameCount, (index) => changed[index] === 1)) {
     const before = ranges.at(-1);
@@ -45,15 +54,14 @@ function* findChanges(
 
 /**
  * The frames of one version that the other lacks, or shows differently, in order. `map` leads from `own` to `other`.
- * Another size, encode or grade is no change, and nor is a burn-in. Two versions are `clean` when they have one size
- * and neither is video.
+ * Another size, encode or grade is no change, and nor is a burn-in.
  */
 export function changedRanges(
   own: Fingerprints,
   other: Fingerprints,
   map: FrameMap,
   burnIns: readonly Rect[],
-  { clean = false, ...task }: Task & { clean?: boolean } = {},
+  { clean, pages, ...task }: Task & Media = {},
 ): Promise<FrameRange[]> {
-  return inSlices(findChanges(own, other, map, burnIns, clean), task);
+  return inSlices(findChanges(own, other, map, burnIns, { clean, pages }), task);
 }

@@ -61,7 +61,7 @@ async function findMatch(review: Review, otherId: string, { signal, onProgress }
     const clean = [review.clip, otherClip].every(
       ({ facts }) => facts.type !== 'video' && facts.width === width && facts.height === height,
     );
-    const changes = await changedRanges(own, other, backward, burnIns, { ...stage(ENDS.aligning, 1), clean });
+    const changes = await changedRanges(own, other, backward, burnIns, { ...stage(ENDS.aligning, 1), clean, pages });
     return { toOther: backward, fromOther: forward, burnIns, changes };
   } finally {
     loan.release();
