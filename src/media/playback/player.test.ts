@@ -105,3 +105,19 @@ test('a damaged frame says so, and playback goes past it', async () => {
   await pass(300);
   expect(seen.slice(0, 3)).toEqual([20, 21, 22]);
 });
+
+test('a scrubbed frame is heard once: with its preview, or at once where it needs the decoder', async () => {
+  const heard: number[] = [];
+  const { clip } = await fakeClip({ sound: { blip: (seconds) => heard.push(Math.round(seconds * 24)) } });
+  const player = createPlayer(clip, clip.timeline(timing), 0);
+  player.scrub(100);
+  expect(heard).toEqual([100]);
+  await pass(2000);
+  player.scrub(400);
+  expect(heard).toEqual([100]);
+  await pass(500);
+  expect(heard).toEqual([100, 400]);
+  player.seek(200);
+  await pass(500);
+  expect(heard).toEqual([100, 400]);
+});

@@ -28,6 +28,8 @@ export function createPlayer(clip: Clip, timeline: Timeline, start: FrameIndex):
   }));
   let options: PlayerOptions = { timeline, range: null, loop: 'off', muted: false, cues: null, needsPixels: false };
   let stopRun: (() => void) | null = null;
+  /** Whether the frames that a scrub brings from previews are heard when they arrive. */
+  let soundFollows = false;
   const ensemble = new Ensemble(
     clip,
     (index) => options.cues?.(index) ?? [],
@@ -44,6 +46,13 @@ export function createPlayer(clip: Clip, timeline: Timeline, start: FrameIndex):
     for (const { picture } of partsOf(shown)) picture?.retain();
     state.setState({ ...changes, shown });
     release(partsOf(before.shown));
+    if (soundFollows && shown.index !== before.shown?.index) blip(shown.index);
+  }
+
+  function blip(index: FrameIndex): void {
+    if (options.muted) return;
+    const [begin, end] = [index, index + 1].map((edge) => options.timeline.secondsOf(edge) * soundScale());
+    clip.sound?.blip(begin, end - begin);
   }
 
   function soundScale(): number {
@@ -54,6 +63,7 @@ export function createPlayer(clip: Clip, timeline: Timeline, start: FrameIndex):
   function stopPlaying(): void {
     stopRun?.();
     stopRun = null;
+    soundFollows = false;
   }
 
   function seek(index: FrameIndex): void {
@@ -68,10 +78,10 @@ export function createPlayer(clip: Clip, timeline: Timeline, start: FrameIndex):
   function scrub(index: FrameIndex): void {
     const from = state.getState().target;
     seek(index);
-    const { target } = state.getState();
-    if (options.muted || target === from) return;
-    const [begin, end] = [target, target + 1].map((edge) => options.timeline.secondsOf(edge) * soundScale());
-    clip.sound?.blip(begin, end - begin);
+    const { shown, target } = state.getState();
+    // Decoding the sound first would hold up a preview. The decoder takes too long for the sound to wait.
+    soundFollows = shown?.index !== target && ensemble.isQuick(target);
+    if (!soundFollows && target !== from) blip(target);
   }
 
   function pause(): FrameIndex {

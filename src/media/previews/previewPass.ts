@@ -50,6 +50,7 @@ export class PreviewPass {
   private readonly skipped = new Set<number>();
   private readonly control = new AbortController();
   private running: Promise<void> | null = null;
+  private openingAhead: Promise<void> | null = null;
   /** Whether the clip was steered since the pass last found no more previews to make. */
   private previewsWanted = false;
   private readonly chunkCount: number;
@@ -78,6 +79,7 @@ export class PreviewPass {
   steer(focus: Partial<Focus>): void {
     this.focus = { ...this.focus, ...focus };
     this.previewsWanted = this.shelf.chunks.size < this.chunkCount;
+    this.openingAhead ??= this.shelf.openAhead(this.turn, this.control.signal);
     this.start();
   }
 

@@ -4,7 +4,6 @@ import { chunkOf, openChunk, type ChunkReader } from './chunkFile';
 
 /** The size is in the name, so that listing a folder is enough to count its bytes. */
 const CHUNK_NAME = /^(\d+)-(\d+)\.v1$/;
-const OPEN_CHUNK_LIMIT = 64;
 
 export interface PreviewBudget {
   /** For the whole library. */
@@ -19,6 +18,7 @@ export class PreviewShelf {
   readonly chunks = new Map<number, number>();
   /** Runs when a chunk is added or lost. */
   onChange: (() => void) | null = null;
+  /** Each holds a few hundred bytes and no file handle, and the budget allows some thousands of chunks. */
   private readonly readers = new Map<number, ChunkReader>();
   /** Frames that were found to have no picture in their chunk. */
   private readonly blanks = new Set<FrameIndex>();
@@ -48,24 +48,29 @@ export class PreviewShelf {
 
   async read(index: FrameIndex): Promise<Uint8Array> {
     const chunk = chunkOf(index);
-    let reader = this.readers.get(chunk);
-    if (!reader) {
-      const file = await this.files.open(this.pathOf(chunk));
-      if (!file) throw new Error('The preview is gone.');
-      reader = await openChunk(file);
-      if (this.readers.size >= OPEN_CHUNK_LIMIT) this.readers.clear();
-      this.readers.set(chunk, reader);
-    }
+    const reader = this.readers.get(chunk) ?? (await this.open(chunk));
     const jpeg = await reader(index);
     if (jpeg.length > 0) return jpeg;
     this.blanks.add(index);
     throw new Error('The frame has no preview.');
   }
 
+  /** Finding a chunk's file takes as long as decoding a preview, so that is done before a jump waits for it. */
+  async openAhead(turn: () => Promise<void>, signal: AbortSignal): Promise<void> {
+    for (const chunk of this.chunks.keys()) {
+      if (this.readers.has(chunk)) continue;
+      await turn();
+      if (signal.aborted) return;
+      // Reading one of its previews finds the fault again, and has the chunk remade.
+      await this.open(chunk).catch(() => undefined);
+    }
+  }
+
   async add(chunk: number, bytes: Uint8Array): Promise<void> {
     if (this.removed) throw new Error('The version was deleted.');
     await this.files.write(this.pathOf(chunk, bytes.length), bytes);
     this.chunks.set(chunk, bytes.length);
+    await this.open(chunk);
     this.onChange?.();
   }
 
@@ -90,7 +95,17 @@ export class PreviewShelf {
   async removeAll(): Promise<void> {
     this.removed = true;
     this.chunks.clear();
+    this.readers.clear();
     await this.files.remove(this.folder);
+  }
+
+  private async open(chunk: number): Promise<ChunkReader> {
+    const file = await this.files.open(this.pathOf(chunk));
+    if (!file) throw new Error('The preview is gone.');
+    const reader = await openChunk(file);
+    // It may have been evicted meanwhile.
+    if (this.chunks.has(chunk)) this.readers.set(chunk, reader);
+    return reader;
   }
 
   private pathOf(chunk: number, size = this.chunks.get(chunk)): string {

@@ -40,3 +40,16 @@ test('previews keep to a tenth of the space, follow the playhead, and give way t
   await previews.evict(Infinity);
   expect(disk.used()).toBe(0);
 });
+
+test('after a restart, a jump finds its preview’s file already open', async () => {
+  const { files } = memoryDisk(1e12);
+  for (const _start of ['first', 'again']) {
+    const { clip, stampOf } = await fakeClip({ previews: new PreviewStore(files) });
+    clip.prepare({});
+    await pass(2000);
+    const open = jest.spyOn(files, 'open');
+    const [frame] = await Promise.all([clip.frame(333, new AbortController().signal), pass(10)]);
+    expect([frame.quality, stampOf(frame.picture), open.mock.calls]).toEqual(['preview', 333, []]);
+    open.mockRestore();
+  }
+});

@@ -2,6 +2,7 @@ import type { FilesPort, LocalFile } from '@/platform/files/port';
 import { countedPicture } from '@/platform/pictures/countedPicture';
 import type { Picture } from '@/platform/pictures/port';
 import type { FrameSource } from '@/platform/video/port';
+import type { ClipSound } from '../audio/clipSound';
 import type { MediaFacts } from '../facts';
 import { FingerprintTaker } from '../fingerprints/fingerprintTaker';
 import type { MediaPorts } from '../mediaPorts';
@@ -40,6 +41,7 @@ export async function fakeClip({
   damaged = -1,
   previews = new PreviewStore(memoryDisk(1e12).files),
   files = memoryDisk(1e12).files,
+  sound = null as ClipSound | null,
 } = {}) {
   const live = new Map<Picture['image'], number>();
   const picture = (index: number, width: number, height: number) => {
@@ -75,7 +77,7 @@ export async function fakeClip({
     facts,
     taker: new FingerprintTaker({ facts, folder: assetId }, { files } as MediaPorts),
     source,
-    sound: null,
+    sound,
     shelf: await previews.shelfOf(assetId),
     pictures: { decode: (bytes) => delay(4).then(() => picture(new Uint32Array(bytes.buffer)[0], 1280, 720)) },
   });

@@ -27,10 +27,20 @@ const OVERSHOOT = 384;
 const CLAMPED = Uint8ClampedArray.from({ length: 256 + 2 * OVERSHOOT }, (_, level) => level - OVERSHOOT);
 const OPAQUE = 0xff << 24;
 
+/** Players take untagged standard definition as BT.601, and anything larger as BT.709. */
+export function matrixOf({ matrix, width, height }: Planes): string {
+  if (matrix && matrix in MATRICES) return matrix;
+  return width >= 1280 || height > 576 ? 'bt709' : 'smpte170m';
+}
+
+export function depthOf({ format }: Planes): number {
+  return Number(/P(\d+)$/.exec(format)?.[1] ?? 8);
+}
+
 /** Each sample value's contribution to the channels that it affects. */
-function contributions({ matrix, fullRange, width, height }: Planes, depth: number): Int32Array[] {
-  // Players take untagged standard definition as BT.601, and anything larger as BT.709.
-  const [kr, kb] = MATRICES[matrix ?? ''] ?? (width >= 1280 || height > 576 ? MATRICES.bt709 : MATRICES.smpte170m);
+function contributions(planes: Planes, depth: number): Int32Array[] {
+  const { fullRange } = planes;
+  const [kr, kb] = MATRICES[matrixOf(planes)];
   const kg = 1 - kr - kb;
   const step = 2 ** (depth - 8);
   const top = 2 ** depth - 1;
@@ -48,14 +58,14 @@ function contributions({ matrix, fullRange, width, height }: Planes, depth: numb
   ];
 }
 
-interface Samples {
+export interface Samples {
   values: Uint8Array | Uint16Array;
   /** In samples. */
   offsets: number[];
   strides: number[];
 }
 
-function samplesOf({ data, layout }: Planes, depth: number): Samples {
+export function samplesOf({ data, layout }: Planes, depth: number): Samples {
   const size = depth > 8 ? 2 : 1;
   return {
     values: size === 2 ? new Uint16Array(data.buffer, data.byteOffset, data.byteLength >> 1) : data,
@@ -121,7 +131,7 @@ function copyChannel(
  */
 export function toRgba(planes: Planes, out: Uint8ClampedArray): void {
   const { format } = planes;
-  const depth = Number(/P(\d+)$/.exec(format)?.[1] ?? 8);
+  const depth = depthOf(planes);
   if (/^(RGB|BGR)/.test(format)) {
     out.fill(255);
     [...'RGBA'].forEach((name, channel) => {

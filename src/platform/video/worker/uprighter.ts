@@ -4,6 +4,7 @@ import { canvasPixels } from '../../pixels/canvasPixels';
 import { WHOLE_PICTURE } from '../../pixels/port';
 import type { Preview } from './messages';
 import { toRgba, type Planes } from './planes';
+import { shrinkPlanes } from './shrinkPlanes';
 
 const JPEG_QUALITY = 0.7;
 
@@ -25,11 +26,14 @@ export class Uprighter {
     private readonly flipped: boolean,
   ) {}
 
+  private get isUpright(): boolean {
+    return this.rotation === 0 && !this.flipped;
+  }
+
   /** At the picture's stored size, so an anamorphic one is still squeezed. */
   async bitmap(decoded: Planes | ImageBitmap): Promise<ImageBitmap> {
     const stored = await this.stored(decoded);
-    if (this.rotation === 0 && !this.flipped)
-      return stored instanceof ImageBitmap ? stored : stored.transferToImageBitmap();
+    if (this.isUpright) return stored instanceof ImageBitmap ? stored : stored.transferToImageBitmap();
     return this.draw(stored, this.turned(stored)).transferToImageBitmap();
   }
 
@@ -37,7 +41,11 @@ export class Uprighter {
     const { width, height } = this.size;
     const scale = Math.min(1, longestSide / Math.max(width, height));
     const size = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
-    const canvas = this.draw(await this.stored(decoded), size);
+    const stored = await this.stored(
+      decoded instanceof ImageBitmap ? decoded : shrinkPlanes(decoded, this.turned(size)),
+    );
+    const fits = this.isUpright && stored.width === size.width && stored.height === size.height;
+    const canvas = fits && stored instanceof OffscreenCanvas ? stored : this.draw(stored, size);
     const sample = sampleSize && canvasPixels(canvas, WHOLE_PICTURE, sampleSize);
     return { jpeg: await canvasBytes(canvas, { format: 'jpeg', quality: JPEG_QUALITY }), sample };
   }
