@@ -49,7 +49,7 @@ export const exported = {
         size: SIZE,
         overlay: await shot.overlays(shot.markup, index, 'all'),
       };
-      painted.push(textOf(await framePng(scene, exportJob.pictures)));
+      painted.push(textOf(await framePng(scene, exportJob)));
     }
     return painted;
   },

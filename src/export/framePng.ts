@@ -1,8 +1,10 @@
+import type { SkImage } from '@shopify/react-native-skia';
 import type { Size } from '@/notes/geometry';
 import { paintImage } from '@/platform/pictures/paintImage';
-import type { Picture, PicturesPort } from '@/platform/pictures/port';
+import type { Picture } from '@/platform/pictures/port';
+import { nextTurn } from '@/platform/turn/turn';
 import type { Overlay } from '@/render/overlay';
-import { paintPicture } from '@/render/paintPicture';
+import type { Job } from './report/report';
 
 export interface FrameScene {
   picture: Picture;
@@ -11,13 +13,23 @@ export interface FrameScene {
   overlay: Overlay | null;
 }
 
-export async function framePng({ picture, size, overlay }: FrameScene, pictures: PicturesPort): Promise<Uint8Array> {
-  const frame = { x: 0, y: 0, width: size.width, height: size.height };
-  const image = paintImage(size, (canvas) => {
-    paintPicture(canvas, picture, frame);
-    overlay?.paint(canvas, frame);
-  });
+export async function framePng(
+  { picture, size, overlay }: FrameScene,
+  { pictures, shrink }: Pick<Job, 'pictures' | 'shrink'>,
+): Promise<Uint8Array> {
+  const clean = shrink(picture, size);
+  let image: SkImage;
   try {
+    await nextTurn();
+    image = paintImage(size, (canvas) => {
+      canvas.drawImage(clean, 0, 0);
+      overlay?.paint(canvas, { x: 0, y: 0, width: size.width, height: size.height });
+    });
+  } finally {
+    clean.dispose();
+  }
+  try {
+    await nextTurn();
     return await pictures.encode(image, size, { format: 'png' });
   } finally {
     image.dispose();

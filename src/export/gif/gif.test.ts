@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import type { Asset } from '@/library/records';
 import { COMMON_RATES, fpsOf } from '@/time/rate';
 import { Timeline } from '@/time/timeline';
-import { gifFrames, gifRange } from './gifPlan';
+import { gifClock, gifFrames, gifRange } from './gifPlan';
 import { Palette } from './palette';
 
 const asset = (inIndex: number | null, outIndex: number | null) =>
@@ -13,6 +13,12 @@ test('a range that gives no GIF is named', () => {
   expect(() => gifRange(asset(null, 300))).toThrow('from In 1001 to Out 1301 has 301 frames');
   expect(gifRange(asset(100, null))).toEqual({ first: 100, last: 399 });
   expect(gifRange(asset(7, 7))).toEqual({ first: 7, last: 7 });
+});
+
+test('each page of a PDF shows for a second', () => {
+  const timeline = new Timeline({ rate: { num: 24, den: 1 }, dropFrame: false, startFrame: 1, startTimecode: 0 }, 12);
+  const frames = gifFrames({ first: 2, last: 4 }, gifClock({ facts: { type: 'pdf' } } as Asset, timeline));
+  expect(frames).toEqual([2, 3, 4].map((index) => ({ index, delay: 100 })));
 });
 
 test('a GIF lasts as long as its range, and loses frames only above 50 a second', () => {

@@ -26,13 +26,19 @@ export function gifRange(asset: Asset): FrameRange {
   return { first, last };
 }
 
+type Clock = Pick<Timeline, 'secondsOf'>;
+
+/** Pages have no rate, so each shows for a second. */
+export function gifClock({ facts }: Asset, timeline: Timeline): Clock {
+  return facts.type === 'pdf' ? { secondsOf: (index) => index } : timeline;
+}
+
 /**
  * Each frame starts at its true time rounded, so errors never add up and the whole lasts as long as the range. Above
  * 50 frames a second, which is the most that a GIF plays, some frames are left out.
  */
-export function gifFrames({ first, last }: FrameRange, timeline: Timeline): GifFrame[] {
-  const timeOf = (index: FrameIndex): number =>
-    Math.round(100 * (timeline.secondsOf(index) - timeline.secondsOf(first)));
+export function gifFrames({ first, last }: FrameRange, clock: Clock): GifFrame[] {
+  const timeOf = (index: FrameIndex): number => Math.round(100 * (clock.secondsOf(index) - clock.secondsOf(first)));
   const end = Math.max(SHORTEST_DELAY, timeOf(last + 1));
   const starts = [{ index: first, at: 0 }];
   for (let index = first + 1; index <= last; index++) {

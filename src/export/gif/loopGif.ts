@@ -4,7 +4,7 @@ import type { FileWriter } from '@/platform/files/port';
 import { Output } from '../report/output';
 import type { Job, Shot } from '../report/report';
 import { eachStill, paintStill, scaled, type Still } from '../report/stills';
-import { GIF_LIMITS, gifFrames, gifRange } from './gifPlan';
+import { GIF_LIMITS, gifClock, gifFrames, gifRange } from './gifPlan';
 import { GifWriter } from './gifWriter';
 
 function pixelsOf(still: Still): Uint8Array {
@@ -24,7 +24,7 @@ export async function loopGif(shot: Shot, scope: Scope, writer: FileWriter, job:
   const output = new Output(writer, job.task.signal);
   const gif = new GifWriter(output, size);
   await shot.withMedia((media) => {
-    const frames = gifFrames(range, media.timeline);
+    const frames = gifFrames(range, gifClock(shot.asset, media.timeline));
     const indices = frames.map(({ index }) => index);
     return eachStill({ shot, media, scope, size, indices }, job, async (still, position) => {
       await gif.add(pixelsOf(still), frames[position].delay);

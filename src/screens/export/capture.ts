@@ -2,6 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import { framePng } from '@/export/framePng';
 import type { Scope } from '@/notes/records';
 import { pictures } from '@/platform/pictures/pictures';
+import { shrink } from '@/platform/shrink/shrink';
 import type { Overlay } from '@/render/overlay';
 import type { FrameIndex } from '@/time/frames';
 import type { Command } from '../review/commands/command';
@@ -27,7 +28,7 @@ export async function shownFramePng(
   let overlay: Overlay | null = null;
   try {
     if (drawings) overlay = await overlaysOf(project, clip.facts)(markup, index, scope);
-    return { bytes: await framePng({ picture, size: clip.facts, overlay }, pictures), index };
+    return { bytes: await framePng({ picture, size: clip.facts, overlay }, { pictures, shrink }), index };
   } finally {
     overlay?.release();
     picture.release();

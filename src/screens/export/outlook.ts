@@ -1,4 +1,4 @@
-import { GIF_LIMITS, gifRange } from '@/export/gif/gifPlan';
+import { GIF_LIMITS, gifClock, gifRange } from '@/export/gif/gifPlan';
 import { whyNoNotes, whyNoNotesJson } from '@/export/notesJson';
 import { reportedFrames } from '@/export/report/sections';
 import { counted, placeOf, unitOf } from '@/export/report/wording';
@@ -36,7 +36,8 @@ function gifOutlook(review: Review, request: ExportRequest): Outlook {
   }
   try {
     const { first, last } = gifRange(assetOf(review));
-    const seconds = Number((timeline.secondsOf(last + 1) - timeline.secondsOf(first)).toFixed(2));
+    const clock = gifClock(assetOf(review), timeline);
+    const seconds = Number((clock.secondsOf(last + 1) - clock.secondsOf(first)).toFixed(2));
     const width = Math.min(review.clip.facts.width, GIF_LIMITS.width);
     return holds(`${placeOf(assetOf(review), first, last)}, ${seconds} s, ${width} pixels wide.`);
   } catch (error) {
