@@ -79,7 +79,7 @@ export class PreviewPass {
   steer(focus: Partial<Focus>): void {
     this.focus = { ...this.focus, ...focus };
     this.previewsWanted = this.shelf.chunks.size < this.chunkCount;
-    this.openingAhead ??= this.shelf.openAhead(this.turn, this.control.signal);
+    this.openingAhead ??= this.shelf.openAhead(this.control.signal);
     this.start();
   }
 

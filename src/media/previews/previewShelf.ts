@@ -56,13 +56,11 @@ export class PreviewShelf {
   }
 
   /** Finding a chunk's file takes as long as decoding a preview, so that is done before a jump waits for it. */
-  async openAhead(turn: () => Promise<void>, signal: AbortSignal): Promise<void> {
+  async openAhead(signal: AbortSignal): Promise<void> {
     for (const chunk of this.chunks.keys()) {
-      if (this.readers.has(chunk)) continue;
-      await turn();
       if (signal.aborted) return;
       // Reading one of its previews finds the fault again, and has the chunk remade.
-      await this.open(chunk).catch(() => undefined);
+      if (!this.readers.has(chunk)) await this.open(chunk).catch(() => undefined);
     }
   }
 

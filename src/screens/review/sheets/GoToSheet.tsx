@@ -28,13 +28,13 @@ export function GoToSheet({ onClose }: { onClose(): void }): ReactElement {
 
   const find = (typed: string): FrameLookup => (paged ? timeline.findPage(typed) : timeline.find(typed));
 
-  /** The frame's preview is fetched as it is typed, so that Enter finds it in memory. */
+  /** The frame is fetched as it is typed, so that Enter finds it in memory. */
   function type(typed: string): void {
     setText(typed);
     setError(null);
     const found = find(typed);
     if ('error' in found || player.state.getState().speed !== 0) return;
-    clip.prefetch({ full: [], preview: [found.index] });
+    clip.prefetch({ full: clip.hasPreview(found.index) ? [] : [found.index], preview: [found.index] });
   }
 
   const go = (): void => {
