@@ -13,7 +13,7 @@ export function LabelledSlider({ text, ...slider }: ComponentProps<typeof Slider
         </Text>
         <Text variant="number">{text}</Text>
       </View>
-      <Slider {...slider} style={styles.slider} />
+      <Slider {...slider} text={text} style={styles.slider} />
     </View>
   );
 }

@@ -9,6 +9,8 @@ interface Props {
   min: number;
   max: number;
   step: number;
+  /** The value as it is read out. */
+  text?: string;
   onChange(value: number): void;
   style?: StyleProp<ViewStyle>;
 }
@@ -16,8 +18,10 @@ interface Props {
 const KNOB = 20;
 const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };
 
-export function Slider({ name, value, min, max, step, onChange, style }: Props): ReactElement {
+export function Slider({ name, value, min, max, step, text, onChange, style }: Props): ReactElement {
   const [width, setWidth] = useState(0);
+  // React Native passes only whole numbers to screen readers.
+  const whole = (number: number): number => Math.round(step < 1 ? number / step : number);
   const travel = Math.max(1, width - KNOB);
   const filled = ((value - min) / (max - min)) * travel;
   // Rounding to ten digits drops the error that sums of tenths collect.
@@ -41,9 +45,10 @@ export function Slider({ name, value, min, max, step, onChange, style }: Props):
       focusable
       role="slider"
       aria-label={name}
-      aria-valuemin={min}
-      aria-valuemax={max}
-      aria-valuenow={value}
+      aria-valuemin={whole(min)}
+      aria-valuemax={whole(max)}
+      aria-valuenow={whole(value)}
+      aria-valuetext={text}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
       onAccessibilityAction={({ nativeEvent }) =>
         choose(value + (nativeEvent.actionName === 'increment' ? step : -step))

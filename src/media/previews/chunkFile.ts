@@ -1,4 +1,5 @@
 import type { LocalFile } from '@/platform/files/port';
+import type { FilePart } from '@/platform/pictures/port';
 
 /** A chunk file holds the previews of this many frames in a row, the clip's last chunk perhaps fewer. */
 export const CHUNK_FRAMES = 48;
@@ -23,9 +24,11 @@ export function packChunk(jpegs: readonly Uint8Array[]): Uint8Array {
   return bytes;
 }
 
-export type ChunkReader = (index: number) => Promise<Uint8Array>;
+/** Tells where a frame's JPEG lies. */
+export type ChunkReader = (index: number) => FilePart;
 
 export async function openChunk(file: LocalFile): Promise<ChunkReader> {
   const offsets = new Uint32Array((await file.read(0, HEADER_BYTES)).slice().buffer);
-  return (index) => file.read(offsets[index % CHUNK_FRAMES], offsets[(index % CHUNK_FRAMES) + 1]);
+  if (offsets.length <= CHUNK_FRAMES) throw new Error('The previews are damaged.');
+  return (index) => ({ file, start: offsets[index % CHUNK_FRAMES], end: offsets[(index % CHUNK_FRAMES) + 1] });
 }

@@ -1,4 +1,5 @@
 import type { FilesPort } from '@/platform/files/port';
+import type { FilePart } from '@/platform/pictures/port';
 import type { FrameIndex } from '@/time/frames';
 import { chunkOf, openChunk, type ChunkReader } from './chunkFile';
 
@@ -46,11 +47,11 @@ export class PreviewShelf {
     return this.chunks.has(chunkOf(index)) && !this.blanks.has(index);
   }
 
-  async read(index: FrameIndex): Promise<Uint8Array> {
+  async find(index: FrameIndex): Promise<FilePart> {
     const chunk = chunkOf(index);
     const reader = this.readers.get(chunk) ?? (await this.open(chunk));
-    const jpeg = await reader(index);
-    if (jpeg.length > 0) return jpeg;
+    const jpeg = reader(index);
+    if (jpeg.end !== jpeg.start) return jpeg;
     this.blanks.add(index);
     throw new Error('The frame has no preview.');
   }

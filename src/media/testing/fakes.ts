@@ -79,7 +79,13 @@ export async function fakeClip({
     source,
     sound,
     shelf: await previews.shelfOf(assetId),
-    pictures: { decode: (bytes) => delay(4).then(() => picture(new Uint32Array(bytes.buffer)[0], 1280, 720)) },
+    pictures: {
+      async decodePart({ file, start, end }) {
+        const bytes = await file.read(start, end);
+        await delay(4);
+        return picture(new Uint32Array(bytes.buffer)[0], 1280, 720);
+      },
+    },
   });
   /** Undefined once the picture has been freed. */
   const stampOf = (shown: Picture) => live.get(shown.image);

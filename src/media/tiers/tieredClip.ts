@@ -64,7 +64,7 @@ export class TieredClip implements Clip {
           this.failures.set(index, `This frame cannot be decoded. ${(error as Error).message}`),
       }),
       preview: new FetchLane({
-        load: async (index) => pictures.decode(await shelf.read(index)),
+        load: async (index) => pictures.decodePart(await shelf.find(index)),
         lacks: (index) => !this.memory.get(index) && shelf.has(index),
         onLoaded: (index, picture) => this.memory.put({ index, picture, quality: 'preview' }),
         onFailed: (index) => shelf.discard(index),

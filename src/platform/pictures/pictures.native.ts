@@ -1,5 +1,6 @@
-import { FilterMode, ImageFormat, MipmapMode, Skia, type SkData } from '@shopify/react-native-skia';
+import { ImageFormat, Skia, type SkData } from '@shopify/react-native-skia';
 import { countedPicture } from './countedPicture';
+import { drawStretched } from './drawStretched';
 import { paintImage } from './paintImage';
 import type { Picture, PicturesPort } from './port';
 
@@ -19,17 +20,12 @@ export const pictures: PicturesPort = {
   decode: async (bytes) =>
     encodedPicture(Skia.Data.fromBytes(bytes.length === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes))),
 
+  decodePart: async ({ file, start, end }) => pictures.decode(await file.read(start, end)),
+
   async encode(source, size, encoding) {
     const image = 'retain' in source ? source.image() : source;
-    const whole = { x: 0, y: 0, width: image.width(), height: image.height() };
     const scaled = paintImage(size, (canvas) =>
-      canvas.drawImageRectOptions(
-        image,
-        whole,
-        { x: 0, y: 0, width: size.width, height: size.height },
-        FilterMode.Linear,
-        MipmapMode.Linear,
-      ),
+      drawStretched(canvas, image, { x: 0, y: 0, width: size.width, height: size.height }, { fine: true }),
     );
     try {
       return encoding.format === 'png'

@@ -41,6 +41,10 @@ function bitmapOf(image: SkImage): Promise<ImageBitmap> {
 export const pictures: PicturesPort = {
   decode: async (bytes) => bitmapPicture(await createImageBitmap(new Blob([bytes as Uint8Array<ArrayBuffer>]))),
 
+  // Reading the bytes first would send them to the browser's main process and back a second time.
+  decodePart: async ({ file, start, end }) =>
+    bitmapPicture(await createImageBitmap((file.location as Blob).slice(start, end))),
+
   async encode(source, { width, height }, encoding) {
     const bitmap = 'retain' in source ? source.bitmap! : await bitmapOf(source);
     const canvas = new OffscreenCanvas(width, height);

@@ -1,15 +1,15 @@
-import { AlphaType, ColorType, FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia';
+import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { drawStretched } from '../pictures/drawStretched';
 import { paintImage } from '../pictures/paintImage';
 import { placeOfWhole } from './placeOfWhole';
 import type { PixelsPort } from './port';
 
 export const pixels: PixelsPort = {
   read(picture, region, { width, height }) {
-    const whole = { x: 0, y: 0, width: picture.width, height: picture.height };
     const place = placeOfWhole(region, { width, height });
     const image = paintImage({ width, height }, (canvas) => {
       canvas.clear(Skia.Color('black'));
-      canvas.drawImageRectOptions(picture.image(), whole, place, FilterMode.Linear, MipmapMode.Linear);
+      drawStretched(canvas, picture.image(), place, { fine: true });
     });
     try {
       const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };

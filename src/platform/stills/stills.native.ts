@@ -1,4 +1,3 @@
-import { FilterMode, MipmapMode } from '@shopify/react-native-skia';
 import { SaveFormat } from 'expo-image-manipulator';
 import type { Size } from '@/notes/geometry';
 import type { LocalFile } from '../files/port';
@@ -6,6 +5,7 @@ import { readerPage } from '../hiddenPage/readerPage.native';
 import { acrossBackground } from '../host/appLife.native';
 import { countedPicture } from '../pictures/countedPicture';
 import { fittedIn, sameSize, scaledBy } from '../pictures/fitting';
+import { drawStretched } from '../pictures/drawStretched';
 import { paintImage } from '../pictures/paintImage';
 import { base64Picture, pictures } from '../pictures/pictures.native';
 import { PREVIEW_ENCODING, type Picture } from '../pictures/port';
@@ -49,9 +49,8 @@ async function decode(file: LocalFile, shrinkTo?: Size): Promise<Picture> {
 function fit(picture: Picture, frame: Size): Picture {
   if (sameSize(picture, frame)) return picture;
   try {
-    const whole = { x: 0, y: 0, width: picture.width, height: picture.height };
     const image = paintImage(frame, (canvas) =>
-      canvas.drawImageRectOptions(picture.image(), whole, fittedIn(frame, whole), FilterMode.Linear, MipmapMode.Linear),
+      drawStretched(canvas, picture.image(), fittedIn(frame, picture), { fine: true }),
     );
     return countedPicture({ ...frame, image: () => image }, () => image.dispose());
   } finally {

@@ -104,6 +104,29 @@ export const mediaContracts: Clause[] = [
     [32, [255, 0, 0], [0, 0, 0]],
   ],
   [
+    'pixels and shrink: lines a pixel wide are averaged into a small picture, not skipped',
+    async () => {
+      const [size, small] = [256, 16].map((side) => ({ width: side, height: side }));
+      const lined = paintImage(size, (canvas) => {
+        canvas.clear(Skia.Color('white'));
+        for (let x = 0; x < size.width; x += 4) canvas.drawRect({ x, y: 0, width: 1, height: 256 }, Skia.Paint());
+      });
+      const picture = await pictures.decode(await pictures.encode(lined, size, { format: 'png' }));
+      const read = pixels.read(picture, { x: 0, y: 0, width: 1, height: 1 }, small);
+      return [read[8 * 4], pixelsOf(shrink(picture, small)).rgb[8 * 3]].map((level) => Math.round(level / 16));
+    },
+    [12, 12],
+  ],
+  [
+    'pictures: a part of a file is decoded, and one that holds no picture is refused',
+    async ({ fixture }) => {
+      const file = await fixture('sequence-mixed/mix_2.jpg');
+      const picture = await pictures.decodePart({ file, start: 0, end: file.size });
+      return [stampOf(picture), await outcomeOf(pictures.decodePart({ file, start: 100, end: file.size }))];
+    },
+    [2, 'rejected'],
+  ],
+  [
     'stills: WebP, JPEG, TIFF and PNG are fitted to the frame, and a damaged file is refused',
     async ({ fixture }) => {
       const seen = [];

@@ -60,8 +60,7 @@ export function SelfTestSettings(): ReactElement {
       )}
       {result?.passed === false && (
         <Text tone="secondary">
-          A note on such a clip may land on the wrong frame here. Review it on another device, or as an image sequence,
-          and include this result when you report the fault.
+          Review such clips on another device, or as image sequences, and include this result when you report the fault.
         </Text>
       )}
       <View style={styles.buttons}>
