@@ -36,6 +36,13 @@ test('versions keep their own notes, and a removed one leaves nothing', async ({
   await switchVersion(page, 'v1');
   await expect(page.getByTestId('note-row')).toHaveText([/On the first/]);
   await expect.poll(() => stampOnStage(page)).toBe(9);
+  await button(page, 'Undo').click();
+  await expect(page.getByTestId('note-row')).toHaveCount(0);
+  await switchVersion(page, 'Trim');
+  await expect(page.getByTestId('note-row')).toHaveText([/On the second/]);
+  await expect(button(page, 'Redo')).toBeDisabled();
+  await switchVersion(page, 'v1');
+  await button(page, 'Redo').click();
   await switchVersion(page, 'Trim');
   await mediaCopied(page, 2);
 
@@ -44,7 +51,7 @@ test('versions keep their own notes, and a removed one leaves nothing', async ({
   await expect(page.getByText('Its 1 note')).toBeVisible();
   await button(page, 'Remove version').click();
   await expect(page.getByTestId('note-row')).toHaveText([/On the first/]);
-  await expect(button(page, 'Undo')).toBeDisabled();
+  await expect(button(page, 'Undo')).toBeEnabled();
   const { files, records } = await stored(page);
   expect(records.join()).not.toMatch(/On the second|trimmed/);
   const kept = JSON.parse(records.find((json) => json.includes('"kind":"asset"'))!).id;

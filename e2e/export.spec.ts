@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import {
   addPin,
@@ -14,6 +15,7 @@ import {
 } from './support/app';
 import { chooseExport, download, saveExport } from './support/exports';
 import { redPinIn } from './support/pins';
+import { limitStorage, mediaCopied, stored } from './support/stored';
 import { choose } from './support/versions';
 
 for (const clip of ['portrait.mov', 'anamorphic.mp4']) {
@@ -200,4 +202,15 @@ test('a PDF has no markers, and says what to send instead', async ({ page }) => 
   await chooseExport(page, 'Markers');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('Choose Notes PDF or HTML report');
+});
+
+test('previews give way to an export', async ({ page }) => {
+  await importClip(page, 'h264-23976.mp4');
+  await mediaCopied(page);
+  await expect(async () => expect((await stored(page)).files.join()).toContain('previews/')).toPass();
+  await expect(page.getByRole('progressbar', { name: 'Preparing frames' })).toBeHidden();
+  await chooseExport(page, 'PNG');
+  await limitStorage(page, 1000);
+  const [file] = await Promise.all([page.waitForEvent('download', { timeout: 30_000 }), button(page, 'Save').click()]);
+  expect(stampsIn(readPng(readFileSync(await file.path())))).toEqual([0]);
 });

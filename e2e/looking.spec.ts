@@ -140,6 +140,21 @@ test('guides follow Settings, a mask darkens the rest, and full screen is the br
 test.describe('on a phone on its side', () => {
   test.use({ hasTouch: true, viewport: { width: 844, height: 390 } });
 
+  test('options and the timing bar take no height from a comparison', async ({ page }) => {
+    await importClip(page, 'h264-23976.mp4');
+    for (const name of ['More', 'Compare']) await button(page, name).tap();
+    await expect(page.getByRole('toolbar', { name: 'Comparison' })).toBeVisible();
+    const height = async () => (await page.getByTestId('stage').boundingBox())!.height;
+    const before = await height();
+    for (const name of ['View', 'Exposure sheet', 'View', 'Exposure and channels']) await button(page, name).tap();
+    for (let toggles = 0; toggles < 2; toggles++) {
+      await expect(button(page, 'Reset exposure and channels')).toBeInViewport({ ratio: 1 });
+      await expect(button(page, 'Next black frame or flash')).toBeInViewport({ ratio: 1 });
+      expect(await height()).toBe(before);
+      await button(page, 'Notes panel').tap();
+    }
+  });
+
   test('the View menu has the switches, and the readout follows a finger and a pen', async ({ page }) => {
     await importClip(page, 'h264-23976.mp4');
     await button(page, 'View').tap();

@@ -1,10 +1,23 @@
 import type { Page } from '@playwright/test';
 import { createHash } from 'node:crypto';
+import { copyFileSync } from 'node:fs';
 import { OFFERED } from '../src/speech/models/catalogue';
 import { tinyModel } from '../src/speech/testing/tinyModel';
-import { button, expect, field, goToFrame, importClip, readPng, stampOnStage, stampsIn, test } from './support/app';
+import {
+  button,
+  expect,
+  field,
+  fixture,
+  goToFrame,
+  importClip,
+  readPng,
+  stampOnStage,
+  stampsIn,
+  test,
+} from './support/app';
 import { download, saveExport } from './support/exports';
 import { readPdf } from './support/reportReaders';
+import { filesIn, pickFiles } from './support/sources';
 import { captionAction, captionRows, chooseModelFile, cuesIn, openCaptions, standIn } from './support/speech';
 
 /** A microphone that is silent until `say` is called, which returns once a phrase and a pause have been recorded. */
@@ -94,19 +107,29 @@ test('a clip is captioned, and its captions are used, cut and exported', async (
     expect(edl).toMatch(new RegExp(`^002 .* ${timecode(last + 1)} \\S+ ${timecode(first)} `, 'm'));
 
     await button(page, 'Skip silences').click();
-    await goToFrame(page, first - 6);
-    const seen = page.getByTestId('frame-number').evaluate(
-      (readout, until) =>
-        new Promise<number[]>((resolve) => {
-          const numbers: number[] = [];
-          new MutationObserver(() => {
-            if (numbers[numbers.push(Number(readout.textContent)) - 1] > until) resolve(numbers);
-          }).observe(readout, { subtree: true, childList: true, characterData: true });
-        }),
-      last + 4,
-    );
-    await button(page, 'Play').click();
-    expect((await seen).filter((number) => number >= first && number <= last)).toEqual([]);
+    for (const [from, until, key] of [
+      [first - 6, last + 4, 'l'],
+      [last + 6, first - 4, 'j'],
+    ] as const) {
+      await goToFrame(page, from);
+      const painted = page.getByTestId('frame-number').evaluate(
+        (readout, [from, until]) =>
+          new Promise<number[]>((resolve) => {
+            const numbers = new Set<number>();
+            requestAnimationFrame(function look() {
+              const number = Number(readout.textContent);
+              numbers.add(number);
+              if ((number - until) * (until - from) > 0) resolve([...numbers]);
+              else requestAnimationFrame(look);
+            });
+          }),
+        [from, until],
+      );
+      await page.keyboard.press(key);
+      const nearCut = (await painted).filter((number) => number >= first - 1 && number <= last + 1);
+      expect(nearCut).toEqual(from < until ? [first - 1, last + 1] : [last + 1, first - 1]);
+      await page.keyboard.press('k');
+    }
   });
 
   await test.step('summary card and still-cut PDF', async () => {
@@ -126,6 +149,55 @@ test('a clip is captioned, and its captions are used, cut and exported', async (
     const frames = [...pdf.text.matchAll(/· Frame (\d+)/g)].map(([, frame]) => Number(frame));
     expect([frames.length, new Set(pdf.pictures.flatMap(stampsIn))]).toEqual([4, new Set(frames)]);
   });
+});
+
+test('a sequence’s captions follow its sound’s offset, and go with the file', async ({ page }, info) => {
+  await standIn(page);
+  const [sound, retake] = ['line.m4a', 'retake.m4a'].map((name) => info.outputPath(name));
+  for (const path of [sound, retake]) copyFileSync(fixture('spoken.mp4'), path);
+  await pickFiles(page, [...filesIn('sequence-padded'), sound]);
+  // Twelve pictures of a second each.
+  await field(page, 'Frame rate').fill('1');
+  await field(page, 'Audio offset').fill('1');
+  await button(page, 'Create project').click();
+  await openCaptions(page, tinyModel());
+  await button(page, 'Transcribe').click();
+  await expect(captionRows(page)).toHaveCount(4);
+  async function starts() {
+    await button(page, 'Caption actions').click();
+    return cuesIn((await download(page, 'Export SRT')).bytes).map(({ startSec }) => Number(startSec.toFixed(1)));
+  }
+  async function changeAudio(change: () => Promise<void>) {
+    for (const name of ['Versions', 'Audio']) await button(page, name).click();
+    await change();
+    await button(page, 'Save').click();
+    await expect(button(page, 'Back to notes')).toBeHidden();
+    await button(page, 'Captions').click();
+  }
+  const before = await starts();
+  expect(before.slice(0, 2)).toEqual([1.5, 3.6]);
+  const shifted = (by: number) => before.map((sec) => Number((sec + by).toFixed(1)));
+
+  await changeAudio(() => field(page, 'Audio offset').fill('4'));
+  expect(await starts()).toEqual(shifted(3).slice(0, 3));
+  await page
+    .getByRole('button', { name: /^Edit caption at/ })
+    .first()
+    .click();
+  await field(page, 'Caption').fill('Reworded');
+  await button(page, 'Done').click();
+  await changeAudio(() => field(page, 'Audio offset').fill('0'));
+  expect(await starts()).toEqual(shifted(-1));
+  await expect(captionRows(page).first()).toContainText('Reworded');
+
+  await changeAudio(async () => {
+    await button(page, 'Remove audio').click();
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Attach audio').click()]);
+    await chooser.setFiles(retake);
+    await expect(field(page, 'Audio offset')).toBeVisible();
+  });
+  await expect(button(page, 'Transcribe')).toBeVisible();
+  await expect(captionRows(page)).toHaveCount(0);
 });
 
 test('talk becomes notes on the frames where it began, and a failed recording outlives the app', async ({ page }) => {

@@ -2,8 +2,11 @@ import type { Page } from '@playwright/test';
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
+import { basename } from 'node:path';
 import { promisify } from 'node:util';
-import { button, expect, fixture, importClip, stampOnStage, test as base } from './support/app';
+import { INBOX_FOLDER } from '../src/platform/files/port';
+import { addPin, button, expect, fixture, importClip, stampOnStage, test as base } from './support/app';
+import { download, saveExport } from './support/exports';
 import { limitStorage, mediaCopied, stored } from './support/stored';
 import { connect, enterPin, startTransfer, writePadded } from './transferSteps';
 
@@ -116,6 +119,63 @@ test('curl sends a clip, a folder arrives as one sequence, and a notes file goes
   await computer.locator('#folder').setInputFiles(fixture('sequence-padded'));
   await button(page, 'Create project').click();
   await expect(page.getByTestId('frame-number')).toHaveText('1001');
+});
+
+test('what is received waits until it is used or deleted, and opens no sheet over the picture', async ({
+  page,
+}, info) => {
+  await importClip(page, 'vp9.webm');
+  await addPin(page, 0.5, 0.5, 'Hold');
+  const [notes, archive] = ['notes.json', 'backup.zip'].map((name) => info.outputPath(name));
+  writeFileSync(notes, (await saveExport(page, 'Notes JSON')).bytes);
+  await mediaCopied(page);
+  for (const name of ['Back', 'Back up']) await button(page, name).click();
+  writeFileSync(archive, (await download(page, 'Save')).bytes);
+  const { url, pin } = await startTransfer(page);
+  const send = (path: string) => curl('-H', `X-Pin: ${pin}`, '-T', path, `${url}/api/files/`);
+  const row = (name: string) => page.getByTestId('transfer-file').filter({ hasText: name });
+  const inInbox = async () => (await stored(page)).files.filter((path) => path.startsWith(`${INBOX_FOLDER}/`)).length;
+
+  for (const [path, action] of [
+    [notes, 'Confirm merge'],
+    [archive, 'Restore'],
+    [fixture('h264-23976.mp4'), 'Create project'],
+  ]) {
+    const name = basename(path);
+    await send(path);
+    await expect(button(page, action)).toBeEnabled();
+    await page.mouse.click(5, 5);
+    await expect(button(page, action)).toBeEnabled();
+    await page.keyboard.press('Escape');
+    await expect(row(name)).toContainText('Not imported');
+    for (const press of [`Open ${name}`, 'Cancel', `Open ${name}`]) await button(page, press).click();
+    await expect.poll(inInbox).toBe(1);
+    await button(page, action).click();
+    await expect(button(page, action)).toBeHidden();
+    await expect(row(name)).toContainText('Received');
+  }
+  await expect.poll(() => stampOnStage(page)).toBe(0);
+
+  await send(fixture('trimmed.mp4'));
+  await expect(page.getByText('Received trimmed.mp4. It waits on the Transfer tab.')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  for (const name of ['Back', 'Delete trimmed.mp4', 'Delete']) await button(page, name).click();
+  await expect(row('trimmed.mp4')).toContainText('Deleted');
+  await expect.poll(inInbox).toBe(0);
+});
+
+test('a clip that is left out of received dailies waits alone', async ({ page, computer }) => {
+  await page.goto('/');
+  await connect(computer, await startTransfer(page));
+  await computer.locator('#files').setInputFiles(['vp9.webm', 'trimmed.mp4'].map((name) => fixture(name)));
+  await button(page, 'Include trimmed.mp4').click();
+  await button(page, 'Create playlist').click();
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Transfer' }).click();
+  await expect(page.getByTestId('transfer-file')).toContainText('Not imported · 1 file');
+  await page.getByRole('button', { name: /^Open / }).click();
+  await button(page, 'Create project').click();
+  await expect.poll(() => stampOnStage(page)).toBe(18);
 });
 
 test('without a network, Transfer says to connect', async ({ page }) => {

@@ -30,12 +30,6 @@ export class History<R> {
     this.future = [];
   }
 
-  clear(): void {
-    this.past.length = 0;
-    this.future = [];
-    this.openKey = undefined;
-  }
-
   /** Hands the nearest step, if there is one, to `apply`, which returns its inverse. */
   travel(direction: 'undo' | 'redo', apply: (step: Changes<R>) => Changes<R>): void {
     const [from, to] = direction === 'undo' ? [this.past, this.future] : [this.future, this.past];

@@ -12,7 +12,8 @@ export interface ProjectCard {
   project: Project;
   /** The current version, whose notes are counted. */
   asset: Asset;
-  versionCount: number;
+  /** All its versions, oldest first. */
+  assets: readonly Asset[];
   /** Whether some edits could not be written. */
   unsaved: boolean;
 }

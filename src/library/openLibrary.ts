@@ -24,7 +24,7 @@ function cardOf(project: Project, assets: readonly Asset[], unsaved = false): Pr
   return {
     project,
     asset: assets.find(({ id }) => id === project.currentAssetId)!,
-    versionCount: assets.length,
+    assets,
     unsaved,
   };
 }

@@ -16,8 +16,9 @@ export interface ProjectState {
   speech: readonly SpeechRecord[];
   /** 'failed' lasts until every edit is on disk. */
   saving: 'saved' | 'saving' | 'failed';
-  canUndo: boolean;
-  canRedo: boolean;
+  /** The ids of the versions that have a step to undo, and to redo. */
+  canUndo: readonly string[];
+  canRedo: readonly string[];
 }
 
 export interface ApplyOptions {
@@ -37,9 +38,9 @@ export interface OpenProject {
   readonly author: Author;
   /** Shows the edit at once, and stores it as one transaction. A failed write is kept and tried again. */
   apply(edit: Edit<ProjectRecord>, options?: ApplyOptions): void;
-  /** Each returns the edit that it applied, or null when there was none. */
-  undo(): Edit<ProjectRecord> | null;
-  redo(): Edit<ProjectRecord> | null;
+  /** Each acts on one version alone, by default the current one. It returns the edit that it applied, if any. */
+  undo(assetId?: string): Edit<ProjectRecord> | null;
+  redo(assetId?: string): Edit<ProjectRecord> | null;
   /** Tries failed writes again. Resolves once all is on disk, and rejects with the cause if it is not. */
   flush(): Promise<void>;
   /** The caller closes the clip. Rejects with `MissingMediaError` when the media must be relinked. */

@@ -108,11 +108,6 @@ export function cardsIn({ projectIds }: Playlist, cards: readonly ProjectCard[])
   return projectIds.flatMap((id) => byId.get(id) ?? []);
 }
 
-/** The list without the item if it was in it, else with it at the end. */
-export function toggled<T>(list: readonly T[], item: T): T[] {
-  return list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
-}
-
 export function inNameOrder(projectIds: readonly string[], cards: readonly ProjectCard[]): string[] {
   const projects = cards.map(({ project }) => project).filter(({ id }) => projectIds.includes(id));
   return byName(projects).map(({ id }) => id);

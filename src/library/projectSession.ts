@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clip } from '@/media/clip';
 import { applyChanges, changesOf, editOf, effectiveChanges, type Changes } from '@/notes/edit';
+import { groupBy } from '@/notes/groupBy';
 import type { Author, Edit } from '@/notes/records';
 import type { FilesPort, LocalFile } from '@/platform/files/port';
 import { Timeline } from '@/time/timeline';
@@ -25,9 +26,10 @@ function movesOnlyPlayhead(before: ProjectRecord | null, after: ProjectRecord | 
   return JSON.stringify({ ...before, playhead: after.playhead }) === JSON.stringify(after);
 }
 
-function leavesVersion(before: ProjectRecord | null, after: ProjectRecord | undefined): boolean {
-  if (before?.kind === 'asset') return !after;
-  return before?.kind === 'project' && after?.kind === 'project' && before.currentAssetId !== after.currentAssetId;
+/** Null for the project's own record, which Undo leaves alone. */
+function versionOf(record: ProjectRecord): string | null {
+  if (record.kind === 'project') return null;
+  return record.kind === 'asset' ? record.id : record.assetId;
 }
 
 /** Undo restores whole records, but set-up that was changed since must stay as it is. */
@@ -40,7 +42,8 @@ export class ProjectSession implements OpenProject {
   readonly state: StoreApi<ProjectState>;
   readonly author: Author;
   private readonly records: Map<string, ProjectRecord>;
-  private readonly history: History<ProjectRecord>;
+  /** By asset id. */
+  private readonly histories = new Map<string, History<ProjectRecord>>();
   private readonly saver: Saver<ProjectRecord>;
   private view: ProjectView;
   private erased = false;
@@ -53,14 +56,13 @@ export class ProjectSession implements OpenProject {
   ) {
     this.author = services.author;
     this.records = new Map(records.map((record) => [record.id, record]));
-    this.history = new History(this.records);
     this.saver = new Saver(services.write, () => this.state.setState({ saving: this.saver.status }));
     this.view = viewOf(records);
     this.state = createStore<ProjectState>(() => ({
       ...this.view,
       saving: 'saved',
-      canUndo: false,
-      canRedo: false,
+      canUndo: [],
+      canRedo: [],
     }));
   }
 
@@ -70,18 +72,18 @@ export class ProjectSession implements OpenProject {
     const changes = effectiveChanges(this.records, changesOf(this.withoutStrays(edit)));
     if (changes.size === 0) return;
     const inverse = this.commit(changes);
-    // Undo must not act on a version that is out of sight, or bring back part of one that was removed.
-    if ([...inverse].some(([id, before]) => leavesVersion(before, this.records.get(id)))) this.history.clear();
-    else if (undoable) this.history.record(inverse, mergeKey);
+    if (undoable) this.record(inverse, mergeKey);
+    // Undo must not bring back part of a version that was removed.
+    for (const assetId of this.histories.keys()) if (!this.records.has(assetId)) this.histories.delete(assetId);
     this.publish();
   }
 
-  undo(): Edit<ProjectRecord> | null {
-    return this.travel('undo');
+  undo(assetId = this.view.project.currentAssetId): Edit<ProjectRecord> | null {
+    return this.travel('undo', assetId);
   }
 
-  redo(): Edit<ProjectRecord> | null {
-    return this.travel('redo');
+  redo(assetId = this.view.project.currentAssetId): Edit<ProjectRecord> | null {
+    return this.travel('redo', assetId);
   }
 
   flush(): Promise<void> {
@@ -123,7 +125,7 @@ export class ProjectSession implements OpenProject {
   /** Once it has left memory, its records go stale. An edit that comes late, from a toast say, goes to `apply`. */
   retire(apply: OpenProject['apply']): void {
     this.successor = apply;
-    this.history.clear();
+    this.histories.clear();
   }
 
   /** Runs `erase`, which removes the stored records. No later edit can bring any of them back. */
@@ -139,9 +141,20 @@ export class ProjectSession implements OpenProject {
     return { put: put.filter((record) => !('assetId' in record) || this.records.has(record.assetId)), remove };
   }
 
-  private travel(direction: 'undo' | 'redo'): Edit<ProjectRecord> | null {
+  /** Each version gets its own share of an edit, so that Undo on one never changes another. */
+  private record(inverse: Changes<ProjectRecord>, mergeKey?: string): void {
+    for (const [assetId, share] of groupBy([...inverse], ([id, before]) =>
+      versionOf(before ?? this.records.get(id)!),
+    )) {
+      if (assetId === null) continue;
+      if (!this.histories.has(assetId)) this.histories.set(assetId, new History(this.records));
+      this.histories.get(assetId)!.record(new Map(share), mergeKey);
+    }
+  }
+
+  private travel(direction: 'undo' | 'redo', assetId: string): Edit<ProjectRecord> | null {
     let applied: Edit<ProjectRecord> | null = null;
-    this.history.travel(direction, (step) => {
+    this.histories.get(assetId)?.travel(direction, (step) => {
       const changes = new Map([...step].map(([id, record]) => [id, keepingSetUp(record, this.records.get(id))]));
       applied = editOf(changes);
       return this.commit(changes);
@@ -169,7 +182,9 @@ export class ProjectSession implements OpenProject {
   }
 
   private publish(): void {
-    const { canUndo, canRedo } = this.history;
+    const versionsThat = (can: 'canUndo' | 'canRedo'): string[] =>
+      [...this.histories].filter(([, history]) => history[can]).map(([assetId]) => assetId);
+    const [canUndo, canRedo] = [versionsThat('canUndo'), versionsThat('canRedo')];
     this.state.setState({ ...this.view, saving: this.saver.status, canUndo, canRedo });
   }
 }

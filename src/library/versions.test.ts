@@ -25,12 +25,12 @@ test('each version has its own notes, the card counts the current one’s, and a
   const second = await addVersion('sh010_v007.mov');
   await addVersion('retake.mov');
   expect(state().assets.map(({ name }) => name)).toEqual(['v3', 'v7', 'v8']);
-  expect(card()).toMatchObject({ versionCount: 3, asset: { name: 'v8' }, project: { openNotes: 0 } });
+  expect(card()).toMatchObject({ assets: { length: 3 }, asset: { name: 'v8' }, project: { openNotes: 0 } });
 
   await library.renameVersion(shot.id, second, 'Client cut');
   await library.switchVersion(shot.id, shot.assetId);
   library = await device.start();
-  expect(card()).toMatchObject({ versionCount: 3, asset: { name: 'v3' }, project: { openNotes: 1 } });
+  expect(card()).toMatchObject({ assets: { length: 3 }, asset: { name: 'v3' }, project: { openNotes: 1 } });
   expect((await library.openProject(shot.id)).state.getState().assets[1].name).toBe('Client cut');
 });
 
@@ -39,7 +39,7 @@ test('dailies that are picked again add no version, and show the one that was pi
   const again = async (name, projectId = shot.id) => {
     const picked = { ...(await inspected(library, pickedFile(name))), projectId };
     const { taken } = await importShot(library, picked, { rate: picked.timing.rate, startFrame: null });
-    return [taken, card().asset.name, card().versionCount];
+    return [taken, card().asset.name, card().assets.length];
   };
   expect(await again('sh010_v003.mov')).toEqual([false, 'v3', 2]);
   expect(await again('sh010_v004.mov')).toEqual([false, 'v4', 2]);
@@ -57,7 +57,7 @@ test('a removed version leaves no record, file or preview, and neither Undo nor 
   shot.project.apply(put({ ...state().project, compare: { assetBId: second } }), { undoable: false });
 
   await library.removeVersion(shot.id, second);
-  expect([shot.project.undo(), shot.project.redo()]).toEqual([null, null]);
+  expect([shot.project.undo(second), shot.project.redo(second)]).toEqual([null, null]);
   shot.project.apply(put(own('late')));
   await shot.project.flush();
   expect((await device.storedRecords(shot.id)).map(({ id }) => id).sort()).toEqual(
@@ -66,6 +66,47 @@ test('a removed version leaves no record, file or preview, and neither Undo nor 
   expect(state().project).toMatchObject({ currentAssetId: shot.assetId, compare: null, openNotes: 1 });
   expect([filesOf(second), device.removedPreviews]).toEqual([[], [second]]);
   await expect(library.removeVersion(shot.id, shot.assetId)).rejects.toThrow('only version');
+});
+
+test('each version keeps its own Undo, which changes no other, also after an edit of both', async () => {
+  shot.project.apply(put(shot.note('a')));
+  const second = await addVersion('sh010_v004.mov');
+  const texts = () =>
+    [shot.assetId, second].map((id) =>
+      state()
+        .markup[id].notes.map((note) => note.id)
+        .join(''),
+    );
+  expect([state().canUndo, shot.project.undo()]).toEqual([[shot.assetId], null]);
+  shot.project.apply(put(shot.note('b'), shot.note('x', { assetId: second })));
+  shot.project.undo();
+  expect([texts(), state().canUndo, state().canRedo]).toEqual([['ab', ''], [shot.assetId], [second]]);
+
+  await library.switchVersion(shot.id, shot.assetId);
+  while (shot.project.undo());
+  shot.project.apply(put(shot.note('c')));
+  await library.switchVersion(shot.id, second);
+  shot.project.redo();
+  expect(texts()).toEqual(['c', 'x']);
+  await shot.project.flush();
+});
+
+test('captions outlast a new offset, and go with their sound file', async () => {
+  const setAudio = (choice) => library.setAudio(shot.id, shot.assetId, choice);
+  const second = await addVersion('sh010_v004.mov');
+  shot.project.apply(put(shot.note('other', { kind: 'transcript', assetId: second })));
+  const stored = async () =>
+    (await device.storedRecords(shot.id))
+      .flatMap(({ id, kind }) => (/transcript|caption/.test(kind) ? [id] : []))
+      .sort();
+  for (const replacement of [{ file: pickedFile('take2.wav'), offsetFrames: 0 }, null]) {
+    await setAudio({ file: pickedFile('take1.wav'), offsetFrames: 0 });
+    shot.project.apply(put(shot.note('t', { kind: 'transcript' }), shot.note('c', { kind: 'caption' })));
+    await setAudio({ offsetFrames: 12 });
+    expect(await stored()).toEqual(['c', 'other', 't']);
+    await setAudio(replacement);
+    expect(await stored()).toEqual(['other']);
+  }
 });
 
 test('a removal that cannot be written keeps the files', async () => {
@@ -84,7 +125,7 @@ test('a version whose copy was cut short goes, and the project falls back to the
   const second = await addVersion('sh010_v004.mov');
   library = await device.start();
   await settle();
-  expect(card()).toMatchObject({ versionCount: 1, asset: { id: shot.assetId }, project: { openNotes: 1 } });
+  expect(card()).toMatchObject({ assets: { length: 1 }, asset: { id: shot.assetId }, project: { openNotes: 1 } });
   expect(filesOf(second)).toEqual([]);
 });
 

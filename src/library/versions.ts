@@ -25,6 +25,14 @@ export function withoutVersion(view: ProjectView, assetId: string): Edit<Project
   return { put: [{ ...project, currentAssetId, compare }], remove: [assetId, ...own.map(({ id }) => id)] };
 }
 
+/** Captions belong to one sound file, and go with it. */
+function withAudio(view: ProjectView, assetId: string, audio: Asset['audio']): Edit<ProjectRecord> {
+  const asset = assetIn(view, assetId);
+  const sameFile = audio?.storedName === asset.audio?.storedName;
+  const stale = sameFile ? [] : view.speech.filter((record) => record.assetId === assetId);
+  return { put: [{ ...asset, audio }], remove: stale.map(({ id }) => id) };
+}
+
 export function versionActions(services: {
   sessions: Sessions;
   media: MediaShelf;
@@ -33,8 +41,6 @@ export function versionActions(services: {
   swept: Promise<void>;
 }): VersionActions {
   const { sessions, media, author, swept } = services;
-  const changeAsset = (projectId: string, assetId: string, changes: Partial<Asset>): Promise<void> =>
-    sessions.change(projectId, (state) => ({ put: [{ ...assetIn(state, assetId), ...changes }], remove: [] }));
 
   return {
     addVersion: (projectId, request) =>
@@ -58,7 +64,8 @@ export function versionActions(services: {
         remove: [],
       })),
 
-    renameVersion: (projectId, assetId, name) => changeAsset(projectId, assetId, { name }),
+    renameVersion: (projectId, assetId, name) =>
+      sessions.change(projectId, (state) => ({ put: [{ ...assetIn(state, assetId), name }], remove: [] })),
 
     // Records go first: files that outlive them are swept.
     removeVersion: (projectId, assetId) =>
@@ -71,7 +78,8 @@ export function versionActions(services: {
     setAudio: (projectId, assetId, choice) =>
       sessions.using(projectId, async (open) => {
         const before = assetIn(open.state.getState(), assetId);
-        await changeAsset(projectId, assetId, { audio: await media.storeAudio(before, choice) });
+        const audio = await media.storeAudio(before, choice);
+        await sessions.change(projectId, (state) => withAudio(state, assetId, audio));
         await media.audioChanged(before, choice);
       }),
   };

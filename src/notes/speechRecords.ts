@@ -5,7 +5,10 @@ interface SpeechOfVersion {
   createdAt: string;
 }
 
-/** A version has at most one. Its times, and its captions', are sound seconds, so a new frame rate moves none. */
+/**
+ * A version has at most one. Its times, and its captions', are seconds of the sound itself: of the attached file, for a
+ * sequence. So they stay on their words at any frame rate and any offset.
+ */
 export interface Transcript extends SpeechOfVersion {
   kind: 'transcript';
   /** Whisper's code; 'auto' until enough has been heard. */

@@ -3,11 +3,28 @@ import { Timeline } from '@/time/timeline';
 import { decodeRecording, encodeRecording, Take } from './recording';
 import { remarksOf } from './remarks';
 import { keptRanges, landingAfter, silenceCuts } from './silences';
+import { laidOnClip, soundStartOf } from './soundTime';
 import { keySentences } from './summary';
-import { advanceTranscript, captionOn, captionsOf, newTranscript, searchCaptions, transcriptOf } from './transcript';
+import {
+  advanceTranscript,
+  captionOn,
+  captionsOf,
+  framesOf,
+  newTranscript,
+  searchCaptions,
+  transcriptOf,
+} from './transcript';
 
 const span = (startSec, endSec, text = '') => ({ startSec, endSec, text });
 const timeline = new Timeline({ rate: { num: 24, den: 1 }, dropFrame: false, startFrame: 0, startTimecode: 0 }, 2400);
+
+test('captions move by exactly the sound’s offset, and end where the clip does', () => {
+  const laid = (spans, offsetFrames) =>
+    laidOnClip(spans, soundStartOf({ audio: { offsetFrames }, timing: timeline.timing }), 100);
+  for (let offset = -180; offset < 2000; offset++)
+    expect(framesOf(laid([span(7.5, 9)], offset)[0], timeline)).toEqual({ first: 180 + offset, last: 215 + offset });
+  expect(laid([span(0, 2), span(1, 3), span(101, 103), span(102, 104)], -48)).toEqual([span(0, 1), span(99, 100)]);
+});
 
 describe('silences', () => {
   test('a gap of 0.7 s is none, and a longer one is', () => {
@@ -36,8 +53,8 @@ describe('silences', () => {
 
   test('playback leaps a cut from the frame beside it, or from inside it, either way', () => {
     const cuts = [{ first: 10, last: 20 }];
-    expect([8, 9, 15, 21].map((index) => landingAfter(cuts, index, 1))).toEqual([null, 21, 21, null]);
-    expect([22, 21, 15, 9].map((index) => landingAfter(cuts, index, -1))).toEqual([null, 9, 9, null]);
+    expect([9, 10, 20, 21].map((index) => landingAfter(cuts, index, 1))).toEqual([null, 21, 21, null]);
+    expect([21, 20, 10, 9].map((index) => landingAfter(cuts, index, -1))).toEqual([null, 9, 9, null]);
   });
 });
 

@@ -26,13 +26,9 @@ export function keptRanges(cuts: readonly FrameRange[], frameCount: number): Fra
   return firsts.map((first, position) => ({ first, last: (cuts[position]?.first ?? frameCount) - 1 }));
 }
 
-/** Where playback goes on when this frame or the next one is cut; null when neither is. */
+/** Where playback goes on when this frame is cut; null when it is kept. */
 export function landingAfter(cuts: readonly FrameRange[], index: FrameIndex, direction: 1 | -1): FrameIndex | null {
-  const cutAt = (at: FrameIndex): FrameRange | undefined => {
-    const cut = cuts[lastAtMost(cuts.length, (position) => cuts[position].first, at)];
-    return cut && at <= cut.last ? cut : undefined;
-  };
-  const cut = cutAt(index) ?? cutAt(index + direction);
-  if (!cut) return null;
+  const cut = cuts[lastAtMost(cuts.length, (position) => cuts[position].first, index)];
+  if (!cut || index > cut.last) return null;
   return direction > 0 ? cut.last + 1 : cut.first - 1;
 }

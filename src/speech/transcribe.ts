@@ -11,6 +11,7 @@ import {
 import { findBursts, type Burst } from './bursts';
 import { fitWords } from './fitWords';
 import { groupWords, phraseOf } from './phrases';
+import { moved } from './soundTime';
 import { spliceWords, wordsAfter } from './spliceWords';
 
 export interface Sound {
@@ -77,10 +78,6 @@ function inTime<T>(work: Promise<T>, signal: AbortSignal): Promise<T> {
       (error) => end(() => reject(error)),
     );
   });
-}
-
-function moved<T extends Burst>(spans: readonly T[], bySec: number): T[] {
-  return spans.map((span) => ({ ...span, startSec: span.startSec + bySec, endSec: span.endSec + bySec }));
 }
 
 /** The last words before `sec`, if a run stopped there in unbroken speech, where their times are only estimates. */

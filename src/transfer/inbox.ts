@@ -34,7 +34,7 @@ export interface InboxServices {
   ensureSpace(bytes: number): Promise<void>;
   newId(): string;
   /** Takes over the files. */
-  onReceived(folders: PickedFolder[]): void;
+  onReceived(folders: PickedFolder[], jobId: string): void;
 }
 
 /** Files that lay side by side on the computer stay together, since that is how sequences are told apart. */
@@ -91,7 +91,7 @@ export class Inbox {
     if (upload.file) drop.unfinished.delete(upload);
     if (drop.unfinished.size === 0 && this.open.delete(drop)) {
       jobs.change(drop.id, { status: 'done', fraction: 1 });
-      onReceived(foldersOf(drop));
+      onReceived(foldersOf(drop), drop.id);
     }
     return upload;
   }

@@ -19,6 +19,8 @@ export interface SheetProps {
   width?: number;
   /** As tall as the window allows, for content that scrolls by itself. */
   tall?: boolean;
+  /** A tap outside does nothing, since closing drops files or work. */
+  firm?: boolean;
   children: ReactNode;
 }
 
@@ -26,7 +28,7 @@ export interface SheetProps {
 export const openSheets = createStore<number>(() => 0);
 
 /** A dialog: centred on a tablet, rising from the bottom on a phone. It is open for as long as it is mounted. */
-export function Sheet({ title, onClose, actions, width = 480, tall, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, actions, width = 480, tall, firm, children }: SheetProps): ReactElement {
   const narrow = useNarrow();
   const insets = useSafeAreaInsets();
   useEffect(() => {
@@ -39,7 +41,11 @@ export function Sheet({ title, onClose, actions, width = 480, tall, children }: 
         <View
           style={[styles.backdrop, narrow ? styles.atBottom : styles.centred, { paddingTop: insets.top + space.m }]}
         >
-          <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={firm ? undefined : onClose}
+          />
           <View
             style={[
               styles.sheet,

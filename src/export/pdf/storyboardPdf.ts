@@ -1,9 +1,10 @@
+import { counted } from '@/notes/counted';
 import type { Size } from '@/notes/geometry';
 import type { FileWriter } from '@/platform/files/port';
 import type { FrameIndex } from '@/time/frames';
 import type { Job, Report } from '../report/report';
 import { eachStill, reportSize, scaled } from '../report/stills';
-import { counted, mediaFactsOf } from '../report/wording';
+import { mediaFactsOf } from '../report/wording';
 import { facts, rule, titleBlock } from './blocks';
 import { PdfDocument } from './pdfDocument';
 import type { Fonts } from './pdfFont';

@@ -1,4 +1,5 @@
 import type { Asset } from '@/library/records';
+import { counted } from '@/notes/counted';
 import type { Note } from '@/notes/records';
 import type { FrameIndex } from '@/time/frames';
 import { formatRate } from '@/time/rate';
@@ -22,10 +23,6 @@ export function placeOf(asset: Asset, first: FrameIndex, last = first): string {
 
 export function shotName({ name, asset }: Shot): string {
   return `${name} ${asset.name}`;
-}
-
-export function counted(count: number, one: string, several = `${one}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? one : several}`;
 }
 
 /** "Review notes · Open notes only · 6 January 2027". */

@@ -2,14 +2,13 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 import { readArchive, type Archive, type ArchivedProject } from '@/library/archive/readArchive';
-import type { LocalFile } from '@/platform/files/port';
+import { counted } from '@/notes/counted';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { colors } from '@/ui/theme';
 import { showError, showMessage } from '@/ui/toast';
 import { useExporting } from '../export/useExporting';
-import { counted } from '../import/mediaWords';
 import { useLibrary } from '../LibraryContext';
 import { finishRestore, restoreQueue } from './restoreQueue';
 import { WorkState } from './WorkState';
@@ -21,7 +20,13 @@ function describe(projects: readonly ArchivedProject[]): string {
   return `${what}, with ${counted(count('asset'), 'version')} and ${counted(count('note'), 'note')}.`;
 }
 
-function RestoreSheet({ archive, onClose }: { archive: Archive; onClose(): void }): ReactElement {
+interface Props {
+  archive: Archive;
+  onRestored(): void;
+  onClose(): void;
+}
+
+function RestoreSheet({ archive, onRestored, onClose }: Props): ReactElement {
   const library = useLibrary();
   const work = useExporting();
   const { projects } = archive;
@@ -33,12 +38,13 @@ function RestoreSheet({ archive, onClose }: { archive: Archive; onClose(): void 
     work.run(async (task) => {
       await library.restore(archive, task);
       showMessage(`Restored ${counted(projects.length, 'project')} to the Library.`);
-      onClose();
+      onRestored();
     });
 
   return (
     <Sheet
       title="Restore an archive"
+      firm
       onClose={onClose}
       actions={
         <>
@@ -64,28 +70,29 @@ function RestoreSheet({ archive, onClose }: { archive: Archive; onClose(): void 
 
 /** Shows each waiting archive's sheet in turn, on any screen. */
 export function RestoreHost(): ReactElement | null {
-  const file: LocalFile | undefined = useStore(restoreQueue, (waiting) => waiting[0]);
+  const offer = useStore(restoreQueue, (waiting) => waiting.at(0));
   const [archive, setArchive] = useState<Archive | null>(null);
 
   useEffect(() => {
-    if (!file) return;
+    if (!offer) return;
     const reading = new AbortController();
-    readArchive(file, reading.signal).then(setArchive, (error) => {
+    readArchive(offer.file, reading.signal).then(setArchive, (error) => {
       if (reading.signal.aborted) return;
       showError(error);
-      finishRestore(file);
+      finishRestore(offer, 'left');
     });
     return () => {
       reading.abort();
       setArchive(null);
     };
-  }, [file]);
+  }, [offer]);
 
-  if (!file) return null;
-  const close = (): void => finishRestore(file);
-  if (archive?.file === file) return <RestoreSheet archive={archive} onClose={close} />;
+  if (!offer) return null;
+  const close = (): void => finishRestore(offer, 'left');
+  if (archive?.file === offer.file)
+    return <RestoreSheet archive={archive} onRestored={() => finishRestore(offer, 'restored')} onClose={close} />;
   return (
-    <Sheet title="Restore an archive" onClose={close}>
+    <Sheet title="Restore an archive" firm onClose={close}>
       <ActivityIndicator aria-label="Reading the archive" color={colors.secondary} />
     </Sheet>
   );

@@ -3,7 +3,6 @@ import { exportFileName } from '@/export/fileName';
 import type { Library } from '@/library/library';
 import { EXPORTS_FOLDER, exportsFolder } from '@/library/paths';
 import { throwIfAborted } from '@/media/waiting';
-import { files } from '@/platform/files/files';
 import type { FileWriter, LocalFile } from '@/platform/files/port';
 import { writeWhole } from '@/platform/files/writeWhole';
 import { share } from '@/platform/share/share';
@@ -33,6 +32,7 @@ export interface NamedExport extends Export {
 
 /** Checks for space, then writes the file whole or not at all. */
 export async function storeFile(library: Library, made: NamedExport, signal?: AbortSignal): Promise<LocalFile> {
+  const { files } = library;
   const folder = `${made.projectId ? exportsFolder(made.projectId) : EXPORTS_FOLDER}/${randomUUID()}`;
   const path = `${folder}/${exportFileName(made.names, made.ending)}`;
   await library.ensureSpace(made.estimatedBytes);

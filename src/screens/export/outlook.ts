@@ -1,7 +1,8 @@
 import { GIF_LIMITS, gifClock, gifRange } from '@/export/gif/gifPlan';
 import { whyNoNotes, whyNoNotesJson } from '@/export/notesJson';
 import { reportedFrames } from '@/export/report/sections';
-import { counted, placeOf, unitOf } from '@/export/report/wording';
+import { placeOf, unitOf } from '@/export/report/wording';
+import { counted } from '@/notes/counted';
 import { isInScope } from '@/notes/pins';
 import { formatRate } from '@/time/rate';
 import { parseTimecode } from '@/time/timecode';

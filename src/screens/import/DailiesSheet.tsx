@@ -2,8 +2,10 @@ import { useReducer, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { importShot, offerFor } from '@/library/dailies';
 import { checkName, checkRate, checkStartFrame } from '@/library/forms';
-import { suggestPlaylistName, toggled } from '@/library/playlists';
+import { suggestPlaylistName } from '@/library/playlists';
 import type { MediaPick } from '@/media/mediaPick';
+import { counted } from '@/notes/counted';
+import { toggled } from '@/notes/toggled';
 import { formatRate } from '@/time/rate';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
@@ -16,7 +18,7 @@ import { useLibrary } from '../LibraryContext';
 import { DailiesRow } from './DailiesRow';
 import { claim } from './importQueue';
 import type { JobProps } from './JobSheet';
-import { counted } from './mediaWords';
+import { discardAll } from './leftFiles';
 import { Refusals } from './Refusals';
 import { useInspections } from './useInspections';
 
@@ -76,7 +78,9 @@ export function DailiesSheet({ job, onDone }: JobProps): ReactElement {
         const result = await importShot(library, { ...shot, audio, projectId }, timing).catch((cause) => {
           throw new Error(`“${shot.pick.name}” was not imported. ${messageOf(cause)}`, { cause });
         });
-        if (result.taken) claim(job, [...shot.pick.files, audio]);
+        claim(job, [...shot.pick.files, result.taken ? audio : undefined]);
+        // The library had this one already.
+        if (!result.taken) discardAll(shot.pick.files);
         done.set(shot.pick, result.projectId);
       }
       firsts.set(first, done.get(shot.pick)!);
@@ -104,6 +108,7 @@ export function DailiesSheet({ job, onDone }: JobProps): ReactElement {
     <Sheet
       title={`New playlist · ${counted(reading ? picks.length - leftOut.length : shots.length, 'shot')}`}
       width={560}
+      firm
       onClose={cancel}
       actions={
         <>

@@ -82,6 +82,7 @@ export function ImportSheet({ job, item, onDone }: JobProps & { item: ImportItem
     <Sheet
       title={target ? `New version of “${target.project.name}”` : 'New project'}
       width={520}
+      firm
       // The library is taking the files over, so it is too late to leave them out.
       onClose={() => busy || onDone()}
       actions={

@@ -37,6 +37,7 @@ export function JobSheet({ job, onDone }: JobProps): ReactElement {
   return (
     <Sheet
       title={rivals ? 'Which sequence?' : 'Which is the new version?'}
+      firm
       onClose={close}
       actions={!projectId && <Button name="Import all as a playlist" look="filled" onPress={() => setChosen('all')} />}
     >

@@ -6,14 +6,16 @@ import { PhotosDeniedError, type PickedFolder } from '@/platform/picker/port';
 import { showError } from '@/ui/toast';
 import { offerRestore } from '../archive/restoreQueue';
 import { offerMerge } from '../merge/mergeQueue';
+import { discardAll, type OnLeft } from './leftFiles';
 
 /** What was picked, dropped or received in one go. It gets one sheet. */
 export interface ImportJob extends Gathered {
   key: number;
   /** The project that is to get a new version, when that was asked for. */
   projectId?: string;
-  /** The files that the library has not taken over. They are discarded when the job ends. */
+  /** The files that the library has not taken over. */
   unclaimed: Set<LocalFile>;
+  onLeft: OnLeft;
 }
 
 interface ImportQueue {
@@ -29,18 +31,21 @@ let queued = 0;
 const isNotesFile = ({ name }: LocalFile): boolean => /\.json$/i.test(name);
 const isArchive = ({ name }: LocalFile): boolean => /\.zip$/i.test(name);
 
-export function enqueueFolders(picked: readonly PickedFolder[], projectId?: string): void {
+export function enqueueFolders(
+  picked: readonly PickedFolder[],
+  { projectId, onLeft = discardAll }: { projectId?: string; onLeft?: OnLeft } = {},
+): void {
   // Inside a folder of media, a JSON file or a zip is some other tool's, and a stray like any other.
   const loose = picked.flatMap(({ name, files }) => (name === '' ? files : []));
-  offerMerge(loose.filter(isNotesFile));
-  offerRestore(loose.filter(isArchive));
+  offerMerge(loose.filter(isNotesFile), { onLeft });
+  offerRestore(loose.filter(isArchive), onLeft);
   const folders = picked.map(({ name, files }) => ({
     name,
     files: name === '' ? files.filter((file) => !isNotesFile(file) && !isArchive(file)) : files,
   }));
   if (folders.every(({ name, files }) => name === '' && files.length === 0)) return;
   const unclaimed = new Set(folders.flatMap(({ files }) => files));
-  const job = { ...gatherMedia(folders), key: queued++, projectId, unclaimed };
+  const job = { ...gatherMedia(folders), key: queued++, projectId, unclaimed, onLeft };
   importQueue.setState(({ jobs }) => ({ jobs: [...jobs, job] }));
 }
 
@@ -50,7 +55,10 @@ export function claim({ unclaimed }: ImportJob, files: readonly (LocalFile | und
 
 export function finishJob(job: ImportJob): void {
   importQueue.setState(({ jobs }) => ({ jobs: jobs.filter((other) => other !== job) }));
-  for (const file of job.unclaimed) picker.discard(file);
+  const { items, unclaimed, onLeft } = job;
+  const allTaken = items.length > 0 && !items.some(({ pick }) => unclaimed.has(pick.files[0]));
+  // Once all the media is in the library, the rest are strays.
+  (allTaken ? discardAll : onLeft)([...unclaimed]);
 }
 
 const PICKERS = {
@@ -68,7 +76,7 @@ export function importFrom(
 ): void {
   PICKERS[source]()
     .finally(onPicked)
-    .then((folders) => enqueueFolders(folders, projectId))
+    .then((folders) => enqueueFolders(folders, { projectId }))
     .catch((error) => {
       if (error instanceof PhotosDeniedError) importQueue.setState({ photosDenied: true });
       else showError(error);

@@ -5,6 +5,7 @@ import { formatBytes } from '@/library/space';
 import { bytesOf } from '@/library/storedMedia';
 import type { MediaFacts } from '@/media/facts';
 import type { MediaPick } from '@/media/mediaPick';
+import { counted } from '@/notes/counted';
 import type { Icon } from '@/ui/theme';
 
 export const MEDIA_KINDS: Record<MediaFacts['type'], { name: string; icon: Icon }> = {
@@ -12,8 +13,6 @@ export const MEDIA_KINDS: Record<MediaFacts['type'], { name: string; icon: Icon 
   sequence: { name: 'Sequence', icon: Images },
   pdf: { name: 'PDF', icon: FileText },
 };
-
-export const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export const lengthOf = ({ type, frameCount }: MediaFacts): string =>
   counted(frameCount, type === 'pdf' ? 'page' : 'frame');

@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { ProjectCard } from '@/library/library';
 import type { Project } from '@/library/records';
+import { counted } from '@/notes/counted';
 import { formatRate } from '@/time/rate';
 import { Button } from '@/ui/Button';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 import { TOUCH_TARGET, colors, radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { MEDIA_KINDS, counted, lengthOf } from '../import/mediaWords';
+import { MEDIA_KINDS, lengthOf } from '../import/mediaWords';
 import { Thumbnail } from '../import/Thumbnail';
 import { useLibrary } from '../LibraryContext';
 import { editedDate } from './editedDate';
@@ -23,14 +24,14 @@ interface Props {
   onMenu(project: Project): void;
 }
 
-function describe({ project, asset: { facts, timing }, versionCount }: ProjectCard): string {
+function describe({ project, asset: { facts, timing }, assets }: ProjectCard): string {
   const { startFrame, rate } = timing;
   const extent = {
     video: `${formatRate(rate)} fps`,
     sequence: facts.frameCount === 1 ? lengthOf(facts) : `${startFrame}–${startFrame + facts.frameCount - 1}`,
     pdf: lengthOf(facts),
   }[facts.type];
-  const detail = versionCount > 1 ? counted(versionCount, 'version') : extent;
+  const detail = assets.length > 1 ? counted(assets.length, 'version') : extent;
   return `${MEDIA_KINDS[facts.type].name} · ${editedDate(project.updatedAt)} · ${detail}`;
 }
 

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { checkName } from '@/library/forms';
-import { suggestPlaylistName, toggled } from '@/library/playlists';
+import { suggestPlaylistName } from '@/library/playlists';
+import { counted } from '@/notes/counted';
+import { toggled } from '@/notes/toggled';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Sheet } from '@/ui/Sheet';
 import { useFinish } from '@/ui/useFinish';
-import { counted } from '../import/mediaWords';
 import { useLibrary } from '../LibraryContext';
 import { ProjectChooser } from './ProjectChooser';
 

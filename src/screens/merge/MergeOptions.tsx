@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { counted } from '@/export/report/wording';
+import { counted } from '@/notes/counted';
 import { LABEL_COLOR_NAMES, tidyLabelNames } from '@/notes/labelNames';
 import type { Tally } from '@/notes/merge/tally';
 import { CheckRow } from '@/ui/CheckRow';

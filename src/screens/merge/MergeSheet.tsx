@@ -65,6 +65,7 @@ export function MergeSheet({ offer }: { offer: MergeOffer }): ReactElement {
   return (
     <Sheet
       title="Merge"
+      firm
       onClose={() => session.close()}
       actions={
         <>

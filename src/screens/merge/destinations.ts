@@ -1,12 +1,9 @@
 import type { Library } from '@/library/library';
 import type { OpenProject } from '@/library/openProject';
 import type { Asset } from '@/library/records';
-import { throwIfAborted } from '@/media/waiting';
 import { foldText } from '@/notes/foldText';
 import type { Incoming, VersionHints } from '@/notes/merge/incoming';
 import type { VersionRef } from './mergeQueue';
-
-type Shelf = Pick<Library, 'cards' | 'openProject'>;
 
 export interface Destination {
   project: OpenProject;
@@ -39,33 +36,15 @@ export function destinationIn(project: OpenProject, hints: VersionHints, preferr
   return destinationOf(project, matchAmong([preferred, ...state.assets], hints) ?? preferred, hints);
 }
 
-/** A project's other versions are known only while it is open, so this opens each that has some, in turn. */
-async function everyVersion(library: Shelf, signal: AbortSignal): Promise<Asset[]> {
-  const versions: Asset[] = [];
-  for (const {
-    project: { id },
-    versionCount,
-  } of library.cards.getState()) {
-    if (versionCount === 1) continue;
-    throwIfAborted(signal);
-    const project = await library.openProject(id);
-    versions.push(...project.state.getState().assets);
-    project.close();
-  }
-  return versions;
-}
-
 /**
- * Looks in the project under review, then in the one that the file names, then among the library's current versions,
- * and last among its others. With no match it suggests the version under review.
+ * Looks in the project under review, then in the one that the file names, then among the library's versions, the
+ * current ones first. With no match it suggests the version under review.
  */
 export function destinationFinder(
   from: VersionRef | null,
-  library: Shelf,
+  library: Pick<Library, 'cards'>,
   open: (projectId: string) => Promise<OpenProject>,
-  signal: AbortSignal,
 ): (hints: Incoming) => Promise<Destination | null> {
-  let versions: Promise<Asset[]> | undefined;
   return async (hints) => {
     const here = from && destinationIn(await open(from.projectId), hints, from.assetId);
     // Notes suit any project with their media; answers suit only the one that holds their notes.
@@ -75,11 +54,7 @@ export function destinationFinder(
     const named = isNamed ? destinationIn(await open(hints.projectId!), hints) : null;
     if (named?.matches) return named;
     if (here?.matches) return here;
-    const match =
-      matchAmong(
-        cards.map(({ asset }) => asset),
-        hints,
-      ) ?? matchAmong(await (versions ??= everyVersion(library, signal)), hints);
+    const match = matchAmong([...cards.map(({ asset }) => asset), ...cards.flatMap(({ assets }) => assets)], hints);
     return match ? destinationOf(await open(match.projectId), match, hints) : (here ?? named);
   };
 }

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { LocalFile } from '@/platform/files/port';
+import { discardAll, type OnLeft } from '../import/leftFiles';
 
 export interface VersionRef {
   projectId: string;
@@ -12,6 +13,7 @@ export interface MergeOffer {
   files: readonly LocalFile[];
   /** The version under review, when the files were picked there. */
   from: VersionRef | null;
+  onLeft: OnLeft;
 }
 
 /** The first offer is the one on screen. */
@@ -19,11 +21,18 @@ export const mergeQueue = createStore<readonly MergeOffer[]>(() => []);
 
 let offered = 0;
 
-/** Opens the Merge sheet for notes files and response files. It takes over the files, and discards them. */
-export function offerMerge(files: readonly LocalFile[], from: VersionRef | null = null): void {
-  if (files.length > 0) mergeQueue.setState((offers) => [...offers, { key: offered++, files, from }], true);
+/** Opens the Merge sheet for notes files and response files. It takes over the files, and discards the merged. */
+export function offerMerge(
+  files: readonly LocalFile[],
+  { from = null, onLeft = discardAll }: Partial<Pick<MergeOffer, 'from' | 'onLeft'>>,
+): void {
+  if (files.length > 0) mergeQueue.setState((offers) => [...offers, { key: offered++, files, from, onLeft }], true);
 }
 
-export function dropOffer(offer: MergeOffer): void {
+/** Does nothing the second time. */
+export function finishOffer(offer: MergeOffer, merged: readonly LocalFile[]): void {
+  if (!mergeQueue.getState().includes(offer)) return;
   mergeQueue.setState((offers) => offers.filter((other) => other !== offer), true);
+  discardAll(merged);
+  offer.onLeft(offer.files.filter((file) => !merged.includes(file)));
 }

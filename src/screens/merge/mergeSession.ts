@@ -8,12 +8,11 @@ import type { MergeChoices } from '@/notes/merge/mergePlan';
 import { readMergeFile } from '@/notes/merge/readMergeFile';
 import { NOTES_FILE_MEGABYTES } from '@/notes/notesFile';
 import type { LocalFile, Task } from '@/platform/files/port';
-import { picker } from '@/platform/picker/picker';
 import { messageOf, showError, showMessage } from '@/ui/toast';
 import { commitMerge, isStale, mergeSaved, undoMerge } from './commitMerge';
 import { destinationFinder } from './destinations';
 import { previewMerge, type Part, type Preview } from './mergeParts';
-import { dropOffer, type MergeOffer } from './mergeQueue';
+import { finishOffer, type MergeOffer } from './mergeQueue';
 import { describeOutcome } from './wording';
 
 export interface MergeState {
@@ -42,6 +41,8 @@ export class MergeSession {
     work: { name: 'Reading files', fraction: 0 },
   }));
   private readonly projects = new Map<string, Promise<OpenProject>>();
+  /** The file of each part. */
+  private readonly sources: LocalFile[] = [];
   private working = new AbortController();
 
   constructor(
@@ -83,7 +84,8 @@ export class MergeSession {
       throwIfAborted(task.signal);
       const records = await commitMerge(preview, task);
       const saved = await mergeSaved(preview);
-      this.close();
+      const skipped = this.sources.filter((_, position) => preview.tallies[position] === null);
+      this.close(this.sources.filter((file) => !skipped.includes(file)));
       if (!saved) return showError('The merged notes are not saved yet. Keep the app open, and free some storage.');
       const elsewhere = records.some(({ assetId }) => assetId !== this.offer.from?.assetId);
       const run = (): void => void undoMerge(preview, this.library).catch(showError);
@@ -94,11 +96,11 @@ export class MergeSession {
     }
   }
 
-  close(): void {
+  close(merged: readonly LocalFile[] = []): void {
     this.working.abort();
     for (const opening of this.projects.values()) opening.then((project) => project.close()).catch(() => {});
     this.projects.clear();
-    dropOffer(this.offer);
+    finishOffer(this.offer, merged);
   }
 
   /** Ends the work before it. */
@@ -113,24 +115,21 @@ export class MergeSession {
   private async read(): Promise<void> {
     const { files, from } = this.offer;
     const task = this.begin('Reading files');
-    const findDestination = destinationFinder(from, this.library, (id) => this.openProject(id), task.signal);
+    const findDestination = destinationFinder(from, this.library, (id) => this.openProject(id));
     const parts: Part[] = [];
     const refusals: string[] = [];
-    try {
-      for (const file of files) {
-        const found = await readFile(file, task).catch((error) => {
-          refusals.push(`“${file.name}” cannot be merged. ${messageOf(error)}`);
-          return [];
-        });
-        for (const incoming of found) {
-          throwIfAborted(task.signal);
-          const destination = await findDestination(incoming);
-          parts.push({ fileName: file.name, incoming, destination, keepFrames: false });
-        }
+    for (const file of files) {
+      const found = await readFile(file, task).catch((error) => {
+        refusals.push(`“${file.name}” cannot be merged. ${messageOf(error)}`);
+        return [];
+      });
+      for (const incoming of found) {
         throwIfAborted(task.signal);
+        const destination = await findDestination(incoming);
+        parts.push({ fileName: file.name, incoming, destination, keepFrames: false });
+        this.sources.push(file);
       }
-    } finally {
-      files.forEach((file) => picker.discard(file));
+      throwIfAborted(task.signal);
     }
     const refusal = refusals.slice(0, 3).join('\n') + (refusals.length > 3 ? `\n${refusals.length - 3} more.` : '');
     if (parts.length === 0) throw new Error(refusal);

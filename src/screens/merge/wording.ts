@@ -1,4 +1,4 @@
-import { counted } from '@/export/report/wording';
+import { counted } from '@/notes/counted';
 import type { Tally } from '@/notes/merge/tally';
 import type { MarkupRecord } from '@/notes/records';
 import { formatRate } from '@/time/rate';

@@ -17,6 +17,7 @@ import { ReviewContext } from './review';
 import { BareTitleBar } from './session/BareTitleBar';
 import { reviewsClosed, type Opened } from './session/openReview';
 import { RelinkView } from './session/RelinkView';
+import { reviewScreens } from './session/reviewScreens';
 import { SittingContext, createSitting } from './session/sitting';
 import { useOpening } from './session/useOpening';
 
@@ -89,6 +90,17 @@ export function ReviewScreen(): ReactElement {
     ),
   );
   useEffect(() => sitting.state.setState({ projectId, playlistId }), [sitting, projectId, playlistId]);
+  const library = useLibrary();
+  // The project, and so each version's Undo, stays in memory between one Review of it and the next.
+  useEffect(() => {
+    // The Review itself says why a project does not open.
+    const holding = library.openProject(projectId).catch(() => null);
+    return () => void holding.then((project) => project?.close());
+  }, [library, projectId]);
+  useEffect(() => {
+    reviewScreens.setState((count) => count + 1);
+    return () => reviewScreens.setState((count) => count - 1);
+  }, []);
   // A reload must not start playing again.
   useEffect(() => void (playThrough && navigation.setParams({ playThrough: undefined })), [navigation, playThrough]);
   useEffect(() => {

@@ -1,17 +1,26 @@
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
+import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { formatBytes } from '@/library/space';
+import { counted } from '@/notes/counted';
+import type { LocalFile } from '@/platform/files/port';
 import type { Job } from '@/transfer/jobs';
 import type { Transfer } from '@/transfer/transfer';
 import { Button } from '@/ui/Button';
+import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { Text } from '@/ui/Text';
 import { showError } from '@/ui/toast';
+import { deleteArrival, filesIn, openArrival } from './arrivals';
 import { FileLine } from './FileLine';
 
-function describe({ direction, status, size, fraction, problem }: Job): string {
+function describeFiles(files: readonly LocalFile[]): string {
+  return `${counted(files.length, 'file')}, ${formatBytes(files.reduce((sum, { size }) => sum + size, 0))}`;
+}
+
+function describe({ direction, status, size, fraction, problem, waiting }: Job): string {
   const part = `${formatBytes(size * fraction)} of ${formatBytes(size)}`;
   const incoming = direction === 'in';
   switch (status) {
@@ -20,7 +29,10 @@ function describe({ direction, status, size, fraction, problem }: Job): string {
     case 'interrupted':
       return `Interrupted · ${part}`;
     case 'done':
+      if (waiting) return `Not imported · ${describeFiles(filesIn(waiting))} · kept until the app closes`;
       return `${incoming ? 'Received' : 'Sent'} · ${formatBytes(size)}`;
+    case 'deleted':
+      return 'Deleted';
     case 'failed':
       return `Stopped. ${problem}`;
   }
@@ -28,6 +40,8 @@ function describe({ direction, status, size, fraction, problem }: Job): string {
 
 export function JobList({ transfer }: { transfer: Transfer }): ReactElement | null {
   const jobs = useStore(transfer.jobs.state);
+  const [deletingId, setDeletingId] = useState<string | null>(null);
+  const deleting = jobs.find(({ id }) => id === deletingId);
   if (jobs.length === 0) return null;
   return (
     <>
@@ -52,9 +66,29 @@ export function JobList({ transfer }: { transfer: Transfer }): ReactElement | nu
                 onPress={() => transfer.cancelUpload(job.id).catch(showError)}
               />
             )}
+            {job.waiting && (
+              <>
+                <Button
+                  name={`Open ${job.name}`}
+                  text="Open"
+                  look="filled"
+                  onPress={() => openArrival(transfer.jobs, job.id)}
+                />
+                <Button name={`Delete ${job.name}`} icon={Trash} onPress={() => setDeletingId(job.id)} />
+              </>
+            )}
           </FileLine>
         );
       })}
+      {deleting && (
+        <ConfirmSheet
+          title={`Delete “${deleting.name}”?`}
+          text="What has not been imported would have to be sent again."
+          action="Delete"
+          onConfirm={async () => deleteArrival(transfer.jobs, deleting)}
+          onClose={() => setDeletingId(null)}
+        />
+      )}
     </>
   );
 }

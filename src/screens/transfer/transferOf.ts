@@ -3,7 +3,7 @@ import type { Library } from '@/library/library';
 import { sockets } from '@/platform/sockets/sockets';
 import { Transfer } from '@/transfer/transfer';
 import page from '../../../assets/generated/transferPage.json';
-import { enqueueFolders } from '../import/importQueue';
+import { announceArrival } from './arrivals';
 import { offers } from './offers';
 
 let transfer: Transfer | undefined;
@@ -18,6 +18,6 @@ export function transferOf(library: Library): Transfer {
     ensureSpace: library.ensureSpace,
     newId: randomUUID,
     randomBytes: (count) => getRandomValues(new Uint8Array(count)),
-    onReceived: enqueueFolders,
+    onReceived: (folders, jobId) => announceArrival(transfer!.jobs, jobId, folders),
   }));
 }

@@ -1,5 +1,6 @@
 import { useId, useState, type ReactElement } from 'react';
 import { newNote } from '@/notes/noteRules';
+import type { Caption } from '@/notes/speechRecords';
 import { CAPTION_TEXT_LIMIT, framesOf } from '@/speech/transcript';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
@@ -17,6 +18,8 @@ export function CaptionSheet({ onClose }: SheetProps): ReactElement {
   const mergeKey = useId();
   const { captions, clock } = spokenOf(review);
   const [caption] = useState(() => captions.find(({ id }) => id === speechDeskOf(review).getState().captionId)!);
+  /** Edits go to the stored record, whose times are the sound's own. */
+  const [stored] = useState(() => project.state.getState().speech.find(({ id }) => id === caption.id) as Caption);
   const [typed, setTyped] = useState(caption.text);
   const text = typed.trim() || caption.text;
   const { first, last } = framesOf(caption, clock);
@@ -24,7 +27,7 @@ export function CaptionSheet({ onClose }: SheetProps): ReactElement {
   /** Stores each keystroke, so that there is never a draft to lose. */
   function rewrite(next: string): void {
     setTyped(next);
-    project.apply({ put: [{ ...caption, text: next.trim() || caption.text }], remove: [] }, { mergeKey });
+    project.apply({ put: [{ ...stored, text: next.trim() || caption.text }], remove: [] }, { mergeKey });
   }
 
   function makeNote(): void {
@@ -44,7 +47,7 @@ export function CaptionSheet({ onClose }: SheetProps): ReactElement {
     onClose();
     showMessage('Deleted the caption.', {
       name: 'Restore',
-      run: () => project.apply({ put: [{ ...caption, text }], remove: [] }),
+      run: () => project.apply({ put: [{ ...stored, text }], remove: [] }),
     });
   }
 

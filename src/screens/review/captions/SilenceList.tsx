@@ -2,7 +2,7 @@ import FastForward from 'lucide-react-native/icons/fast-forward';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { counted } from '@/export/report/wording';
+import { counted } from '@/notes/counted';
 import { SILENCE_SEC } from '@/speech/silences';
 import type { FrameRange } from '@/time/frames';
 import { Button } from '@/ui/Button';

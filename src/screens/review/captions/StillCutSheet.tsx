@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { counted } from '@/export/report/wording';
+import { counted } from '@/notes/counted';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';

@@ -1,12 +1,13 @@
 import { useStore } from 'zustand';
 import type { Caption, SpeechRecord, Transcript } from '@/notes/speechRecords';
 import { silenceCuts } from '@/speech/silences';
+import { laidOnClip, soundStartOf } from '@/speech/soundTime';
 import { captionsOf, transcriptOf } from '@/speech/transcript';
 import type { FrameRange } from '@/time/frames';
 import type { Timeline } from '@/time/timeline';
 import { assetOf, useReview, type Review } from '../review';
 
-/** What is said in the version under review. */
+/** What is said in the version under review. Its times count from the first picture, unlike the stored records'. */
 export interface Spoken {
   transcript: Transcript | undefined;
   captions: readonly Caption[];
@@ -22,11 +23,15 @@ export function spokenOf(review: Review): Spoken {
   const { speech } = review.project.state.getState();
   const known = latest.get(review);
   if (known?.speech === speech) return known.spoken;
-  const { timing, facts } = assetOf(review);
+  const asset = assetOf(review);
+  const { timing, facts } = asset;
   const clock = review.clip.timeline({ ...timing, rate: facts.detectedRate ?? timing.rate });
-  // A sequence's sound may have been taken off since.
-  const transcript = review.clip.sound ? transcriptOf(speech, review.assetId) : undefined;
-  const captions = captionsOf(speech, transcript);
+  const [soundStartSec, clipSec] = [soundStartOf(asset), clock.secondsOf(clock.frameCount)];
+  // A sequence's sound file may be unreadable.
+  const stored = review.clip.sound ? transcriptOf(speech, review.assetId) : undefined;
+  const captions = laidOnClip(captionsOf(speech, stored), soundStartSec, clipSec);
+  const resumeSec = stored?.resumeSec == null ? clipSec : Math.max(0, stored.resumeSec + soundStartSec);
+  const transcript = stored && { ...stored, resumeSec: resumeSec < clipSec ? resumeSec : null };
   const spoken = { transcript, captions, cuts: silenceCuts(captions, clock), clock };
   latest.set(review, { speech, spoken });
   return spoken;

@@ -2,11 +2,12 @@ import { createPacer } from '@/media/audio/pacer';
 import { giveWay } from '@/media/foreground';
 import { SPEECH_RATE } from '@/platform/whisper/port';
 import { monoPcm } from '@/speech/pcm';
+import { moved, soundStartOf } from '@/speech/soundTime';
 import type { Sound } from '@/speech/transcribe';
 import { advanceTranscript, newTranscript } from '@/speech/transcript';
 import { messageOf } from '@/ui/toast';
 import { speechServices } from '../../speech/speechServices';
-import { markupOf, type Review } from '../review';
+import { assetOf, markupOf, type Review } from '../review';
 import { speechDeskOf } from './speechDesk';
 import { spokenOf } from './spoken';
 
@@ -19,6 +20,9 @@ export async function transcribeClip(review: Review, { afresh = false } = {}): P
   const chosen = library.settings.getState().speechLanguage;
   const resumed = !afresh && earlier?.resumeSec != null;
   const transcript = resumed ? earlier : newTranscript(markupOf(review), project.author, chosen);
+
+  const asset = assetOf(review);
+  const soundStartSec = soundStartOf(asset);
 
   const job = new AbortController();
   const { signal } = job;
@@ -50,7 +54,14 @@ export async function transcribeClip(review: Review, { afresh = false } = {}): P
       earlier: resumed ? captions : [],
       language: chosen === 'auto' ? transcript.language : chosen,
       onAdvance(advance) {
-        const edit = advanceTranscript(project.state.getState().speech, transcript, project.author, advance);
+        const { assets, speech } = project.state.getState();
+        // A review stays up for a moment after its sound was replaced.
+        if (assets.find(({ id }) => id === asset.id)?.audio?.storedName !== asset.audio?.storedName) return job.abort();
+        const edit = advanceTranscript(speech, transcript, project.author, {
+          ...advance,
+          phrases: moved(advance.phrases, -soundStartSec),
+          resumeSec: advance.resumeSec === null ? null : advance.resumeSec - soundStartSec,
+        });
         project.apply(edit, { undoable: false });
         report(advance.resumeSec);
       },

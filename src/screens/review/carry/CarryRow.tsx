@@ -6,11 +6,11 @@ import { useStore } from 'zustand';
 import type { Asset } from '@/library/records';
 import type { Clip } from '@/media/clip';
 import { lastPlaceOf, placedOn, placeOf, type Proposal } from '@/notes/carry/proposals';
+import { counted } from '@/notes/counted';
 import type { FrameIndex } from '@/time/frames';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { colors, space, type Icon } from '@/ui/theme';
-import { counted } from '../../import/mediaWords';
 import { LabelDot } from '../notes/labels';
 import { markupOf, useAsset, useReview } from '../review';
 import { asChosen, choicesOf, choose } from './choices';
@@ -51,7 +51,7 @@ function remarkOn(proposal: Proposal, from: Asset, to: Asset): string {
     regraded && nudge === 0 && 'Graded differently',
     last > first && `Covers ${first}–${last}`,
     framesLost > 0 && `Loses ${counted(framesLost, unit)}`,
-    replies > 0 && `${replies} ${replies === 1 ? 'reply' : 'replies'}`,
+    replies > 0 && counted(replies, 'reply', 'replies'),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -4,9 +4,9 @@ import Diff from 'lucide-react-native/icons/diff';
 import Scissors from 'lucide-react-native/icons/scissors';
 import type { Asset } from '@/library/records';
 import type { Cargo } from '@/notes/carry/cargo';
+import { counted } from '@/notes/counted';
 import type { Markup, Verdict } from '@/notes/records';
 import type { Icon } from '@/ui/theme';
-import { counted } from '../../import/mediaWords';
 import { rangeText, type Unit } from '../notes/places';
 
 export const VERDICTS: Record<Verdict, { name: string; icon: Icon }> = {

@@ -13,7 +13,7 @@ import type { Command } from './command';
 function travel(review: Review, way: 'undo' | 'redo'): void {
   finishWriting(review);
   const before = markupOf(review);
-  const edit = review.project[way]();
+  const edit = review.project[way](review.assetId);
   if (!edit) return;
   const after = markupOf(review);
   const { target } = review.player.state.getState();
@@ -35,14 +35,14 @@ export const noteCommands = {
     icon: Undo2,
     keys: ['Mod+Z'],
     run: (review) => travel(review, 'undo'),
-    isEnabled: ({ project }) => project.state.getState().canUndo,
+    isEnabled: ({ project, assetId }) => project.state.getState().canUndo.includes(assetId),
   },
   redo: {
     name: 'Redo',
     icon: Redo2,
     keys: ['Mod+Shift+Z'],
     run: (review) => travel(review, 'redo'),
-    isEnabled: ({ project }) => project.state.getState().canRedo,
+    isEnabled: ({ project, assetId }) => project.state.getState().canRedo.includes(assetId),
   },
 } satisfies Record<string, Command>;
 

@@ -7,6 +7,7 @@ import { lastAtMost, type FrameIndex } from '@/time/frames';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { CommandButton } from '../commands/CommandButton';
+import { useLayout } from '../layout/useLayout';
 import { useReview } from '../review';
 import { cadenceOf, flagsOf } from './cadence';
 import { exposureCommands } from './exposureCommands';
@@ -55,11 +56,12 @@ export function ExposureBar(): ReactElement | null {
   const review = useReview();
   const open = useStore(review.stage.state, ({ view }) => view.timing);
   const sheet = useStore(review.stage.state, ({ exposureSheet }) => exposureSheet);
+  const { barsBeside } = useLayout();
   if (!open || !hasExposure(review)) return null;
   const { previousCut, previousDrawing, nextDrawing, nextCut, nextFlag } = exposureCommands;
   return (
-    <View role="toolbar" aria-label="Timing" style={styles.bar}>
-      <View style={styles.words}>{sheet ? <Reading sheet={sheet} /> : <Waiting />}</View>
+    <View role="toolbar" aria-label="Timing" style={[styles.bar, barsBeside && styles.wrapping]}>
+      <View style={barsBeside ? styles.line : styles.words}>{sheet ? <Reading sheet={sheet} /> : <Waiting />}</View>
       {[previousCut, previousDrawing, nextDrawing, nextCut].map((command) => (
         <CommandButton key={command.name} command={command} disabled={!sheet} />
       ))}
@@ -70,5 +72,7 @@ export function ExposureBar(): ReactElement | null {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.l, paddingRight: space.xs, paddingTop: 2 },
+  wrapping: { flexWrap: 'wrap', paddingTop: space.xs },
+  line: { width: '100%', flexDirection: 'row', alignItems: 'baseline', gap: space.s },
   words: { width: 140, flexShrink: 1 },
 });

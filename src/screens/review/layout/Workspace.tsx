@@ -18,6 +18,7 @@ import { OpenSheet } from '../sheets/OpenSheet';
 import { Stage } from '../stage/Stage';
 import { isCrowded } from '../stage/stageControl';
 import { ViewBar } from '../stage/ViewBar';
+import { ViewOptions } from '../stage/ViewOptions';
 import { TrackingBar } from '../tools/TrackingBar';
 import { Transport } from '../transport/Transport';
 import { Header } from './Header';
@@ -33,7 +34,7 @@ function CommandKeys(): null {
 /** One tree serves every size, so that turning the device keeps the stage, the zoom and the field's focus. */
 export function Workspace(): ReactElement {
   const layout = useLayout();
-  const { narrow, short, notesWidth, compactTransport, squeezed } = layout;
+  const { narrow, short, notesWidth, barsBeside, compactTransport, squeezed } = layout;
   const fullScreen = useDesk((desk) => desk.fullScreen);
   const notesOpen = useDesk((desk) => desk.notesOpen);
   const crowded = useStore(useReview().stage.state, isCrowded);
@@ -50,6 +51,7 @@ export function Workspace(): ReactElement {
           <View style={styles.fill}>
             <View style={styles.picture}>
               {!fullScreen && !short && !squeezed && <ViewBar />}
+              {!fullScreen && !barsBeside && <ViewOptions />}
               <View style={styles.fill}>
                 <Stage />
                 <CaptionOverlay />
@@ -61,18 +63,26 @@ export function Workspace(): ReactElement {
               )}
             </View>
             <View style={squeezed && styles.hidden}>
-              {!fullScreen && <ExposureBar />}
+              {!fullScreen && !barsBeside && <ExposureBar />}
               <ScrubBar />
               <Transport compact={compactTransport} />
               {!fullScreen && narrow && <ToolRow />}
             </View>
           </View>
         </View>
-        {!fullScreen && notesOpen && (
+        {!fullScreen && (notesOpen || barsBeside) && (
           <View style={notesWidth === null ? notesBelow : [styles.notesBeside, { width: notesWidth }]}>
-            <CaptionsSwitch squeezed={squeezed}>
-              <NotesPanel fieldsOnly={squeezed} />
-            </CaptionsSwitch>
+            {barsBeside && !squeezed && (
+              <View style={[styles.bars, notesOpen ? styles.overNotes : styles.fill]}>
+                <ViewOptions />
+                <ExposureBar />
+              </View>
+            )}
+            {notesOpen && (
+              <CaptionsSwitch squeezed={squeezed}>
+                <NotesPanel fieldsOnly={squeezed} />
+              </CaptionsSwitch>
+            )}
           </View>
         )}
       </View>
@@ -89,5 +99,7 @@ const styles = StyleSheet.create({
   picture: { flex: 1, overflow: 'hidden', backgroundColor: colors.stage },
   corner: { position: 'absolute', top: space.s, right: space.s },
   notesBeside: { justifyContent: 'flex-end', borderLeftWidth: 1, borderLeftColor: colors.line },
+  bars: { paddingTop: space.xs },
+  overNotes: { borderBottomWidth: 1, borderBottomColor: colors.line },
   notesBelow: { borderTopWidth: 1, borderTopColor: colors.line },
 });

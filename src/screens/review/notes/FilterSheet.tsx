@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { groupBy } from '@/notes/groupBy';
 import { LABELS } from '@/notes/records';
+import { toggled } from '@/notes/toggled';
 import { Button } from '@/ui/Button';
 import { CheckRow } from '@/ui/CheckRow';
 import { Sheet } from '@/ui/Sheet';
@@ -9,7 +10,6 @@ import { Text } from '@/ui/Text';
 import { useDesk, useMarkup, useReview } from '../review';
 import type { SheetProps } from '../sheets/sheetProps';
 import { LabelDot, useLabelNames } from './labels';
-import { toggled } from './toggled';
 
 /** The busiest; a search finds anyone by name. */
 const REVIEWERS_SHOWN = 50;

@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { coversFrame, repliesTo, toggleResolved } from '@/notes/noteRules';
 import type { Note } from '@/notes/records';
+import { toggled } from '@/notes/toggled';
 import { Button } from '@/ui/Button';
 import { Swipe } from '@/ui/Swipe';
 import { Text } from '@/ui/Text';
@@ -21,7 +22,6 @@ import { markupOf, useDesk, useReview, useTimeline } from '../review';
 import { deleteNote } from './deleteNote';
 import { NoteSummary } from './NoteSummary';
 import { useNoteName, useUnit } from './places';
-import { toggled } from './toggled';
 
 const REPLIES_SHOWN = 2;
 

@@ -21,7 +21,7 @@ function pickAndMerge(review: Review): void {
   const { projectId, assetId } = markupOf(review);
   finishWriting(review);
   review.player.pause();
-  picker.pickFiles().then((files) => offerMerge(files, { projectId, assetId }), showError);
+  picker.pickFiles().then((files) => offerMerge(files, { from: { projectId, assetId } }), showError);
 }
 
 /** A second tap on the chosen status lists all notes again. */

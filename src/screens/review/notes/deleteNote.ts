@@ -9,8 +9,12 @@ export function deleteNote(review: Review, note: Note): void {
   // The toast outlives this screen, so it opens the project for itself.
   const restore = async (): Promise<void> => {
     const project = await review.library.openProject(note.projectId);
-    project.apply(restoreNote(markupOf({ project, assetId: note.assetId }), before, note));
+    const { assets, project: record } = project.state.getState();
+    const version = assets.find(({ id }) => id === note.assetId);
+    if (version) project.apply(restoreNote(markupOf({ project, assetId: version.id }), before, note));
     project.close();
+    if (!version) showError('The note’s version has been removed.');
+    else if (version.id !== record.currentAssetId) showMessage(`The note is back on ${version.name}.`);
   };
   showMessage('Note deleted.', { name: 'Undo delete', run: () => void restore().catch(showError) });
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { LABEL_COLORS, LABELS, type Label } from '@/notes/records';
-import { Row } from '@/ui/Row';
+import { LABEL_COLORS, type Label } from '@/notes/records';
 import { Text } from '@/ui/Text';
 import { useLibrary } from '../../LibraryContext';
 
@@ -24,21 +23,6 @@ export function LabelDot({ label, pinNumber = null }: { label: Label; pinNumber?
   );
 }
 
-export function LabelChoices({ chosen, onChoose }: { chosen: Label; onChoose(label: Label): void }): ReactElement {
-  const names = useLabelNames();
-  return (
-    <View>
-      {LABELS.map((label) => (
-        <Row key={label} name={names[label]} on={label === chosen} onPress={() => onChoose(label)} style={styles.row}>
-          <View style={styles.swatch}>
-            <LabelDot label={label} />
-          </View>
-        </Row>
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   dot: {
     minWidth: DOT_SIZE,
@@ -48,6 +32,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   number: { fontSize: 12, paddingHorizontal: 3 },
-  row: { paddingLeft: 44 },
-  swatch: { position: 'absolute', left: 11 },
 });

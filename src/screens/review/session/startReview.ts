@@ -7,6 +7,7 @@ import { createPlayer } from '@/media/playback/player';
 import { annotatedFrames } from '@/notes/noteRules';
 import { onInterruption } from '@/platform/audio/interruptions';
 import type { FrameIndex } from '@/time/frames';
+import { skipSilences } from '../captions/skipSilences';
 import { FRESH_DESK, type Desk } from '../desk';
 import { followWriting } from '../notes/writing';
 import { assetOf, changeAsset, markupOf, playRangeOf, timelineOf, type Review } from '../review';
@@ -89,9 +90,15 @@ export function startReview(
     stage: createStageControl(),
     tools: createToolState(),
   };
-  const stops = [configurePlayer, prepareAnnotated, rememberPlayhead, pauseForCalls, followWriting, followStage].map(
-    (start) => start(review),
-  );
+  const stops = [
+    configurePlayer,
+    prepareAnnotated,
+    rememberPlayhead,
+    pauseForCalls,
+    followWriting,
+    followStage,
+    skipSilences,
+  ].map((start) => start(review));
   clip.sound?.prepareWaveform();
   return {
     review,

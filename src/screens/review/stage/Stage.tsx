@@ -16,7 +16,6 @@ import { PaneNotices } from './PaneNotices';
 import { panesOf } from './panes';
 import { PixelReadout } from './PixelReadout';
 import { moveProbe } from './probe';
-import { ViewOptions } from './ViewOptions';
 
 function PictureView({ size }: { size: Size }): ReactElement {
   const review = useReview();
@@ -63,12 +62,9 @@ export function Stage(): ReactElement {
   }, [stage, clip, size, pixelRatio]);
 
   return (
-    <>
-      {!fullScreen && <ViewOptions />}
-      <View testID="stage" style={styles.stage} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-        {layout && <Layers size={layout.stage} />}
-      </View>
-    </>
+    <View testID="stage" style={styles.stage} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+      {layout && <Layers size={layout.stage} />}
+    </View>
   );
 }
 

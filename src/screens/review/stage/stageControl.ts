@@ -38,9 +38,14 @@ export function shownOptions({ view, options }: StageState): Switch | null {
   return options && view[options] ? options : null;
 }
 
+/** Whether a switch of the view shows its options or the timing bar. */
+export function hasViewBars(state: StageState): boolean {
+  return state.view.timing || shownOptions(state) !== null;
+}
+
 /** Whether bars beside the picture are taking some of its height. */
 export function isCrowded(state: StageState): boolean {
-  return state.compare !== null || state.view.timing || shownOptions(state) !== null;
+  return state.compare !== null || hasViewBars(state);
 }
 
 export interface StageControl {

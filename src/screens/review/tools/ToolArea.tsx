@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
+import { counted } from '@/notes/counted';
 import type { Edit } from '@/notes/records';
 import { clipboard } from '@/platform/clipboard/clipboard';
 import { PaintLayer } from '@/platform/layers/PaintLayer';
@@ -53,8 +54,7 @@ function MarkupView({ draft }: Pick<Live, 'draft'>): ReactElement {
 
 function describePicture(review: Review): string {
   const { pins, drawings, arcs } = shownMarks(review);
-  const count = ({ length }: readonly unknown[], noun: string): string | false =>
-    length > 0 && `${length} ${noun}${length > 1 ? 's' : ''}`;
+  const count = ({ length }: readonly unknown[], noun: string): string | false => length > 0 && counted(length, noun);
   const marked = pins.length > 0 && `marked ${pins.map(({ pinNumber }) => pinNumber).join(', ')}`;
   const labels = drawings.map(({ text }) => text && `“${text}”`);
   return ['Picture', marked, count(drawings, 'drawing'), count(arcs, 'arc'), ...labels].filter(Boolean).join(', ');

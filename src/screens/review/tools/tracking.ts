@@ -1,11 +1,11 @@
 import { trackPoint, type Track } from '@/analysis/trackPoint';
 import { pointOn, withPoints } from '@/notes/arcs';
+import { counted } from '@/notes/counted';
 import type { Arc, ArcPoint } from '@/notes/records';
 import { putting } from '@/notes/tools/presses';
 import { pixels } from '@/platform/pixels/pixels';
 import type { FrameRange } from '@/time/frames';
 import { showMessage } from '@/ui/toast';
-import { counted } from '../../import/mediaWords';
 import { markupOf, playRangeOf, timelineOf, type Review } from '../review';
 
 /** A tap steps on, so its point lies a frame back, whatever point this frame has. */

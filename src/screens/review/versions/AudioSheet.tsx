@@ -34,6 +34,7 @@ export function AudioSheet({ asset, onClose }: { asset: Asset; onClose(): void }
         <Text tone="secondary">Attach a sound file to check lip sync. It plays and scrubs with the pictures.</Text>
       )}
       <AudioFields draft={draft} picked={picked} onChange={setDraft} onSubmit={save} />
+      {audio && (!draft || draft.file) && <Text tone="secondary">Any captions of “{audio.fileName}” go with it.</Text>}
     </Sheet>
   );
 }
