@@ -121,4 +121,8 @@ test('a whole review is done from the keyboard', async ({ page }) => {
 
   await press('Back');
   await expect(page.getByTestId('project-card')).toContainText('1 open / 1 resolved');
+  await press('Options for h264-23976');
+  await press('Rename');
+  await type('Project name', 'Night pass');
+  await expect(button(page, 'Options for Night pass')).toBeFocused();
 });

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import { checkName } from '@/library/forms';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
@@ -17,6 +18,9 @@ export function RenameSheet({ thing, name, onSave, onClose }: Props): ReactEleme
   const { busy, finish } = useFinish(onClose);
   const { value, errors } = checkName(text);
   const save = (): void => void (value && finish(() => onSave(value)));
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  // In a browser, the menu that this replaces hands the focus back to its own button, after `autoFocus` has acted.
+  useEffect(() => input.current?.focus(), []);
   return (
     <Sheet
       title={`Rename ${thing.toLowerCase()}`}
@@ -24,6 +28,7 @@ export function RenameSheet({ thing, name, onSave, onClose }: Props): ReactEleme
       actions={<Button name="Save" look="primary" disabled={!value || busy} onPress={save} />}
     >
       <Field
+        ref={input}
         name={`${thing} name`}
         autoFocus
         selectTextOnFocus
