@@ -9,7 +9,8 @@ import { prepareAssets } from './prepareAssets.mjs';
 import { ROOT } from './run.mjs';
 
 function describe(folder) {
-  const { name, license: licence, author } = JSON.parse(shippedText(`${folder}/package.json`));
+  const { name, license, author } = JSON.parse(shippedText(`${folder}/package.json`));
+  const licence = license.replace(/^\((.*)\)$/, '$1');
   const files = readdirSync(join(ROOT, 'node_modules', folder)).filter((file) =>
     /^(licen[cs]e|notice)(?!_font)/i.test(file),
   );
@@ -29,12 +30,13 @@ function page(parts, packages) {
 The app shows each licence's text under **Settings › Licences**. \`node scripts/listLicences.mjs\` writes this page and
 that list, from the source maps of the web, iOS and Android bundles, the pages and workers that are bundled beside them,
 and the native modules that get linked. Run it after adding or removing a package; \`--check\` only compares.
+The launcher's packages are not part of the app, and are installed with their own licence files.
 
 ## What the licences ask
 
 - **FFmpeg** (LGPL) is in the iOS and Android apps alone, as shared libraries that \`react-native-audio-api\` downloads
   during a native build. That package's \`relinking.md\` says how to replace them.
-- **Mediabunny** and **TurboRes** (MPL-2.0) have their source in their npm packages. Our changes to them are in
+- **Mediabunny** and **TurboRes** (MPL-2.0) have their source in their npm packages. Our change to TurboRes is in
   \`patches/\`, under the same licence.
 - **Liberation Sans** (GPL with the font exception) is shipped unchanged, for PDFs that embed no font.
 - This software is based in part on the work of the Independent JPEG Group and of the FreeType Project.
@@ -44,7 +46,7 @@ Native's C++ dependencies), and Android Skia's DNG readers, are not listed. Add 
 
 ## Typefaces, models and compiled code
 
-These are kept by hand in \`scripts/licences/embedded.mjs\`.
+No package declares these, so \`scripts/licences/embedded.mjs\` lists them.
 
 ${table(
   ['Name', 'Licence', 'Part of'],
