@@ -2,8 +2,17 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from './support/app';
 import { tours } from './support/tour';
 
+/** Runs in the page. A tick box is tapped anywhere on its label. */
+function tooSmallToTap(controls: Element[]) {
+  return controls.flatMap((control) => {
+    const { width, height } = (control.closest('label') ?? control).getBoundingClientRect();
+    const name = control.getAttribute('aria-label') ?? control.textContent;
+    return width > 0 && Math.round(Math.min(width, height)) < 44 ? `${name} is ${width} × ${height}` : [];
+  });
+}
+
 for (const [name, tour] of Object.entries(tours)) {
-  test(`axe finds no serious fault: ${name}`, async ({ page }) => {
+  test(`axe finds no serious fault, and controls are 44 points: ${name}`, async ({ page }) => {
     test.slow();
     const faults: string[] = [];
     await tour(page, async (screen, shown = page) => {
@@ -14,6 +23,8 @@ for (const [name, tour] of Object.entries(tours)) {
         if (impact === 'serious' || impact === 'critical')
           faults.push(...nodes.map(({ html, failureSummary }) => `${screen}: ${id}: ${failureSummary}\n${html}`));
       }
+      const small = await shown.locator('button, input, select, textarea, [role=tab]').evaluateAll(tooSmallToTap);
+      faults.push(...small.map((fault) => `${screen}: ${fault}`));
     });
     expect(faults).toEqual([]);
   });

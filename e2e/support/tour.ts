@@ -2,10 +2,11 @@ import type { Page } from '@playwright/test';
 import { tinyModel } from '../../src/speech/testing/tinyModel';
 import { fileNote, notesFile, pickToMerge } from '../notesFiles';
 import { enterPin } from '../transferSteps';
-import { button, expect, field, goToFrame, importClip, pickFile } from './app';
+import { addPin, button, expect, field, goToFrame, importClip, pickFile } from './app';
 import { chooseExport, saveExport } from './exports';
 import { openSample } from './sample';
 import { chooseModelFile, standIn } from './speech';
+import { mediaCopied } from './stored';
 import { choose } from './versions';
 
 /** Called with each screen or state on show, in the app unless another page is given. */
@@ -154,6 +155,29 @@ export const tours: Record<string, (page: Page, look: Look) => Promise<void>> = 
     const recipient = await page.context().newPage();
     await recipient.setContent(bytes.toString());
     await look('HTML report', recipient);
+  },
+
+  async faults(page, look) {
+    const { press } = stepsFor(page, look);
+    await importClip(page, 'one-frame.mp4');
+    await mediaCopied(page);
+    const second = await page.context().newPage();
+    await second.goto('/');
+    await second.getByText('open in another tab').waitFor();
+    await look('second tab', second);
+    await second.close();
+    await page.evaluate(() => {
+      IDBObjectStore.prototype.put = () => {
+        throw new DOMException('The disk failed.', 'UnknownError');
+      };
+    });
+    await addPin(page, 0.5, 0.5, 'Keep me');
+    await button(page, 'Retry').waitFor();
+    await look('not saved');
+    await press('Back');
+    await page.getByLabel('Search projects').fill('nothing');
+    await button(page, 'Clear search').waitFor();
+    await look('no match');
   },
 
   async exports(page, look) {

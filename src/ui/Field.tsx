@@ -75,8 +75,10 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: TOUCH_TARGET - 2,
-    paddingVertical: 11,
+    // It lies over the box's border, so that the box's whole height takes a tap.
+    minHeight: TOUCH_TARGET,
+    marginVertical: -1,
+    paddingVertical: 12,
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: 14,

@@ -25,7 +25,7 @@ export function TimingSheet({ asset, onSave, onClose }: Props): ReactElement {
   return (
     <Sheet
       width={520}
-      title="Timing"
+      title="Frame rate and numbering"
       onClose={onClose}
       actions={<Button name="Save" look="primary" disabled={!timing} onPress={save} />}
     >

@@ -63,8 +63,8 @@ export function SettingsScreen(): ReactElement {
         <GuideSettings />
         <SpeechSettings />
         <ProSettings />
-        <AboutSettings />
         <SelfTestSettings />
+        <AboutSettings />
       </ScrollView>
     </Page>
   );

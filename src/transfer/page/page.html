@@ -104,6 +104,9 @@
         border-radius: 16px;
         text-align: center;
       }
+      #target button {
+        margin: 2px;
+      }
       #target.hovering {
         border-color: #ededed;
         background: #242424;

@@ -67,8 +67,8 @@ const styles = StyleSheet.create({
   offer: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: space.s,
-    marginBottom: space.xs,
+    marginHorizontal: 14,
+    marginVertical: space.xs,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.outline,

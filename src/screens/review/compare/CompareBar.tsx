@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.xs, paddingVertical: 2 },
   group: { flexDirection: 'row', alignItems: 'center' },
   version: { maxWidth: 140, marginRight: space.xs },
-  shortVersion: { maxWidth: 110, marginRight: 0 },
+  shortVersion: { maxWidth: 106 },
   mode: { width: 88, marginLeft: space.s },
   label: { marginLeft: space.s },
   gain: { marginLeft: space.xs },

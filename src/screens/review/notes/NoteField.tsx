@@ -93,7 +93,7 @@ export function NoteField(): ReactElement {
               typing.onFocus();
             }}
             onBlur={typing.onBlur}
-            style={[styles.input, { height: tall ? 82 : 42 }]}
+            style={[styles.input, { height: tall ? 84 : 44 }]}
           />
           {text === '' && <Invitation />}
         </View>
