@@ -62,19 +62,21 @@ test('a clip goes to the tablet through a cut connection, and comes back the sam
   computer,
 }, info) => {
   const clip = info.outputPath('<b>shot & "1".mp4');
-  // Three slices.
+  // More than the first slice.
   writePadded(clip, 20e6);
   await page.goto('/');
   const session = await startTransfer(page);
   await connect(computer, session);
 
-  let slices = 0;
+  const offsets: number[] = [];
   await computer.route('**/api/uploads/*', (route) =>
-    route.request().method() === 'PUT' && ++slices === 2 ? route.abort('connectionreset') : route.continue(),
+    route.request().method() === 'PUT' && offsets.push(Number(route.request().headers()['upload-offset'])) === 2
+      ? route.abort('connectionreset')
+      : route.continue(),
   );
   await computer.locator('#files').setInputFiles(clip);
   await expect(computer.getByText(/^Sent/)).toBeVisible();
-  expect(slices).toBe(4);
+  expect(offsets.slice(0, 3), 'the cut slice is sent again').toEqual([0, 4 * 2 ** 20, 4 * 2 ** 20]);
   await button(page, 'Create project').click();
   await expect.poll(() => stampOnStage(page)).toBe(0);
   await button(page, 'Back').click();

@@ -1,8 +1,11 @@
 import { delay } from '@/media/waiting';
 import type { DroppedFolder } from '@/platform/files/droppedFiles.web';
+import { clamp } from '@/time/frames';
 import { ApiError, type Api } from './api';
 
-const SLICE_BYTES = 8 * 2 ** 20;
+const SLICE_BYTES = { least: 4 * 2 ** 20, most: 128 * 2 ** 20 };
+/** The line stands idle while a slice's last bytes are stored, so a slice is as large as travels in this long. */
+const SLICE_MS = 1000;
 const RETRY_MS = 1000;
 /** A Wi-Fi connection can die without a word, so a slice that takes longer is given up and resumed. */
 const SLICE_TIMEOUT_MS = 30_000;
@@ -30,16 +33,23 @@ async function sendFile(
   const path = `uploads/${start.id}`;
   const limited = (): AbortSignal => AbortSignal.any([signal, AbortSignal.timeout(SLICE_TIMEOUT_MS)]);
   let known: Progress | null = start;
+  let sliceBytes = SLICE_BYTES.least;
   while (!known?.done) {
     try {
       known ??= await api<Progress>('GET', path, { signal: limited() });
       const offset: number = known.offset;
-      const body = file.slice(offset, offset + SLICE_BYTES);
+      const body = file.slice(offset, offset + sliceBytes);
+      const began = performance.now();
       known = await api<Progress>('PUT', path, {
         body,
         headers: { 'Upload-Offset': String(offset) },
         signal: limited(),
       });
+      sliceBytes = clamp(
+        Math.round((body.size * SLICE_MS) / (performance.now() - began)),
+        SLICE_BYTES.least,
+        SLICE_BYTES.most,
+      );
       onProgress(known.offset);
     } catch (error) {
       if (signal.aborted || (error instanceof ApiError && !RESUMABLE.includes(error.status))) throw error;
