@@ -17,6 +17,16 @@ export function boxStyle({ x, y, width, height }: Rect): ViewStyle {
 /** Undefined while its picture is on its way; null when all is well. */
 type Problem = string | null | undefined;
 
+function useProblemB(state: StageState): Problem {
+  const { player } = useReview();
+  const inB = useStore(player.state, ({ shown }) => {
+    const isNew = shown && matchedCuts(state)?.placeOf(shown.index).status === 'removed';
+    const problem = shownB(shown, state)?.problem;
+    return problem && isNew ? 'No frame: this picture is new' : problem;
+  });
+  return state.problemB ?? inB;
+}
+
 function Cover({ box, problem, color }: { box: Rect | null; problem: Problem; color: string }): ReactElement | null {
   if (!box || problem === null) return null;
   return (
@@ -43,8 +53,10 @@ function Tag({ box, text, atEnd }: { box: Rect; text: string; atEnd: boolean }):
 }
 
 /** Names each pane's version and frame. A difference is left bare, unless B has no picture in it. */
-function Tags({ state, problemB }: { state: StageState; problemB: Problem }): ReactElement | null {
-  const { player } = useReview();
+export function PaneTags(): ReactElement | null {
+  const { stage, player } = useReview();
+  const state = useStore(stage.state);
+  const problemB = useProblemB(state);
   const assets = { a: useAsset(), b: useAssetB() };
   const shown = useStore(player.state, (current) => current.shown);
   const panes = panesOf(state);
@@ -79,12 +91,7 @@ export function PaneNotices(): ReactElement {
   const { stage, player } = useReview();
   const state = useStore(stage.state);
   const problemA = useStore(player.state, ({ shown }) => shown?.problem);
-  const inB = useStore(player.state, ({ shown }) => {
-    const isNew = shown && matchedCuts(state)?.placeOf(shown.index).status === 'removed';
-    const problem = shownB(shown, state)?.problem;
-    return problem && isNew ? 'No frame: this picture is new' : problem;
-  });
-  const problemB = state.problemB ?? inB;
+  const problemB = useProblemB(state);
   return (
     <>
       {panesOf(state).map((pane) =>
@@ -94,7 +101,6 @@ export function PaneNotices(): ReactElement {
           <Cover key="b" box={overlapOf(pane.frame, pane.visible)} problem={problemB} color="black" />
         ),
       )}
-      {state.compare && <Tags state={state} problemB={problemB} />}
     </>
   );
 }

@@ -12,7 +12,7 @@ import { useDesk, useReview } from '../review';
 import { ToolArea } from '../tools/ToolArea';
 import { keepPictureDrawn } from './drawStage';
 import { GuideLines } from './GuideLines';
-import { PaneNotices } from './PaneNotices';
+import { PaneNotices, PaneTags } from './PaneNotices';
 import { panesOf } from './panes';
 import { PixelReadout } from './PixelReadout';
 import { moveProbe } from './probe';
@@ -30,6 +30,7 @@ function Layers({ size }: { size: Size }): ReactElement {
   const review = useReview();
   const guided = useStore(review.stage.state, ({ view }) => view.guided);
   const readout = useStore(review.stage.state, ({ view }) => view.readout);
+  const comparing = useStore(review.stage.state, ({ compare }) => !!compare);
   return (
     <>
       <ToolArea>
@@ -40,6 +41,8 @@ function Layers({ size }: { size: Size }): ReactElement {
           <PaneNotices />
         </HoverArea>
       </ToolArea>
+      {/* Under the marks, an arc's label could make a tag read as another frame. */}
+      {comparing && <PaneTags />}
       <WipeDivider width={size.width} />
       {readout && <PixelReadout size={size} />}
     </>
