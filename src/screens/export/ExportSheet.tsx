@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   waiting: { opacity: 0.5, pointerEvents: 'none' },
   options: { gap: space.m },
   optionsBeside: { flex: 1, gap: space.m, paddingTop: 6 },
-  status: { flex: 1, justifyContent: 'center', gap: 6, paddingHorizontal: space.xs },
-  statusAbove: { width: '100%', paddingHorizontal: space.xs },
+  status: { flex: 1, justifyContent: 'center', gap: 6 },
+  statusAbove: { width: '100%' },
   save: { minWidth: 112 },
 });

@@ -67,4 +67,4 @@ export function PurchaseButtons(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ status: { width: '100%', paddingHorizontal: 4 }, buy: { minWidth: 112 } });
+const styles = StyleSheet.create({ status: { width: '100%' }, buy: { minWidth: 112 } });
