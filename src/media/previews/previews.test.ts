@@ -43,7 +43,7 @@ test('previews keep to a tenth of the space, follow the playhead, and give way t
 
 test('after a restart, a jump finds its preview’s file already open', async () => {
   const { files } = memoryDisk(1e12);
-  for (const _start of ['first', 'again']) {
+  for (let start = 0; start < 2; start++) {
     const { clip, stampOf } = await fakeClip({ previews: new PreviewStore(files) });
     clip.prepare({});
     await pass(2000);
