@@ -106,10 +106,13 @@ test('a damaged frame says so, and playback goes past it', async () => {
   expect(seen.slice(0, 3)).toEqual([20, 21, 22]);
 });
 
-test('a scrubbed frame is heard once: with its preview, or at once where it needs the decoder', async () => {
+test('a scrubbed frame is heard once: with its picture, or at once when the drag outruns the decoder', async () => {
   const heard: number[] = [];
   const { clip } = await fakeClip({ sound: { blip: (seconds) => heard.push(Math.round(seconds * 24)) } });
   const player = createPlayer(clip, clip.timeline(timing), 0);
+  await pass(30);
+  player.scrub(90);
+  expect(heard).toEqual([]);
   player.scrub(100);
   expect(heard).toEqual([100]);
   await pass(2000);

@@ -28,7 +28,7 @@ export function createPlayer(clip: Clip, timeline: Timeline, start: FrameIndex):
   }));
   let options: PlayerOptions = { timeline, range: null, loop: 'off', muted: false, cues: null, needsPixels: false };
   let stopRun: (() => void) | null = null;
-  /** Whether the frames that a scrub brings from previews are heard when they arrive. */
+  /** Whether the frames that a scrub brings are heard when they arrive. */
   let soundFollows = false;
   const ensemble = new Ensemble(
     clip,
@@ -76,12 +76,13 @@ export function createPlayer(clip: Clip, timeline: Timeline, start: FrameIndex):
   }
 
   function scrub(index: FrameIndex): void {
-    const from = state.getState().target;
+    const before = state.getState();
     seek(index);
     const { shown, target } = state.getState();
-    // Decoding the sound first would hold up a preview. The decoder takes too long for the sound to wait.
-    soundFollows = shown?.index !== target && ensemble.isQuick(target);
-    if (!soundFollows && target !== from) blip(target);
+    // Making the sound first would hold up the picture. But a drag that outruns the decoder has only the sound to go by.
+    const outruns = before.shown?.index !== before.target && !ensemble.isQuick(target);
+    soundFollows = shown?.index !== target && !outruns;
+    if (!soundFollows && target !== before.target) blip(target);
   }
 
   function pause(): FrameIndex {
