@@ -22,14 +22,14 @@ export async function watchStage(page: Page) {
       const canvas = stage.querySelector<HTMLCanvasElement>('[data-testid=stage-picture]')!;
       const [outer, inner] = [stage.getBoundingClientRect(), canvas.getBoundingClientRect()];
       const toPoints = outer.width / width;
-      // An anamorphic picture is still squeezed on the canvas.
-      const [across, down] = [canvas.width / inner.width, canvas.height / inner.height];
-      const left = (outer.left + box.left * toPoints - inner.left) * across;
-      const top = (outer.top + (box.top + box.height * 0.375) * toPoints - inner.top) * down;
-      const length = Math.floor(box.width * toPoints * across);
-      const strip = new OffscreenCanvas(length, 1).getContext('2d', { willReadFrequently: true })!;
+      const strip = new OffscreenCanvas(4096, 1).getContext('2d', { willReadFrequently: true })!;
       window.sightings = [];
       new MutationObserver(() => {
+        // The canvas has the picture's own pixels: an anamorphic one is still squeezed, but its preview is not.
+        const [across, down] = [canvas.width / inner.width, canvas.height / inner.height];
+        const left = (outer.left + box.left * toPoints - inner.left) * across;
+        const top = (outer.top + (box.top + box.height * 0.375) * toPoints - inner.top) * down;
+        const length = Math.floor(box.width * toPoints * across);
         strip.drawImage(canvas, Math.round(left), Math.round(top), length, 1, 0, 0, length, 1);
         const { data } = strip.getImageData(0, 0, length, 1);
         let stamp = 0;
