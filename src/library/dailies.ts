@@ -38,13 +38,6 @@ export interface DailiesTiming {
   startFrame: number | null;
 }
 
-async function versionsOf(library: Library, projectId: string): Promise<readonly Asset[]> {
-  const project = await library.openProject(projectId);
-  const { assets } = project.state.getState();
-  project.close();
-  return assets;
-}
-
 /** Resolves to the shot's project, and to whether the files were taken over: what is there already is not added twice. */
 export async function importShot(
   library: Library,
@@ -52,12 +45,13 @@ export async function importShot(
   { rate, startFrame }: DailiesTiming,
 ): Promise<{ projectId: string; taken: boolean }> {
   const cards = library.cards.getState();
-  const current = cards.find(({ project }) => project.id === projectId)?.asset;
+  const card = cards.find(({ project }) => project.id === projectId);
+  const current = card?.asset;
   const isSame = ({ facts, fileName }: Asset): boolean =>
     facts.fingerprint === probed.facts.fingerprint && fileName === pick.name;
   // A clip that was offered as a version, and kept apart, is wanted as a project of its own.
   const elsewhere = projectOfShot(cards, pick.name) ? [] : cards.map(({ asset }) => asset);
-  const known = (current ? await versionsOf(library, current.projectId) : elsewhere).find(isSame);
+  const known = (card?.assets ?? elsewhere).find(isSame);
   if (known) {
     if (current && known.id !== current.id) await library.switchVersion(known.projectId, known.id);
     return { projectId: known.projectId, taken: false };
