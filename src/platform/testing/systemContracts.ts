@@ -7,6 +7,7 @@ import { pictures } from '../pictures/pictures';
 import { share } from '../share/share';
 import { sockets } from '../sockets/sockets';
 import { store } from '../store/store';
+import { nextTurn } from '../turn/turn';
 import { bytesOf, type Clause } from './contract';
 
 const PNG = 'sequence-padded/sh010_v002.1003.png';
@@ -20,6 +21,16 @@ export const systemContracts: Clause[] = [
       return [waited, typeof (await host.protectStorage())];
     },
     [false, 'boolean'],
+  ],
+  [
+    'turn: a loop that awaits it lets a timer through',
+    async () => {
+      let fired = false;
+      setTimeout(() => (fired = true), 0);
+      for (const end = Date.now() + 10_000; !fired && Date.now() < end;) await nextTurn();
+      return fired;
+    },
+    true,
   ],
   [
     'picker: picked files keep their names and bytes',
