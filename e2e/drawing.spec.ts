@@ -104,6 +104,8 @@ test('no drawing is lost: not by stepping and closing at once, nor by a failing 
   await expect(warning).toBeVisible();
   await button(page, 'Retry').evaluate((retry: HTMLElement, repair) => (repair(), retry.click()), repairDisk);
   await expect(warning).toBeHidden();
+  // The picture moves back a display frame after the warning has gone.
+  await expect.poll(async () => (await pictureSpots(page))(0, 0)).toEqual(at(0, 0));
 
   // The step comes even before the pen has lifted.
   await penDown(at(0.6, 0.6));
